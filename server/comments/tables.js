@@ -1,0 +1,37 @@
+import { index, integer, primaryKey, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core'
+import { users } from '../accounts/tables.js'
+import { projects, songs, versions } from '../catalog/tables.js'
+import { flag, id, owner, timestamp } from '../database/columns.js'
+
+export const comments = sqliteTable('comments', {
+  id: id(),
+  clientId: text().notNull(),
+  projectId: owner(projects),
+  songId: owner(songs),
+  versionId: text().references(() => versions.id),
+  timestampMs: integer(),
+  parentId: text().references(() => comments.id),
+  authorId: text().references(() => users.id),
+  guestName: text(),
+  body: text().notNull(),
+  createdAt: timestamp(),
+  editedAt: text(),
+  updatedAt: timestamp(),
+  revision: integer().notNull().default(1),
+  deleted: flag()
+}, table => [
+  unique().on(table.songId, table.clientId),
+  index('comments_by_change').on(table.songId, table.updatedAt)
+])
+
+export const reactions = sqliteTable('reactions', {
+  commentId: owner(comments),
+  userId: owner(users),
+  emoji: text().notNull()
+}, table => [primaryKey({ columns: [table.commentId, table.userId, table.emoji] })])
+
+export const readMarkers = sqliteTable('read_markers', {
+  userId: owner(users),
+  songId: owner(songs),
+  lastSeenAt: text().notNull()
+}, table => [primaryKey({ columns: [table.userId, table.songId] })])
