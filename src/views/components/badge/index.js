@@ -1,0 +1,1 @@
+export { Badge, NewDot } from './badge'

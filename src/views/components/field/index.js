@@ -1,0 +1,1 @@
+export { Field, fieldBox } from './field'

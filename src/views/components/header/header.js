@@ -1,0 +1,41 @@
+import { mdiArrowLeft } from '@mdi/js'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { IconButton } from '@components/icon-button'
+import { Text } from '@components/text'
+import { colors, sizes, space } from '@styles'
+
+// As on the platforms' own bars, the lettering stops growing before it crowds out the screen.
+const LARGEST_SCALE = 1.5
+
+/** The grey bar at the top of a page or sheet, reaching under the status bar. `subtitle` is text or elements. */
+export function Header ({ title, subtitle, onBack, actions }) {
+  const insets = useSafeAreaInsets()
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top }]}>
+      {onBack && <IconButton icon={mdiArrowLeft} label='Back' testID='back' onPress={onBack} />}
+      <View style={[styles.words, !onBack && styles.wordsFirst]}>
+        <Text role='heading' variant='title' numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>{title}</Text>
+        {typeof subtitle === 'string'
+          ? <Text variant='caption' tone='secondary' numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>{subtitle}</Text>
+          : <View style={styles.subtitle}>{subtitle}</View>}
+      </View>
+      {actions}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderBottomWidth: sizes.line,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.header
+  },
+  words: { flex: 1, justifyContent: 'center', minHeight: sizes.header, paddingVertical: space.xs, paddingRight: space.sm },
+  wordsFirst: { paddingLeft: space.md },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs }
+})

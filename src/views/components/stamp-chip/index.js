@@ -1,0 +1,1 @@
+export { StampChip, describeStamp } from './stamp-chip'

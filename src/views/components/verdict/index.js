@@ -1,0 +1,1 @@
+export { Verdict, VERDICTS } from './verdict'
