@@ -1,0 +1,53 @@
+const AUDIO_TIMEOUT_MS = 30_000
+
+/** A tag for paths: values are escaped, so they cannot change the route. */
+const path = (parts, ...values) => String.raw({ raw: parts }, ...values.map(encodeURIComponent))
+
+function query (fields) {
+  const given = Object.entries(fields).filter(([, value]) => value !== undefined && value !== null)
+  return given.length > 0 ? `?${new URLSearchParams(Object.fromEntries(given))}` : ''
+}
+
+const get = (path, rest) => ({ method: 'GET', path, ...rest })
+const post = (path, body, rest) => ({ method: 'POST', path, body, ...rest })
+const withoutToken = { isPublic: true }
+
+/** Every call that the app makes. `projectId` names the project to drop if the backend says it is no longer ours. */
+export const endpoints = {
+  login: credentials => post('/auth/login', credentials, withoutToken),
+  refresh: refreshToken => post('/auth/refresh', { refreshToken }, withoutToken),
+  logout: refreshToken => post('/auth/logout', { refreshToken }, withoutToken),
+  getProvider: () => get('/auth/provider', withoutToken),
+  startProviderLogin: fields => get('/auth/provider/start' + query(fields), withoutToken),
+  exchangeProviderCode: fields => post('/auth/provider/exchange', fields, withoutToken),
+  getMe: () => get('/me'),
+  getStorage: () => get('/account/storage'),
+
+  listProjects: () => get('/projects'),
+  getProject: projectId => get(path`/projects/${projectId}`, { projectId }),
+
+  listComments: ({ songId, since, projectId }) => get(path`/songs/${songId}/comments` + query({ since }), { projectId }),
+  postComment: ({ projectId, ...fields }) => post('/comments', fields, { projectId }),
+  editComment: ({ id, body, projectId }) => ({ method: 'PATCH', path: path`/comments/${id}`, body: { body }, projectId }),
+  setReaction: ({ id, emoji, on, projectId }) => on
+    ? post(path`/comments/${id}/reactions`, { emoji }, { projectId })
+    : { method: 'DELETE', path: path`/comments/${id}/reactions/${emoji}`, projectId },
+  putReadMarker: ({ projectId, ...marker }) => ({ method: 'PUT', path: '/read-markers', body: marker, projectId }),
+  listReadMarkers: projectId => get(path`/projects/${projectId}/read-markers`, { projectId }),
+
+  requestRendition: ({ versionId, profile, projectId }) =>
+    post(path`/versions/${versionId}/renditions`, { profile }, { projectId }),
+  getAudio: ({ versionId, profile, segment, projectId, fresh }) =>
+    get(path`/versions/${versionId}/audio` + query({ profile, segment }), {
+      as: 'bytes',
+      timeoutMs: AUDIO_TIMEOUT_MS,
+      projectId,
+      // Browsers go by the cache mode, and phones by the header.
+      ...(fresh && { cache: 'reload', headers: { 'Cache-Control': 'no-cache' } })
+    }),
+
+  listLinks: projectId => get(path`/projects/${projectId}/links`, { projectId }),
+  createLink: (projectId, fields) => post(path`/projects/${projectId}/links`, fields, { projectId }),
+  revokeLink: id => post(path`/links/${id}/revoke`),
+  listLinkEvents: id => get(path`/links/${id}/events`)
+}

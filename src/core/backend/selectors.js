@@ -1,0 +1,6 @@
+/** The device has a network. */
+export const selectIsConnected = state => state.backend.isConnected
+
+export const selectIsReachable = state => state.backend.isReachable
+
+export const selectIsOffline = state => !selectIsConnected(state) || !selectIsReachable(state)

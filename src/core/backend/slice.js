@@ -1,0 +1,22 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const { actions: backendActions, reducer: backendReducer } = createSlice({
+  name: 'backend',
+  initialState: { isConnected: true, isReachable: true },
+  reducers: {
+    networkChanged (state, { payload }) {
+      state.isConnected = payload.isConnected
+    },
+    reachChanged (state, { payload }) {
+      state.isReachable = payload.isReachable
+    },
+    /** The network or the server is back. */
+    reconnected () {},
+    foregrounded () {},
+    /** `{ projectId }`: the user is no longer a member, and every domain drops what it holds of the project. */
+    accessLost () {},
+    /** `{ user }`, as a token refresh gave it. */
+    userConfirmed () {},
+    signInRefused () {}
+  }
+})

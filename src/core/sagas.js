@@ -1,0 +1,60 @@
+import { all, call, cancel, delay, fork, getContext, take } from 'redux-saga/effects'
+
+import { accountActions, accountSaga } from './account'
+import { backendSaga, backoffMs, watchDevice } from './backend'
+import { carDisplaySaga } from './car-display'
+import { commentsSaga } from './comments'
+import { linksSaga } from './links'
+import { lockScreenSaga } from './lock-screen'
+import { playbackSaga } from './playback'
+import { projectsSaga } from './projects'
+import { pushSaga } from './push'
+import { realtimeSaga } from './realtime'
+import { renditionsSaga } from './renditions'
+import { settingsSaga } from './settings'
+import { toastsSaga } from './toasts'
+import { transitionsSaga } from './transitions'
+
+const WHILE_SIGNED_IN = [
+  backendSaga,
+  toastsSaga,
+  settingsSaga,
+  projectsSaga,
+  renditionsSaga,
+  playbackSaga,
+  transitionsSaga,
+  commentsSaga,
+  realtimeSaga,
+  linksSaga,
+  pushSaga,
+  lockScreenSaga
+]
+
+/** A fault in one domain is reported and that domain starts again, so it cannot stop the music or the others. */
+function * supervise (saga) {
+  for (let attempt = 0; ; attempt++) {
+    try {
+      return yield call(saga)
+    } catch (error) {
+      const onError = yield getContext('onError')
+      onError(error)
+      yield delay(backoffMs(attempt))
+    }
+  }
+}
+
+function * runWhileSignedIn () {
+  while (true) {
+    yield take(accountActions.signedIn.type)
+    const tasks = yield all(WHILE_SIGNED_IN.map(saga => fork(supervise, saga)))
+    yield take(accountActions.leaving.type)
+    yield cancel(tasks)
+  }
+}
+
+export function * rootSaga () {
+  yield fork(watchDevice)
+  yield fork(runWhileSignedIn)
+  yield fork(supervise, carDisplaySaga)
+  yield fork(supervise, accountSaga)
+}

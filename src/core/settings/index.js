@@ -1,0 +1,3 @@
+export { settingsSaga } from './sagas'
+export { selectDefaultProfile, selectNotificationsOn } from './selectors'
+export { settingsActions, settingsReducer } from './slice'

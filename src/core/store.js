@@ -1,0 +1,23 @@
+import { configureStore } from '@reduxjs/toolkit'
+import createSagaMiddleware from 'redux-saga'
+
+import { createTokens } from './backend'
+import { rootReducer } from './reducers'
+import { rootSaga } from './sagas'
+import { createShelf } from './stored'
+
+/**
+ * The app's state and sagas on a device (see ./device). Beyond Redux's own, the store has `runTask(saga, ...args)`
+ * and `stop()`. `onError` hears of faults in sagas.
+ */
+export function createStore (device, { onError = console.error } = {}) {
+  const runTask = (saga, ...args) => sagas.run(saga, ...args)
+  const sagas = createSagaMiddleware({
+    context: { device, runTask, onError, tokens: createTokens(), shelf: createShelf(device.storage) },
+    onError
+  })
+  // The default checks walk every waveform on each action, and DevTools would log passwords.
+  const store = configureStore({ reducer: rootReducer, middleware: () => [sagas], devTools: false })
+  const rootTask = runTask(rootSaga)
+  return { ...store, runTask, stop: () => rootTask.cancel() }
+}

@@ -1,0 +1,2 @@
+export { readStored, removeStored, storedNames, writeStored } from './sagas'
+export { createShelf } from './shelf'

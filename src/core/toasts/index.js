@@ -1,0 +1,3 @@
+export { toastsSaga } from './sagas'
+export { selectToast } from './selectors'
+export { toastsActions, toastsReducer } from './slice'

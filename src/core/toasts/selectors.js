@@ -1,0 +1,1 @@
+export const selectToast = state => state.toasts.current
