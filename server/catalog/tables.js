@@ -1,4 +1,4 @@
-import { index, integer, primaryKey, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core'
+import { index, integer, primaryKey, real, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core'
 import { users } from '../accounts/tables.js'
 import { id, owner, timestamp } from '../database/columns.js'
 
@@ -37,6 +37,8 @@ export const versions = sqliteTable('versions', {
   durationMs: integer().notNull(),
   frames: integer().notNull(),
   sampleRate: integer().notNull(),
+  // The highest sample at the playback rate; above 1 when the mix passes full scale.
+  peak: real().notNull().default(0),
   verdict: text({ enum: ['open', 'approved', 'changes_requested'] }).notNull().default('open'),
   verdictAt: text(),
   sourceName: text().notNull(),

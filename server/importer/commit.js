@@ -1,0 +1,65 @@
+import { eq } from 'drizzle-orm'
+import { PLAYBACK_RATE, VERSION_LABELS } from '../../rules/media.js'
+import { memberships, projects, songs, versions } from '../catalog/tables.js'
+import { now } from '../database/columns.js'
+import { publish } from '../realtime/events.js'
+import { keep } from '../storage/loose-folders.js'
+import { versionFolder } from '../storage/paths.js'
+import { planImport } from './plan.js'
+import { naturalOrder } from './scan.js'
+
+/**
+ * Makes a whole import visible at once. `staged` maps each new file to its stored copy.
+ * The plan is made again under the write lock, as another import may have finished meanwhile.
+ */
+export function commitImport (store, { ownerId, delivery, staged }) {
+  return store.db.transaction(() => {
+    const plan = planImport(store, ownerId, delivery)
+    const projectId = plan.project?.id ?? createProject(store, ownerId, delivery)
+    const songIds = placeSongs(store, projectId, plan)
+    const added = plan.songs.flatMap(song => song.newFiles.map((file, index) => {
+      const version = addVersion(store, { songId: songIds.get(song.name), ordinal: song.firstOrdinal + index }, file, staged.get(file))
+      return { ...version, song: song.name, file: file.shownAs }
+    }))
+
+    if (added.length > 0 || plan.songs.some(song => song.name !== song.stored.sourceName)) announceChange(store, projectId)
+    return { projectId, added }
+  }, { behavior: 'immediate' })
+}
+
+export function announceChange (store, projectId) {
+  store.db.update(projects).set({ updatedAt: now() }).where(eq(projects.id, projectId)).run()
+  publish(store, projectId, { type: 'project.changed' })
+}
+
+function createProject (store, ownerId, { title, type }) {
+  const { id } = store.db.insert(projects).values({ ownerId, title, type }).returning().get()
+  store.db.insert(memberships).values({ projectId: id, userId: ownerId, role: 'owner' }).run()
+  return id
+}
+
+/** Puts old and new songs in natural order, and returns their ids by name. */
+function placeSongs (store, projectId, plan) {
+  const undelivered = plan.storedSongs
+    .filter(stored => !plan.songs.some(song => song.stored === stored))
+    .map(stored => ({ name: stored.sourceName, stored }))
+  const ordered = [...plan.songs, ...undelivered].sort((one, other) => naturalOrder(one.name, other.name))
+
+  return new Map(ordered.map(({ name, stored }, index) => {
+    const place = { position: index + 1, title: name, sourceName: name }
+    const { id } = store.db.insert(songs).values({ id: stored?.id, projectId, ...place })
+      .onConflictDoUpdate({ target: songs.id, set: place })
+      .returning().get()
+    return [name, id]
+  }))
+}
+
+function addVersion (store, { songId, ordinal }, file, { notices, ...copy }) {
+  const label = VERSION_LABELS[ordinal]
+  const durationMs = Math.round(copy.frames * 1000 / PLAYBACK_RATE)
+  store.db.insert(versions)
+    .values({ ...copy, songId, ordinal, label, durationMs, sourceName: file.name, sourceHash: file.hash, bytes: file.bytes })
+    .run()
+  keep(store, versionFolder(copy.id))
+  return { versionId: copy.id, songId, label, durationMs, notices }
+}

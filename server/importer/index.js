@@ -1,0 +1,3 @@
+export { originalPath } from '../storage/paths.js'
+export { deleteVersion } from './delete-version.js'
+export { importFolder } from './import-folder.js'

@@ -1,0 +1,68 @@
+import { readdir, stat } from 'node:fs/promises'
+import path from 'node:path'
+
+const SUPPORTED = ['wav', 'wave', 'bwf', 'rf64', 'aif', 'aiff', 'aifc', 'flac', 'mp3', 'm4a', 'ogg', 'oga', 'opus']
+// Passing these over like artwork would silently shift the labels of the other versions.
+const UNSUPPORTED = ['aac', 'ac3', 'ape', 'au', 'caf', 'dff', 'dsf', 'mka', 'mp2', 'sd2', 'w64', 'wma', 'wv']
+const HIDDEN = /^(\.|__MACOSX$)/
+
+const collator = new Intl.Collator('en', { numeric: true })
+
+/** `v2` before `v10`, whatever the letter case. */
+export const naturalOrder = (one, other) => collator.compare(one, other)
+
+const extensionOf = name => path.extname(name).slice(1).toLowerCase()
+
+/** "Mix.wav" comes before "Mix v2.wav", which it would not if the dot took part. */
+const fileOrder = (one, other) =>
+  naturalOrder(path.parse(one.name).name, path.parse(other.name).name) || naturalOrder(one.name, other.name)
+
+export const isSupported = name => SUPPORTED.includes(extensionOf(name))
+const isAudio = name => isSupported(name) || UNSUPPORTED.includes(extensionOf(name))
+
+/**
+ * Reads a delivery as `{ title, type, songs: [{ name, files: [{ name, path, shownAs, bytes }] }], passedOver }`.
+ * Names are in composed Unicode, so that a copy made on macOS is the same delivery.
+ */
+export async function scanFolder (folder) {
+  const root = path.resolve(folder)
+  const title = path.basename(root).normalize()
+  const top = await list(root, root)
+  const passedOver = [...top.others]
+  const songs = []
+  for (const subfolder of top.folders) {
+    const { files, folders, others } = await list(subfolder.path, root)
+    if (files.length > 0) songs.push({ name: subfolder.name, files })
+    passedOver.push(...(files.length > 0 ? [...folders, ...others] : [subfolder]))
+  }
+
+  if (top.files.length > 0 && songs.length > 0) {
+    throw new Error(`"${title}" has audio both directly in it ("${top.files[0].name}") and in a subfolder ("${songs[0].name}"). ` +
+      'Keep a single\'s versions in the folder itself, or give each song of an album its own subfolder.')
+  }
+  if (top.files.length === 0 && songs.length === 0) {
+    throw new Error(`There are no audio files in "${root}" or directly in its subfolders.`)
+  }
+  const contents = songs.length > 0 ? { type: 'album', songs } : { type: 'single', songs: [{ name: title, files: top.files }] }
+  return { title, ...contents, passedOver: passedOver.map(entry => entry.shownAs) }
+}
+
+async function list (folder, root) {
+  const names = await readdir(folder).catch(error => {
+    const reasons = { ENOENT: 'does not exist', ENOTDIR: 'is a file, not a folder', EACCES: 'may not be read' }
+    throw new Error(`"${folder}" ${reasons[error.code] ?? `cannot be read: ${error.message}`}.`)
+  })
+  const listing = { files: [], folders: [], others: [] }
+  for (const name of names.filter(name => !HIDDEN.test(name))) {
+    const file = path.join(folder, name)
+    // A broken link has no details. If it is named like audio, reading it reports the fault.
+    const details = await stat(file).catch(() => null)
+    const entry = { name: name.normalize(), path: file, shownAs: path.relative(root, file), bytes: details?.size }
+    if (details?.isDirectory()) listing.folders.push(entry)
+    else if (isAudio(name)) listing.files.push(entry)
+    else listing.others.push(entry)
+  }
+  listing.files.sort(fileOrder)
+  listing.folders.sort((one, other) => naturalOrder(one.name, other.name))
+  return listing
+}

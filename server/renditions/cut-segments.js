@@ -1,0 +1,70 @@
+import { stat } from 'node:fs/promises'
+import path from 'node:path'
+import { decode, FRAME_BYTES, RAW_FORMAT } from '../audio/decode.js'
+import { MAX_JOBS, runFfmpeg } from '../audio/ffmpeg.js'
+import { windows } from '../audio/windows.js'
+import { countSegments, FORMATS, segmentName } from './formats.js'
+
+const SMALLEST_BATCH = 4
+const LARGEST_BATCH = 20
+
+/**
+ * Writes a version's segments into a folder, and returns their size in bytes.
+ * One decoder runs from start to end, so the resampler never restarts and no frame can slip at a
+ * join. Its output is dealt in batches to an encoder per core.
+ */
+export async function cutSegments ({ source, version, layout, folder, signal, onProgress }) {
+  const { segmentFrames, marginFrames } = layout
+  const count = countSegments(version, layout)
+  const batchSize = chooseBatchSize(count)
+  const batches = windows(decode(source, { signal }), { frames: batchSize * segmentFrames, marginFrames })
+  const failure = new AbortController()
+  const done = { frames: 0, bytes: 0 }
+  let dealt = 0
+
+  async function encodeUntilEmpty () {
+    let input
+    while (!failure.signal.aborted) {
+      const first = batchSize * dealt++
+      const { value: batch } = await batches.next()
+      if (!batch) return
+      input ??= Buffer.allocUnsafe(batch.length)
+      const audio = input.subarray(0, batch.copy(input))
+      const { files, frames } = await encodeBatch({ audio, first, layout, folder, signal })
+      for (const { size } of await Promise.all(files.map(file => stat(file)))) done.bytes += size
+      done.frames += frames
+      onProgress(done.frames / version.frames)
+    }
+  }
+
+  await Promise.all(Array.from({ length: MAX_JOBS }, () => encodeUntilEmpty().catch(error => failure.abort(error))))
+  await batches.return()
+  failure.signal.throwIfAborted()
+  if (done.frames !== version.frames) throw new Error(`The original decoded to ${done.frames} frames, not ${version.frames}.`)
+  return done.bytes
+}
+
+/** Starting ffmpeg costs as much as a few segments, and equal shares let the cores finish together. */
+function chooseBatchSize (count) {
+  const rounds = Math.ceil(count / (MAX_JOBS * LARGEST_BATCH))
+  return Math.max(SMALLEST_BATCH, Math.ceil(count / (MAX_JOBS * rounds)))
+}
+
+async function encodeBatch ({ audio, first, layout, folder, signal }) {
+  const { segmentFrames, marginFrames, extension } = layout
+  const frames = audio.length / FRAME_BYTES - 2 * marginFrames
+  const offsets = Array.from({ length: countSegments({ frames }, layout) }, (_, offset) => offset)
+  const files = offsets.map(offset => path.join(folder, segmentName(layout, first + offset)))
+
+  const split = `asplit=${offsets.length}${offsets.map(offset => `[in${offset}]`).join('')}`
+  const trims = offsets.map(offset => {
+    const start = offset * segmentFrames
+    const end = start + segmentFrames + 2 * marginFrames
+    return `[in${offset}]atrim=start_sample=${start}:end_sample=${end},asetpts=N/SR/TB[out${offset}]`
+  })
+  const outputs = offsets.flatMap(offset => ['-map', `[out${offset}]`, ...FORMATS[extension].encoder, `file:${files[offset]}`])
+
+  const graph = ['-filter_complex_threads', '1', '-filter_complex', [split, ...trims].join(';')]
+  await runFfmpeg([...RAW_FORMAT, '-i', 'pipe:0', ...graph, ...outputs], { input: audio, cancelSignal: signal })
+  return { files, frames }
+}

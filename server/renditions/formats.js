@@ -1,0 +1,47 @@
+import { PLAYBACK_RATE } from '../../rules/media.js'
+
+export const SEGMENT_FRAMES = 2 * PLAYBACK_RATE
+
+/** `bytesPerSecond` and `headerBytes` (per segment) are upper estimates: what full-scale noise needs. */
+export const FORMATS = {
+  ogg: {
+    encoder: ['-c:a', 'libvorbis', '-q:a', '8'],
+    marginFrames: 4096,
+    bytesPerSecond: 50_000,
+    headerBytes: 4500
+  },
+  flac: {
+    encoder: ['-c:a', 'flac', '-sample_fmt', 's32', '-bits_per_raw_sample', '24', '-metadata_header_padding', '0'],
+    marginFrames: 0,
+    bytesPerSecond: 288_000,
+    headerBytes: 1000
+  },
+  wav: {
+    encoder: ['-c:a', 'pcm_f32le'],
+    marginFrames: 0,
+    bytesPerSecond: 384_000,
+    headerBytes: 200
+  }
+}
+
+/** FLAC would clip a version that passes full scale, so its High profile is float WAV. */
+function extensionFor (version, profile) {
+  if (profile === 'standard') return 'ogg'
+  return version.peak > 1 ? 'wav' : 'flac'
+}
+
+export const countSegments = (version, { segmentFrames }) => Math.ceil(version.frames / segmentFrames)
+
+export const segmentName = ({ extension }, index) => `${index}.${extension}`
+
+export function layoutFor (version, profile) {
+  const extension = extensionFor(version, profile)
+  return { extension, segmentFrames: SEGMENT_FRAMES, marginFrames: FORMATS[extension].marginFrames }
+}
+
+export function estimateBytes (version, layout) {
+  const { bytesPerSecond, headerBytes } = FORMATS[layout.extension]
+  const count = countSegments(version, layout)
+  const seconds = (version.frames + 2 * layout.marginFrames * count) / PLAYBACK_RATE
+  return Math.ceil(seconds * bytesPerSecond + count * headerBytes)
+}

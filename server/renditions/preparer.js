@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto'
+import path from 'node:path'
+import { checkFfmpeg } from '../audio/ffmpeg.js'
+import { probe } from '../audio/probe.js'
+import { createLoose, discardUnlessKept, keep, sweepAbandoned } from '../storage/loose-folders.js'
+import { originalPath, versionFolder } from '../storage/paths.js'
+import { cutSegments } from './cut-segments.js'
+import { nextInQueue, updateRendition } from './queries.js'
+
+/**
+ * Works through the queued renditions one at a time, each on all cores, so that the one
+ * a listener waits for is ready soonest. The queue is in the database and outlives a restart.
+ */
+export function createPreparer (store, log) {
+  const stopping = new AbortController()
+  const { signal } = stopping
+  let working = Promise.resolve()
+  let isDue = false
+
+  async function drain () {
+    isDue = false
+    await sweepAbandoned(store)
+    for (let job; !signal.aborted && (job = nextInQueue(store));) {
+      await prepare(store, job, signal).catch(error => signal.aborted || fail(job, error))
+    }
+  }
+
+  async function fail ({ rendition }, error) {
+    const cause = await checkFfmpeg().then(() => error, lack => lack)
+    const isStillWanted = updateRendition(store, rendition.id, { state: 'failed', bytes: 0, progress: 0, hasUnreportedFailure: true })
+    if (isStillWanted) log.error(cause, `Could not prepare the ${rendition.profile} rendition of version ${rendition.versionId}`)
+  }
+
+  return {
+    wake () {
+      if (isDue || signal.aborted) return
+      isDue = true
+      working = working.then(drain).catch(error => log.error(error, 'Could not work through the rendition queue'))
+    },
+    stop () {
+      stopping.abort()
+      return working
+    }
+  }
+}
+
+async function prepare (store, { rendition, version }, signal) {
+  // A folder per attempt: encoders that outlive a killed backend cannot write into the next one.
+  const folderName = `${rendition.profile}-${randomUUID()}`
+  const folder = path.join(versionFolder(version.id), folderName)
+  const update = fields => {
+    if (!updateRendition(store, rendition.id, fields)) throw new Error('The version was deleted.')
+  }
+
+  try {
+    const bytes = await cutSegments({
+      folder: await createLoose(store, folder),
+      source: await probe(originalPath(store, version)),
+      version,
+      layout: rendition,
+      signal,
+      onProgress: progress => update({ progress })
+    })
+    store.db.transaction(() => {
+      update({ state: 'ready', progress: 1, bytes, folder: folderName })
+      keep(store, folder)
+    }, { behavior: 'immediate' })
+  } finally {
+    await discardUnlessKept(store, folder)
+  }
+}

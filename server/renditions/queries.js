@@ -1,0 +1,56 @@
+import { and, eq } from 'drizzle-orm'
+import { projects, songs, versions } from '../catalog/tables.js'
+import { freeBytes } from '../storage/usage.js'
+import { estimateBytes, layoutFor } from './formats.js'
+import { renditions } from './tables.js'
+
+const isReadyOrQueued = rendition => ['ready', 'preparing'].includes(rendition?.state)
+
+export function findRendition (store, versionId, profile) {
+  return store.db.select().from(renditions)
+    .where(and(eq(renditions.versionId, versionId), eq(renditions.profile, profile)))
+    .get()
+}
+
+/** Queues a rendition and reserves its space against the project's owner, unless that is done already. */
+export function requestRendition (store, version, profile) {
+  const known = findRendition(store, version.id, profile)
+  if (isReadyOrQueued(known)) return known
+  // Apps poll with the same request that retries, so one that retried at once would never show a failure.
+  if (known?.hasUnreportedFailure) {
+    updateRendition(store, known.id, { hasUnreportedFailure: false })
+    return known
+  }
+
+  return store.db.transaction(() => {
+    // A retry gets a new id, and so joins the back of the queue.
+    if (known) store.db.delete(renditions).where(eq(renditions.id, known.id)).run()
+    const layout = layoutFor(version, profile)
+    const bytes = estimateBytes(version, layout)
+    const fits = bytes <= freeBytes(store, ownerOf(store, version))
+    const outcome = fits ? { state: 'preparing', bytes } : { state: 'failed_quota' }
+    return store.db.insert(renditions).values({ versionId: version.id, profile, ...layout, ...outcome }).returning().get()
+  }, { behavior: 'immediate' })
+}
+
+/** The oldest request that is not finished, as `{ rendition, version }`. */
+export function nextInQueue (store) {
+  return store.db.select({ rendition: renditions, version: versions }).from(renditions)
+    .innerJoin(versions, eq(versions.id, renditions.versionId))
+    .where(eq(renditions.state, 'preparing'))
+    .orderBy(renditions.id)
+    .limit(1)
+    .get()
+}
+
+/** Returns false if the rendition is gone, as it is once its version is deleted. */
+export function updateRendition (store, id, fields) {
+  return store.db.update(renditions).set(fields).where(eq(renditions.id, id)).run().changes > 0
+}
+
+function ownerOf (store, version) {
+  return store.db.select({ ownerId: projects.ownerId }).from(songs)
+    .innerJoin(projects, eq(projects.id, songs.projectId))
+    .where(eq(songs.id, version.songId))
+    .get().ownerId
+}

@@ -1,0 +1,87 @@
+import path from 'node:path'
+import { z } from 'zod'
+import { profileName, RENDITION_STATES } from '../../rules/media.js'
+import { requireVersion } from '../catalog/access.js'
+import { originalPath, versionDir } from '../storage/paths.js'
+import { readStorage } from '../storage/usage.js'
+import { countSegments, segmentName } from './formats.js'
+import { createPreparer } from './preparer.js'
+import { findRendition, requestRendition } from './queries.js'
+
+const CACHE_FOR_GOOD = 'private, max-age=31536000, immutable'
+
+const params = z.object({ id: z.string() })
+
+const audioQuery = z
+  .object({ profile: profileName.optional(), segment: z.string().regex(/^\d+$/, 'Must be a whole number').optional() })
+  .refine(query => query.profile || !query.segment, { path: ['profile'], error: 'A segment needs a profile' })
+
+const renditionShape = z.object({
+  versionId: z.string(),
+  profile: profileName,
+  state: z.enum(RENDITION_STATES),
+  url: z.string().nullable(),
+  bytes: z.int().nullable(),
+  progress: z.number(),
+  segments: z.object({ count: z.int(), frames: z.int(), marginFrames: z.int() }).nullable()
+})
+
+const storageShape = z.object({ userId: z.string(), usedBytes: z.int(), limitBytes: z.int() })
+
+function present (version, rendition) {
+  const { versionId, profile, state, progress, bytes, segmentFrames, marginFrames } = rendition
+  if (state !== 'ready') return { versionId, profile, state, progress, url: null, bytes: null, segments: null }
+  const segments = { count: countSegments(version, rendition), frames: segmentFrames, marginFrames }
+  return { versionId, profile, state, progress, url: `/versions/${versionId}/audio?profile=${profile}`, bytes, segments }
+}
+
+function sendAudio (reply, file) {
+  return reply
+    .header('cache-control', CACHE_FOR_GOOD)
+    .sendFile(path.basename(file), path.dirname(file), { cacheControl: false })
+}
+
+export async function renditionRoutes (app) {
+  const { store } = app
+  const preparer = createPreparer(store, app.log)
+  app.addHook('onListen', async () => preparer.wake())
+  app.addHook('onClose', () => preparer.stop())
+
+  app.post('/versions/:id/renditions', {
+    schema: {
+      summary: 'Ask for a rendition. Repeating it reports progress, or retries one that failed.',
+      tags: ['Audio'],
+      params,
+      body: z.object({ profile: profileName }),
+      response: { 200: renditionShape }
+    }
+  }, async request => {
+    const version = requireVersion(store, request.userId, request.params.id)
+    const rendition = requestRendition(store, version, request.body.profile)
+    if (rendition.state === 'preparing') preparer.wake()
+    return present(version, rendition)
+  })
+
+  app.get('/versions/:id/audio', {
+    schema: {
+      summary: 'One segment of a ready rendition or, without `segment`, the file as delivered. Ranges are supported.',
+      tags: ['Audio'],
+      params,
+      querystring: audioQuery
+    }
+  }, async (request, reply) => {
+    const version = requireVersion(store, request.userId, request.params.id)
+    const { profile, segment } = request.query
+    if (!segment) return sendAudio(reply, originalPath(store, version))
+
+    const rendition = findRendition(store, version.id, profile)
+    if (rendition?.state !== 'ready') throw app.httpErrors.conflict(`The ${profile} profile of this version is not prepared.`)
+    const index = Number(segment)
+    if (index >= countSegments(version, rendition)) throw app.httpErrors.notFound('This version has no such segment.')
+    return sendAudio(reply, path.join(versionDir(store, version.id), rendition.folder, segmentName(rendition, index)))
+  })
+
+  app.get('/account/storage', {
+    schema: { summary: 'The space that your own projects use, and your limit.', tags: ['Audio'], response: { 200: storageShape } }
+  }, async request => readStorage(store, request.userId))
+}

@@ -1,0 +1,26 @@
+import { index, integer, real, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core'
+import { PROFILES, RENDITION_STATES } from '../../rules/media.js'
+import { versions } from '../catalog/tables.js'
+import { flag, owner } from '../database/columns.js'
+
+/**
+ * The rows in the `preparing` state are the work queue, in the order of their ids.
+ * `bytes` is what the owner is charged: the estimate while preparing, then the real size.
+ * A row keeps the layout it was cut with, so it still plays if a later release cuts differently.
+ */
+export const renditions = sqliteTable('renditions', {
+  id: integer().primaryKey({ autoIncrement: true }),
+  versionId: owner(versions),
+  profile: text({ enum: PROFILES }).notNull(),
+  state: text({ enum: RENDITION_STATES }).notNull(),
+  bytes: integer().notNull().default(0),
+  progress: real().notNull().default(0),
+  hasUnreportedFailure: flag(),
+  segmentFrames: integer().notNull(),
+  marginFrames: integer().notNull(),
+  extension: text().notNull(),
+  folder: text()
+}, table => [
+  unique().on(table.versionId, table.profile),
+  index('renditions_by_state').on(table.state)
+])

@@ -1,0 +1,3 @@
+import prettyBytes from 'pretty-bytes'
+
+export const formatBytes = bytes => prettyBytes(bytes)
