@@ -21,7 +21,8 @@ export const comments = sqliteTable('comments', {
   deleted: flag()
 }, table => [
   unique().on(table.songId, table.clientId),
-  index('comments_by_change').on(table.songId, table.updatedAt)
+  index('comments_by_change').on(table.songId, table.updatedAt),
+  index('comments_by_creation').on(table.songId, table.createdAt, table.deleted, table.authorId)
 ])
 
 export const reactions = sqliteTable('reactions', {
@@ -34,4 +35,7 @@ export const readMarkers = sqliteTable('read_markers', {
   userId: owner(users),
   songId: owner(songs),
   lastSeenAt: text().notNull()
-}, table => [primaryKey({ columns: [table.userId, table.songId] })])
+}, table => [
+  primaryKey({ columns: [table.userId, table.songId] }),
+  index('read_markers_by_song').on(table.songId)
+])

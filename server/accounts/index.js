@@ -1,0 +1,2 @@
+export { hashPassword, hashSecret, randomSecret, verifyPassword } from './secrets.js'
+export { addUser, findUser, findUserByEmail, requireUserByEmail, resetPassword } from './users.js'

@@ -1,0 +1,86 @@
+import dayjs from 'dayjs'
+import { and, eq, gt, lte, notInArray } from 'drizzle-orm'
+import { now } from '../database/columns.js'
+import { transact } from '../database/index.js'
+import { publishAccessChange } from '../realtime/events.js'
+import { hashSecret, randomSecret } from './secrets.js'
+import { refreshTokens, signInCodes, signIns } from './tables.js'
+
+export const REFRESH_TOKEN_DAYS = 90
+
+/** @typedef {{ signInId: string, userId: string, refreshToken: string }} Grant */
+
+function grant (store, signIn, parentHash) {
+  const refreshToken = randomSecret()
+  const expiresAt = dayjs().add(REFRESH_TOKEN_DAYS, 'day').toISOString()
+  store.db.insert(refreshTokens).values({ hash: hashSecret(refreshToken), signInId: signIn.id, parentHash, expiresAt }).run()
+  return { signInId: signIn.id, userId: signIn.userId, refreshToken }
+}
+
+function findToken (store, refreshToken) {
+  return store.db.select({ token: refreshTokens, signIn: signIns })
+    .from(refreshTokens)
+    .innerJoin(signIns, eq(signIns.id, refreshTokens.signInId))
+    .where(and(eq(refreshTokens.hash, hashSecret(refreshToken)), gt(refreshTokens.expiresAt, now())))
+    .get()
+}
+
+function forgetExpired ({ db }) {
+  db.delete(refreshTokens).where(lte(refreshTokens.expiresAt, now())).run()
+  db.delete(signIns).where(notInArray(signIns.id, db.select({ id: refreshTokens.signInId }).from(refreshTokens))).run()
+}
+
+function end (store, signIn) {
+  store.db.delete(signIns).where(eq(signIns.id, signIn.id)).run()
+  publishAccessChange(store, signIn.userId)
+}
+
+/** @returns {Grant} */
+export function beginSignIn (store, userId) {
+  return transact(store, () => {
+    forgetExpired(store)
+    return grant(store, store.db.insert(signIns).values({ userId }).returning().get(), null)
+  })
+}
+
+/**
+ * Trades a refresh token for a new one. The reply may be lost, so the old token works until one
+ * that was issued for it is used. Any other token of that sign-in must be a copy, and ends it.
+ *
+ * @returns {Grant | null}
+ */
+export function renewSignIn (store, refreshToken) {
+  return transact(store, () => {
+    const found = findToken(store, refreshToken)
+    if (!found) return null
+
+    const { token, signIn } = found
+    const isRetry = token.hash === signIn.lastUsedHash
+    const isNext = token.parentHash === signIn.lastUsedHash
+    if (!isRetry && !isNext) {
+      end(store, signIn)
+      return null
+    }
+    store.db.update(signIns).set({ lastUsedHash: token.hash }).where(eq(signIns.id, signIn.id)).run()
+    return grant(store, signIn, token.hash)
+  })
+}
+
+export function endSignIn (store, refreshToken) {
+  transact(store, () => {
+    const found = findToken(store, refreshToken)
+    if (found) end(store, found.signIn)
+  })
+}
+
+export function endAllSignIns (store, userId) {
+  transact(store, () => {
+    store.db.delete(signIns).where(eq(signIns.userId, userId)).run()
+    store.db.delete(signInCodes).where(eq(signInCodes.userId, userId)).run()
+    publishAccessChange(store, userId)
+  })
+}
+
+export function isSignedIn (store, signInId) {
+  return Boolean(store.db.select({ id: signIns.id }).from(signIns).where(eq(signIns.id, signInId)).get())
+}

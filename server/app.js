@@ -1,0 +1,70 @@
+import compress from '@fastify/compress'
+import cookie from '@fastify/cookie'
+import sensible from '@fastify/sensible'
+import fastifyStatic from '@fastify/static'
+import websocket from '@fastify/websocket'
+import Fastify from 'fastify'
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod'
+import { authentication } from './accounts/authentication.js'
+import { accountRoutes } from './accounts/routes.js'
+import { catalogRoutes } from './catalog/routes.js'
+import { commentRoutes } from './comments/routes.js'
+import { guestRoutes } from './guest/routes.js'
+import { answerError, answerNotFound } from './http/errors.js'
+import { securityHeaders } from './http/headers.js'
+import { BODY_LIMIT_BYTES, rateLimits, REQUEST_TIMEOUT_MS } from './http/limits.js'
+import { loggerOptions } from './http/logging.js'
+import { previewRoutes } from './http/preview.js'
+import { noContent } from './http/schemas.js'
+import { linkRoutes } from './links/routes.js'
+import { socketRoutes, websocketOptions } from './realtime/routes.js'
+import { renditionRoutes } from './renditions/routes.js'
+
+/** Only these are compressed: audio gains nothing, and the other answers are small or hold secrets. */
+async function compressedRoutes (app) {
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false })
+  app.register(catalogRoutes)
+  app.register(commentRoutes)
+  app.register(previewRoutes)
+}
+
+async function healthRoute (app) {
+  app.get('/health', {
+    config: { public: true },
+    schema: { summary: 'Whether the backend answers', response: noContent }
+  }, async (request, reply) => reply.code(204).send())
+}
+
+/** The whole backend, not yet listening. Its plugins load on `ready`, `listen` or `await`. */
+export function buildApp ({ store, settings }) {
+  const app = Fastify({
+    logger: loggerOptions(settings),
+    trustProxy: settings.trustProxy,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: answerError
+  })
+  app.decorate('store', store)
+  app.decorate('settings', settings)
+  app.setValidatorCompiler(validatorCompiler)
+  app.setSerializerCompiler(serializerCompiler)
+  app.setErrorHandler(answerError)
+  app.setNotFoundHandler(answerNotFound)
+
+  app.register(sensible)
+  app.register(cookie)
+  app.register(fastifyStatic, { root: settings.previewDir, serve: false, suppressWarning: true })
+  app.register(websocket, websocketOptions)
+  app.register(securityHeaders)
+  app.register(authentication)
+  app.register(rateLimits)
+
+  app.register(healthRoute)
+  app.register(accountRoutes)
+  app.register(compressedRoutes)
+  app.register(socketRoutes)
+  app.register(renditionRoutes)
+  app.register(linkRoutes)
+  app.register(guestRoutes)
+  return app
+}

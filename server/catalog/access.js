@@ -1,0 +1,60 @@
+import { and, eq } from 'drizzle-orm'
+import { notFound, Refusal } from '../http/refusal.js'
+import { memberships, projects, songs, versions } from './tables.js'
+
+export const membershipOf = (userId, projectId) => and(eq(memberships.userId, userId), eq(memberships.projectId, projectId))
+
+function findProject (store, userId, projectId) {
+  return store.db.select({ project: projects, role: memberships.role })
+    .from(memberships)
+    .innerJoin(projects, eq(projects.id, memberships.projectId))
+    .where(membershipOf(userId, projectId))
+    .get()
+}
+
+export const isMember = (store, userId, projectId) => Boolean(findProject(store, userId, projectId))
+
+/** The project with the user's `role`. One that does not exist is refused alike, so that apps drop it too. */
+export function requireProject (store, userId, projectId, { ownerOnly = false } = {}) {
+  const found = findProject(store, userId, projectId)
+  if (!found) throw new Refusal(403, 'You are not a member of this project.', { code: 'not_a_member' })
+  if (ownerOnly && found.role !== 'owner') {
+    throw new Refusal(403, "Only the project's owner can do this.", { code: 'owner_only' })
+  }
+  return { ...found.project, role: found.role }
+}
+
+/** The song, whoever asks. */
+export function getSong (store, songId) {
+  const song = store.db.select().from(songs).where(eq(songs.id, songId)).get()
+  if (!song) throw notFound('This song does not exist.')
+  return song
+}
+
+export function requireSong (store, userId, songId) {
+  const song = getSong(store, songId)
+  requireProject(store, userId, song.projectId)
+  return song
+}
+
+/** The version with its `projectId`, whoever asks, deleted or not. */
+export function getVersion (store, versionId) {
+  const found = store.db.select({ version: versions, projectId: songs.projectId })
+    .from(versions)
+    .innerJoin(songs, eq(songs.id, versions.songId))
+    .where(eq(versions.id, versionId))
+    .get()
+  if (!found) throw notFound('This version does not exist.')
+  return { ...found.version, projectId: found.projectId }
+}
+
+export function refuseIfDeleted (version) {
+  if (version.deletedAt) throw notFound(`Version ${version.label} has been deleted.`)
+}
+
+export function requireVersion (store, userId, versionId) {
+  const version = getVersion(store, versionId)
+  requireProject(store, userId, version.projectId)
+  refuseIfDeleted(version)
+  return version
+}

@@ -1,0 +1,80 @@
+import { and, count, desc, eq, getTableColumns, gt, isNull, ne, or, sql } from 'drizzle-orm'
+import { comments, readMarkers } from '../comments/tables.js'
+import { groupBy } from '../database/group-by.js'
+import { memberships, projects, songs, versions } from './tables.js'
+
+function latestVerdict ({ db }) {
+  const verdict = db.select({ verdict: versions.verdict })
+    .from(versions)
+    .where(and(eq(versions.songId, songs.id), isNull(versions.deletedAt)))
+    .orderBy(desc(versions.ordinal))
+    .limit(1)
+  return sql`${verdict}`
+}
+
+function newCommentCount ({ db }, userId) {
+  const unseen = db.select({ count: count() })
+    .from(comments)
+    .where(and(
+      eq(comments.songId, songs.id),
+      gt(comments.createdAt, sql`coalesce(${readMarkers.lastSeenAt}, '')`),
+      eq(comments.deleted, false),
+      or(isNull(comments.authorId), ne(comments.authorId, userId))
+    ))
+  return sql`${unseen}`
+}
+
+/** The songs that a user may see, in order, each with what the counts are made from. */
+function selectSongs (store, userId, filter) {
+  return store.db
+    .select({ ...getTableColumns(songs), verdict: latestVerdict(store), newCommentCount: newCommentCount(store, userId) })
+    .from(memberships)
+    .innerJoin(songs, eq(songs.projectId, memberships.projectId))
+    .leftJoin(readMarkers, and(eq(readMarkers.songId, songs.id), eq(readMarkers.userId, userId)))
+    .where(and(eq(memberships.userId, userId), filter))
+    .orderBy(songs.position)
+    .all()
+}
+
+function selectVersions (store, projectId) {
+  return store.db.select(getTableColumns(versions))
+    .from(versions)
+    .innerJoin(songs, eq(songs.id, versions.songId))
+    .where(and(eq(songs.projectId, projectId), isNull(versions.deletedAt)))
+    .orderBy(versions.ordinal)
+    .all()
+}
+
+function summarize (project, projectSongs) {
+  const countOf = verdict => projectSongs.filter(song => song.verdict === verdict).length
+  return {
+    ...project,
+    newCommentCount: projectSongs.reduce((sum, song) => sum + song.newCommentCount, 0),
+    songCount: projectSongs.length,
+    approvedCount: countOf('approved'),
+    openCount: countOf('open'),
+    changesRequestedCount: countOf('changes_requested')
+  }
+}
+
+/** A user's projects, the most recently changed first. */
+export function listProjects (store, userId) {
+  const songsOf = groupBy(selectSongs(store, userId), 'projectId')
+  return store.db.select({ ...getTableColumns(projects), role: memberships.role })
+    .from(memberships)
+    .innerJoin(projects, eq(projects.id, memberships.projectId))
+    .where(eq(memberships.userId, userId))
+    .orderBy(desc(projects.updatedAt), projects.title)
+    .all()
+    .map(project => summarize(project, songsOf(project.id)))
+}
+
+/** Adds the counts, songs and versions to a project that `requireProject` gave. */
+export function describeProject (store, userId, project) {
+  const projectSongs = selectSongs(store, userId, eq(memberships.projectId, project.id))
+  const versionsOf = groupBy(selectVersions(store, project.id), 'songId')
+  return {
+    ...summarize(project, projectSongs),
+    songs: projectSongs.map(song => ({ ...song, versions: versionsOf(song.id) }))
+  }
+}

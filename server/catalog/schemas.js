@@ -1,0 +1,45 @@
+import { z } from 'zod'
+import { time } from '../http/schemas.js'
+
+export const VERDICTS = ['open', 'approved', 'changes_requested']
+
+export const verdictSchema = z.enum(VERDICTS, `A verdict is one of ${VERDICTS.join(', ')}.`)
+
+const versionSchema = z.object({
+  id: z.string(),
+  songId: z.string(),
+  label: z.string(),
+  durationMs: z.int(),
+  frames: z.int().describe('The length at 48 kHz'),
+  sampleRate: z.int().describe('Of the delivered file'),
+  createdAt: time,
+  verdict: verdictSchema,
+  verdictAt: time.nullable(),
+  waveformPeaks: z.array(z.number()).describe("Peaks at true level, spread evenly over this version's length")
+}).meta({ title: 'Version' })
+
+const songSchema = z.object({
+  id: z.string(),
+  projectId: z.string(),
+  position: z.int().describe('From 1'),
+  title: z.string(),
+  gapAfterMs: z.int(),
+  newCommentCount: z.int(),
+  versions: z.array(versionSchema).describe('Oldest first, without deleted ones')
+}).meta({ title: 'Song' })
+
+export const projectSummarySchema = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  title: z.string(),
+  type: z.enum(['single', 'album']),
+  updatedAt: time,
+  role: z.enum(['owner', 'collaborator']).describe("The caller's"),
+  newCommentCount: z.int().describe("Comments by others, made after the caller's read markers"),
+  songCount: z.int(),
+  approvedCount: z.int().describe('Songs whose latest version is approved'),
+  openCount: z.int(),
+  changesRequestedCount: z.int()
+}).meta({ title: 'ProjectSummary' })
+
+export const projectSchema = projectSummarySchema.extend({ songs: z.array(songSchema) }).meta({ title: 'Project' })

@@ -1,0 +1,50 @@
+import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm'
+import { users } from '../accounts/tables.js'
+import { versions } from '../catalog/tables.js'
+import { groupBy } from '../database/group-by.js'
+import { notFound } from '../http/refusal.js'
+import { comments, reactions } from './tables.js'
+
+const columns = {
+  ...getTableColumns(comments),
+  authorName: sql`coalesce(${users.displayName}, ${comments.guestName})`,
+  versionLabel: versions.label
+}
+
+function selectComments ({ db }, filter) {
+  const rows = db.select(columns)
+    .from(comments)
+    .leftJoin(users, eq(users.id, comments.authorId))
+    .leftJoin(versions, eq(versions.id, comments.versionId))
+    .where(filter)
+    .orderBy(comments.createdAt)
+    .all()
+  const reactionRows = db.select(getTableColumns(reactions))
+    .from(reactions)
+    .innerJoin(comments, eq(comments.id, reactions.commentId))
+    .where(filter)
+    .all()
+
+  const reactionsOf = groupBy(reactionRows, 'commentId')
+  for (const row of rows) row.reactions = reactionsOf(row.id).map(({ userId, emoji }) => ({ userId, emoji }))
+  return rows
+}
+
+/** A song's comments, oldest first. With `since`, only those created or changed at or after that time. */
+export function listComments (store, songId, since) {
+  return selectComments(store, and(eq(comments.songId, songId), since ? gte(comments.updatedAt, since) : undefined))
+}
+
+export function findComment (store, id) {
+  return selectComments(store, eq(comments.id, id))[0] ?? null
+}
+
+export function getComment (store, id) {
+  const comment = findComment(store, id)
+  if (!comment) throw notFound('This comment does not exist.')
+  return comment
+}
+
+export function findByClientId (store, songId, clientId) {
+  return selectComments(store, and(eq(comments.songId, songId), eq(comments.clientId, clientId)))[0] ?? null
+}

@@ -1,0 +1,76 @@
+import { z } from 'zod'
+import { requireProject, requireSong } from '../catalog/access.js'
+import { RATES } from '../http/limits.js'
+import { givenTime, identifier, idParams } from '../http/schemas.js'
+import { createComment, editComment, setReaction } from './changes.js'
+import { getComment, listComments } from './queries.js'
+import { advanceReadMarker, listReadMarkers } from './read-markers.js'
+import { commentSchema, emoji, newCommentSchema, readMarkerSchema } from './schemas.js'
+
+const config = { rateLimit: RATES.writes }
+const response = { 200: commentSchema }
+
+export async function commentRoutes (app) {
+  const { store } = app
+
+  async function membersOnly ({ userId, params }) {
+    requireProject(store, userId, getComment(store, params.id).projectId)
+  }
+
+  app.get('/songs/:id/comments', {
+    schema: {
+      summary: "A song's comments, oldest first",
+      params: idParams,
+      querystring: z.object({ since: givenTime.optional().describe('Only what was created or changed at or after this time') }),
+      response: { 200: z.array(commentSchema) }
+    }
+  }, async ({ userId, params, query }) => listComments(store, requireSong(store, userId, params.id).id, query.since))
+
+  app.post('/comments', {
+    config,
+    schema: {
+      summary: 'Post a comment or a reply',
+      description: 'Repeating a `clientId` answers with the comment that was saved the first time.',
+      body: newCommentSchema,
+      response
+    }
+  }, async ({ userId, body }) => {
+    requireSong(store, userId, body.songId)
+    return createComment(store, { ...body, authorId: userId })
+  })
+
+  app.patch('/comments/:id', {
+    config,
+    preHandler: membersOnly,
+    schema: { summary: 'Edit your own comment', params: idParams, body: newCommentSchema.pick({ body: true }), response }
+  }, async ({ userId, params, body }) => editComment(store, { id: params.id, userId, body: body.body }))
+
+  app.post('/comments/:id/reactions', {
+    config,
+    preHandler: membersOnly,
+    schema: { summary: 'Add a reaction; repeating it is safe', params: idParams, body: z.object({ emoji }), response }
+  }, async ({ userId, params, body }) => setReaction(store, { id: params.id, userId, emoji: body.emoji, on: true }))
+
+  app.delete('/comments/:id/reactions/:emoji', {
+    config,
+    preHandler: membersOnly,
+    schema: { summary: 'Remove a reaction; repeating it is safe', params: idParams.extend({ emoji }), response }
+  }, async ({ userId, params }) => setReaction(store, { id: params.id, userId, emoji: params.emoji, on: false }))
+
+  app.put('/read-markers', {
+    config,
+    schema: {
+      summary: "Mark a song's comments as seen",
+      description: "Send the `createdAt` of the newest comment seen. A marker only moves forward, and never past the server's time.",
+      body: z.object({ songId: identifier, lastSeenAt: givenTime }),
+      response: { 200: readMarkerSchema }
+    }
+  }, async ({ userId, body }) => {
+    requireSong(store, userId, body.songId)
+    return advanceReadMarker(store, { ...body, userId })
+  })
+
+  app.get('/projects/:id/read-markers', {
+    schema: { summary: 'Your read markers in a project', params: idParams, response: { 200: z.array(readMarkerSchema) } }
+  }, async ({ userId, params }) => listReadMarkers(store, userId, requireProject(store, userId, params.id).id))
+}

@@ -1,0 +1,41 @@
+import { idParams } from '../http/schemas.js'
+import { Audience } from './audience.js'
+import { attend } from './connection.js'
+import { ACCESS_CHANGED, followEvents } from './events.js'
+import { CLOSE, SOCKET_LIMITS } from './protocol.js'
+
+const CLOSE_TIMEOUT_MS = 2000
+
+export const websocketOptions = {
+  options: { maxPayload: SOCKET_LIMITS.messageBytes, closeTimeout: CLOSE_TIMEOUT_MS },
+  // ws has already begun to close the socket, with a code that names the client's mistake.
+  errorHandler: (error, socket, request) => request.log.info({ err: error }, 'socket refused'),
+  async preClose () {
+    this.websocketServer.clients.forEach(socket => socket.close(CLOSE.goingAway, 'The server is stopping.'))
+    this.websocketServer.close()
+  }
+}
+
+export async function socketRoutes (app) {
+  const { store, accessTokens } = app
+  const limits = { ...SOCKET_LIMITS, ...app.settings.socketLimits }
+  const audience = new Audience(store, limits)
+
+  const stopFollowing = followEvents(store, {
+    onEvent (projectId, event) {
+      if (event.type === ACCESS_CHANGED) audience.recheck(event.userId)
+      else audience.broadcast(projectId, event)
+    },
+    onError: error => app.log.error({ err: error }, 'reading the outbox failed')
+  })
+  app.addHook('onClose', async () => stopFollowing())
+
+  // The token comes as the first message, because an address would end up in logs.
+  app.get('/projects/:id/socket', {
+    websocket: true,
+    config: { public: true },
+    schema: { params: idParams }
+  }, (socket, request) => {
+    attend(socket, { projectId: request.params.id, audience, accessTokens, limits, log: request.log })
+  })
+}

@@ -1,0 +1,10 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { timestamp } from '../database/columns.js'
+
+/** Events on their way to the sockets. One without a project is for the backend itself. */
+export const outbox = sqliteTable('outbox', {
+  id: integer().primaryKey({ autoIncrement: true }),
+  projectId: text(),
+  event: text({ mode: 'json' }).notNull(),
+  createdAt: timestamp()
+})
