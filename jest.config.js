@@ -16,14 +16,14 @@ const shared = {
   transform: { '\\.[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
-  testEnvironment: 'node'
+  testEnvironment: '<rootDir>/test/support/jest-environment.js'
 }
 
 const onPhone = platform => ({
   ...reactNativePreset,
   ...shared,
   haste: { ...reactNativePreset.haste, defaultPlatform: platform },
-  transform: { ...reactNativePreset.transform, ...shared.transform },
+  transform: { ...shared.transform, '\\.(png|m4a)$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] }
 })
 
