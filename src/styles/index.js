@@ -1,3 +1,3 @@
 export { colors } from './colors'
 export { sizes, space } from './space'
-export { type, withTextSize } from './type'
+export { limitGrowth, type, withTextSize } from './type'

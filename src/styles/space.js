@@ -11,5 +11,6 @@ export const sizes = {
   line: 1,
   radius: 3,
   pill: 999,
-  column: 430
+  column: 430,
+  tallScreen: 700
 }

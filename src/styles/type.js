@@ -30,3 +30,10 @@ export const type = {
   clock: face(16, 22, '400', monospace),
   time: face(13, 18, '400', monospace)
 }
+
+/** The browser's counterpart of `maxFontSizeMultiplier`, as a style. */
+export function limitGrowth ({ fontSize, lineHeight }, multiplier) {
+  if (!isBrowser || !multiplier) return null
+  const limit = length => `min(${length}, ${parseFloat(length) * POINTS_PER_REM * multiplier}px)`
+  return { fontSize: limit(fontSize), lineHeight: limit(lineHeight) }
+}

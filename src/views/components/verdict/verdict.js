@@ -11,14 +11,14 @@ export const VERDICTS = {
 }
 
 /** A verdict as an icon and a word, after the version's `label` if one is given. */
-export function Verdict ({ verdict, label, style }) {
+export function Verdict ({ verdict, label, style, ...lettering }) {
   const { word, icon, tone } = VERDICTS[verdict]
 
   return (
     <View style={[styles.verdict, style]}>
       {Boolean(label) && <Text variant='caption' tone='secondary'>{label}</Text>}
       <Icon path={icon} size={sizes.inlineIcon} tone={tone} />
-      <Text variant={verdict === 'open' ? 'caption' : 'tag'} tone={tone} numberOfLines={1} style={styles.word}>{word}</Text>
+      <Text variant={verdict === 'open' ? 'caption' : 'tag'} tone={tone} numberOfLines={1} style={styles.word} {...lettering}>{word}</Text>
     </View>
   )
 }

@@ -1,0 +1,2 @@
+export { CommentMarkers } from './comment-markers'
+export { mergeMarkers, targetOf } from './merge-markers'

@@ -1,0 +1,1 @@
+export { PinnedComment } from './pinned-comment'

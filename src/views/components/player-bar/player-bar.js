@@ -1,0 +1,85 @@
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSelector } from 'react-redux'
+import { useNavigate } from 'react-router-native'
+import { PlayButton } from '@components/play-button'
+import { PositionReadout } from '@components/position-readout'
+import { Text } from '@components/text'
+import { Touchable } from '@components/touchable'
+import { placeOf } from '@components/waveform'
+import { selectCurrentSong, selectPlayback, selectPositionMs } from '@core/playback'
+import { selectProject } from '@core/projects'
+import { colors, sizes, space } from '@styles'
+
+const PROGRESS_STEPS = 400
+const PROGRESS_HEIGHT = 3
+const lettering = { numberOfLines: 1, maxFontSizeMultiplier: 1.5 }
+
+function selectProgress (state) {
+  const axis = { width: PROGRESS_STEPS, durationMs: selectPlayback(state).durationMs }
+  return Math.round(placeOf(selectPositionMs(state), axis)) / PROGRESS_STEPS
+}
+
+function Progress () {
+  const progress = useSelector(selectProgress)
+
+  return (
+    <View style={styles.track}>
+      <View style={[styles.played, { transform: [{ scaleX: progress }] }]} />
+    </View>
+  )
+}
+
+function NowPlaying ({ song }) {
+  const navigate = useNavigate()
+  const { mode, versionId, isBuffering, error } = useSelector(selectPlayback)
+  const projectTitle = useSelector(state => selectProject(state, song.projectId)?.title)
+
+  const isSeam = mode === 'transitions'
+  const destination = isSeam ? `/projects/${song.projectId}/transitions` : '/player'
+  const version = song.versions.find(({ id }) => id === versionId)
+  const source = [isSeam && 'Transitions', version && `Version ${version.label}`, projectTitle].filter(Boolean).join(' · ')
+  const detail = error ?? (isBuffering ? 'Buffering…' : source)
+
+  return (
+    <View role='region' aria-label='Now playing'>
+      <Progress />
+      <View style={styles.controls}>
+        <Touchable
+          aria-label={`Open ${isSeam ? 'Transitions' : 'the player'}: ${song.title}, ${detail}`}
+          testID='player-bar'
+          onPress={() => navigate(destination)}
+          style={styles.song}
+        >
+          <View style={styles.words}>
+            <Text {...lettering}>{song.title}</Text>
+            <Text variant='caption' tone={error ? 'error' : 'secondary'} {...lettering}>{detail}</Text>
+          </View>
+          <PositionReadout variant='time' tone='secondary' testIDPrefix='bar-' {...lettering} />
+        </Touchable>
+        <PlayButton testIDPrefix='bar-' />
+      </View>
+    </View>
+  )
+}
+
+/** Sits under a page and keeps it clear of the home bar, also when there is no song to show. */
+export function PlayerBar () {
+  const insets = useSafeAreaInsets()
+  const song = useSelector(selectCurrentSong)
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {song?.versions.length > 0 && <NowPlaying song={song} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.page },
+  track: { height: PROGRESS_HEIGHT, backgroundColor: colors.divider },
+  played: { flex: 1, transformOrigin: 'left', backgroundColor: colors.graphic },
+  controls: { flexDirection: 'row', alignItems: 'center', paddingRight: space.lg },
+  song: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: sizes.row, paddingLeft: space.lg, paddingRight: space.md },
+  words: { flex: 1 }
+})

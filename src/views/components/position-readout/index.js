@@ -1,0 +1,1 @@
+export { PositionReadout } from './position-readout'

@@ -1,0 +1,1 @@
+export { VersionButtons } from './version-buttons'

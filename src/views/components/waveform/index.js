@@ -1,0 +1,2 @@
+export { placeOf } from './time-axis'
+export { Waveform } from './waveform'

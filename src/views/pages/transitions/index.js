@@ -1,0 +1,1 @@
+export { TransitionsPage } from './transitions'
