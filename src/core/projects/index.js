@@ -1,6 +1,6 @@
 export { loadProject, projectsSaga } from './sagas'
 export {
-  selectIsProjectLost,
+  selectLostProjects,
   selectOpenProjectId,
   selectProject,
   selectProjects,

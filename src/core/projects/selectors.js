@@ -21,7 +21,10 @@ export const selectSong = (state, songId) => selectSongsById(state).get(songId) 
 
 export const selectOpenProjectId = state => state.projects.openProjectId
 
-export const selectIsProjectLost = (state, projectId) => projectId in state.projects.lost
+/** An object whose keys are the projects that the user has been removed from. */
+export const selectLostProjects = state => state.projects.lost
+
+export const selectIsProjectLost = (state, projectId) => projectId in selectLostProjects(state)
 
 /** `{ isPulled, error }` of a project's last refresh, or of the list's. */
 export const selectRefresh = (state, projectId) => state.projects.refreshes[refreshKey(projectId)] ?? NOT_REFRESHED

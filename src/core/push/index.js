@@ -1,0 +1,1 @@
+export { pushSaga } from './sagas'

@@ -1,0 +1,67 @@
+import { createAction } from '@reduxjs/toolkit'
+import { call, fork, getContext, put, select, take, takeEvery } from 'redux-saga/effects'
+
+import { watchSource } from '@core/backend'
+import { commentsActions, selectSheetSongId, selectStampedThreads } from '@core/comments'
+import { playbackActions } from '@core/playback'
+import { projectsActions, selectSong } from '@core/projects'
+import { selectNotificationsOn } from '@core/settings'
+import { readStored, writeStored } from '@core/stored'
+import { toastsActions } from '@core/toasts'
+
+import { createLocalPushService } from './local-push-service'
+
+const ASKED = 'notification-permission-asked'
+const PREVIEW_CHARACTERS = 80
+
+const alertOpened = createAction('push/alertOpened')
+
+function * askOnFirstProject (service) {
+  do {
+    yield take(projectsActions.opened.type)
+  } while (!(yield select(selectNotificationsOn)))
+
+  if (yield call(readStored, ASKED)) return
+  // Alerts inside the app work whatever the answer is.
+  yield service.requestPermission().catch(() => false)
+  yield call(writeStored, ASKED, true)
+}
+
+function preview (body) {
+  const characters = Array.from(body.replace(/\s+/g, ' '))
+  return characters.slice(0, PREVIEW_CHARACTERS).join('') + (characters.length > PREVIEW_CHARACTERS ? '…' : '')
+}
+
+function * alert ({ comment }) {
+  const isBeingRead = comment.songId === (yield select(selectSheetSongId))
+  if (isBeingRead || !(yield select(selectNotificationsOn))) return
+
+  const song = yield select(selectSong, comment.songId)
+  const source = song ? `${comment.authorName} on ${song.title}` : comment.authorName
+  yield put(toastsActions.show({
+    text: `${source}: ${preview(comment.body)}`,
+    action: { label: 'Open', dispatch: alertOpened({ comment }), navigateTo: '/player' }
+  }))
+}
+
+/** A comment with no moment, of its own or in its thread, opens in its song's sheet. */
+function * openAlert ({ payload: { comment } }) {
+  const { key, projectId, songId, parentId, timestampMs } = comment
+  const stamped = yield select(selectStampedThreads, songId)
+  const isInStampedThread = parentId !== null && stamped.some(thread => thread.id === parentId)
+  if (timestampMs !== null || isInStampedThread) {
+    yield put(commentsActions.goTo({ key }))
+    return
+  }
+  yield put(playbackActions.openSong({ projectId, songId }))
+  yield put(commentsActions.sheetOpened({ songId }))
+}
+
+export function * pushSaga () {
+  const { notifications } = yield getContext('device')
+  const service = createLocalPushService(notifications)
+  yield fork(askOnFirstProject, service)
+  yield takeEvery(commentsActions.arrived.type, ({ payload }) => service.deliver(payload))
+  yield takeEvery(watchSource(service.onMessage), alert)
+  yield takeEvery(alertOpened.type, openAlert)
+}

@@ -1,0 +1,1 @@
+export { describeApprovals, describeNew, NewBadge, TYPE_NAMES } from './project-badges'

@@ -1,0 +1,1 @@
+export { RefreshingList } from './refreshing-list'

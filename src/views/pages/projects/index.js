@@ -1,0 +1,1 @@
+export { ProjectsPage } from './projects'

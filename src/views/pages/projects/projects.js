@@ -1,0 +1,35 @@
+import { mdiCogOutline, mdiFolderMusicOutline } from '@mdi/js'
+import { useSelector } from 'react-redux'
+import { useNavigate } from 'react-router-native'
+
+import { IconButton } from '@components/icon-button'
+import { OfflineBanner } from '@components/offline-banner'
+import { RefreshingList } from '@components/refreshing-list'
+import { selectProjects, selectProjectsStatus } from '@core/projects'
+import { Page } from '@layouts/page'
+
+import { ProjectRow } from './project-row'
+
+const EMPTY = {
+  icon: mdiFolderMusicOutline,
+  text: 'No projects yet. Projects you create or are invited to on the website appear here.'
+}
+
+const renderProject = ({ item }) => <ProjectRow project={item} />
+
+export function ProjectsPage () {
+  const navigate = useNavigate()
+  const projects = useSelector(selectProjects)
+  const isListed = useSelector(state => selectProjectsStatus(state) === 'ready')
+
+  return (
+    <Page
+      title='Projects'
+      testID='page-projects'
+      actions={<IconButton icon={mdiCogOutline} label='Settings' testID='open-settings' onPress={() => navigate('/settings')} />}
+    >
+      <OfflineBanner />
+      <RefreshingList testID='projects' data={isListed ? projects : null} empty={EMPTY} renderItem={renderProject} />
+    </Page>
+  )
+}
