@@ -8,9 +8,9 @@ const PEAK_STEPS = 1000
 const MOST_BLOCKS = 2 ** 15
 
 /** Decodes a probed file to the end. `onFrames` gets the count so far, and may throw to stop. */
-export async function measure (source, { signal, onFrames }) {
+export async function measure (source, onFrames) {
   const envelope = new Envelope()
-  for await (const window of windows(decode(source, { signal }), { frames: PLAYBACK_RATE })) {
+  for await (const window of windows(decode(source), { frames: PLAYBACK_RATE })) {
     envelope.add(new Float32Array(window.buffer, window.byteOffset, window.length / Float32Array.BYTES_PER_ELEMENT))
     onFrames(envelope.sampleCount / CHANNELS)
   }

@@ -1,8 +1,7 @@
-import { eq } from 'drizzle-orm'
 import { PLAYBACK_RATE, VERSION_LABELS } from '../../rules/media.js'
+import { touchProject } from '../catalog/changes.js'
 import { memberships, projects, songs, versions } from '../catalog/tables.js'
-import { now } from '../database/columns.js'
-import { publish } from '../realtime/events.js'
+import { transact } from '../database/index.js'
 import { keep } from '../storage/loose-folders.js'
 import { versionFolder } from '../storage/paths.js'
 import { planImport } from './plan.js'
@@ -13,7 +12,7 @@ import { naturalOrder } from './scan.js'
  * The plan is made again under the write lock, as another import may have finished meanwhile.
  */
 export function commitImport (store, { ownerId, delivery, staged }) {
-  return store.db.transaction(() => {
+  return transact(store, () => {
     const plan = planImport(store, ownerId, delivery)
     const projectId = plan.project?.id ?? createProject(store, ownerId, delivery)
     const songIds = placeSongs(store, projectId, plan)
@@ -22,14 +21,9 @@ export function commitImport (store, { ownerId, delivery, staged }) {
       return { ...version, song: song.name, file: file.shownAs }
     }))
 
-    if (added.length > 0 || plan.songs.some(song => song.name !== song.stored.sourceName)) announceChange(store, projectId)
+    if (added.length > 0 || plan.songs.some(song => song.name !== song.stored.sourceName)) touchProject(store, projectId)
     return { projectId, added }
-  }, { behavior: 'immediate' })
-}
-
-export function announceChange (store, projectId) {
-  store.db.update(projects).set({ updatedAt: now() }).where(eq(projects.id, projectId)).run()
-  publish(store, projectId, { type: 'project.changed' })
+  })
 }
 
 function createProject (store, ownerId, { title, type }) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { findUserByEmail } from '../accounts/index.js'
+import { requireUserByEmail } from '../accounts/index.js'
 import { AudioError } from '../audio/audio-error.js'
 import { checkFfmpeg, inJobSlot } from '../audio/ffmpeg.js'
 import { discardUnlessKept, sweepAbandoned } from '../storage/loose-folders.js'
@@ -11,12 +11,11 @@ import { checkFile, hashFile, stageFile } from './stage.js'
 
 /**
  * Adds what is new in a folder of mixes to the owner's project of that name: all of it, or nothing.
- * `onProgress` gets `{ file, progress }` for each new file as it is read, ending with a progress of 1.
+ * `onProgress` gets `{ file, fileCount, progress }` for each new file as it is read, ending with a progress of 1.
  * Resolves to `{ projectId, title, type, added, unchangedCount, passedOver }`.
  */
 export async function importFolder (store, { folder, ownerEmail, onProgress = () => {} }) {
-  const owner = findUserByEmail(store, ownerEmail)
-  if (!owner) throw new Error(`There is no user with the email ${ownerEmail}.`)
+  const owner = requireUserByEmail(store, ownerEmail)
   const [delivery] = await Promise.all([scanFolder(folder), checkFfmpeg(), sweepAbandoned(store)])
 
   const files = delivery.songs.flatMap(song => song.files)

@@ -1,8 +1,9 @@
 import { and, eq, getTableColumns } from 'drizzle-orm'
+import prettyBytes from 'pretty-bytes'
 import { VERSION_LABELS } from '../../rules/media.js'
 import { projects, songs, versions } from '../catalog/tables.js'
+import { groupBy } from '../database/group-by.js'
 import { freeBytes } from '../storage/usage.js'
-import { formatBytes } from '../storage/sizes.js'
 
 /**
  * Compares a hashed delivery with what the owner has, and throws if the difference cannot be added.
@@ -34,8 +35,9 @@ function readSongs (store, projectId) {
     .innerJoin(songs, eq(songs.id, songId))
     .where(eq(songs.projectId, projectId))
     .all()
+  const versionsOf = groupBy(rows, 'songId')
   return store.db.select().from(songs).where(eq(songs.projectId, projectId)).all()
-    .map(song => ({ ...song, versions: rows.filter(row => row.songId === song.id) }))
+    .map(song => ({ ...song, versions: versionsOf(song.id) }))
 }
 
 /** A subfolder with a new name is an old song if that song's folder is gone and its audio is here. */
@@ -64,7 +66,7 @@ function checkRoom (store, ownerId, files) {
   const needed = files.reduce((sum, file) => sum + file.bytes, 0)
   const free = Math.max(0, freeBytes(store, ownerId))
   if (needed > free) {
-    throw new Error(`The new files need ${formatBytes(needed)}, and the owner's account has ${formatBytes(free)} free. ` +
+    throw new Error(`The new files need ${prettyBytes(needed)}, and the owner's account has ${prettyBytes(free)} free. ` +
       'Delete versions, or raise the storage limit.')
   }
 }

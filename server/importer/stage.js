@@ -2,10 +2,10 @@ import { createHash } from 'node:crypto'
 import { createReadStream, createWriteStream } from 'node:fs'
 import { stat } from 'node:fs/promises'
 import { pipeline } from 'node:stream/promises'
+import prettyBytes from 'pretty-bytes'
 import { AudioError } from '../audio/audio-error.js'
 import { createLoose } from '../storage/loose-folders.js'
 import { originalPath, versionFolder } from '../storage/paths.js'
-import { formatBytes } from '../storage/sizes.js'
 import { inspectAudio } from './inspect.js'
 import { isSupported } from './scan.js'
 
@@ -19,7 +19,7 @@ export async function checkFile (file) {
   if (!details.isFile()) throw new AudioError('is not a regular file')
   if (details.size === 0) throw new AudioError('is empty')
   if (details.size > MAX_FILE_BYTES) {
-    throw new AudioError(`is ${formatBytes(details.size)}, and the limit is ${formatBytes(MAX_FILE_BYTES)}`)
+    throw new AudioError(`is ${prettyBytes(details.size)}, and the limit is ${prettyBytes(MAX_FILE_BYTES)}`)
   }
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import path from 'node:path'
 import { checkFfmpeg } from '../audio/ffmpeg.js'
 import { probe } from '../audio/probe.js'
+import { transact } from '../database/index.js'
 import { createLoose, discardUnlessKept, keep, sweepAbandoned } from '../storage/loose-folders.js'
 import { originalPath, versionFolder } from '../storage/paths.js'
 import { cutSegments } from './cut-segments.js'
@@ -61,10 +62,10 @@ async function prepare (store, { rendition, version }, signal) {
       signal,
       onProgress: progress => update({ progress })
     })
-    store.db.transaction(() => {
+    transact(store, () => {
       update({ state: 'ready', progress: 1, bytes, folder: folderName })
       keep(store, folder)
-    }, { behavior: 'immediate' })
+    })
   } finally {
     await discardUnlessKept(store, folder)
   }

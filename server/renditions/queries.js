@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm'
 import { projects, songs, versions } from '../catalog/tables.js'
+import { transact } from '../database/index.js'
 import { freeBytes } from '../storage/usage.js'
 import { estimateBytes, layoutFor } from './formats.js'
 import { renditions } from './tables.js'
@@ -22,7 +23,7 @@ export function requestRendition (store, version, profile) {
     return known
   }
 
-  return store.db.transaction(() => {
+  return transact(store, () => {
     // A retry gets a new id, and so joins the back of the queue.
     if (known) store.db.delete(renditions).where(eq(renditions.id, known.id)).run()
     const layout = layoutFor(version, profile)
@@ -30,7 +31,7 @@ export function requestRendition (store, version, profile) {
     const fits = bytes <= freeBytes(store, ownerOf(store, version))
     const outcome = fits ? { state: 'preparing', bytes } : { state: 'failed_quota' }
     return store.db.insert(renditions).values({ versionId: version.id, profile, ...layout, ...outcome }).returning().get()
-  }, { behavior: 'immediate' })
+  })
 }
 
 /** The oldest request that is not finished, as `{ rendition, version }`. */

@@ -2,6 +2,8 @@ import path from 'node:path'
 import { z } from 'zod'
 import { profileName, RENDITION_STATES } from '../../rules/media.js'
 import { requireVersion } from '../catalog/access.js'
+import { notFound, Refusal } from '../http/refusal.js'
+import { idParams } from '../http/schemas.js'
 import { originalPath, versionDir } from '../storage/paths.js'
 import { readStorage } from '../storage/usage.js'
 import { countSegments, segmentName } from './formats.js'
@@ -10,11 +12,9 @@ import { findRendition, requestRendition } from './queries.js'
 
 const CACHE_FOR_GOOD = 'private, max-age=31536000, immutable'
 
-const params = z.object({ id: z.string() })
-
 const audioQuery = z
-  .object({ profile: profileName.optional(), segment: z.string().regex(/^\d+$/, 'Must be a whole number').optional() })
-  .refine(query => query.profile || !query.segment, { path: ['profile'], error: 'A segment needs a profile' })
+  .object({ profile: profileName.optional(), segment: z.string().regex(/^\d+$/, 'A segment is a whole number, from 0.').optional() })
+  .refine(query => query.profile || !query.segment, { path: ['profile'], error: 'A segment needs a profile.' })
 
 const renditionShape = z.object({
   versionId: z.string(),
@@ -22,9 +22,10 @@ const renditionShape = z.object({
   state: z.enum(RENDITION_STATES),
   url: z.string().nullable(),
   bytes: z.int().nullable(),
-  progress: z.number(),
+  progress: z.number().describe('From 0 to 1'),
   segments: z.object({ count: z.int(), frames: z.int(), marginFrames: z.int() }).nullable()
-})
+    .describe('Each decodes to stereo at 48 kHz: a margin, `frames` frames (fewer in the last), and a margin')
+}).meta({ title: 'Rendition' })
 
 const storageShape = z.object({ userId: z.string(), usedBytes: z.int(), limitBytes: z.int() })
 
@@ -49,9 +50,9 @@ export async function renditionRoutes (app) {
 
   app.post('/versions/:id/renditions', {
     schema: {
-      summary: 'Ask for a rendition. Repeating it reports progress, or retries one that failed.',
-      tags: ['Audio'],
-      params,
+      summary: 'Ask for a rendition',
+      description: 'Repeating it reports progress. After it has reported `failed` or `failed_quota`, the next one tries again.',
+      params: idParams,
       body: z.object({ profile: profileName }),
       response: { 200: renditionShape }
     }
@@ -64,9 +65,9 @@ export async function renditionRoutes (app) {
 
   app.get('/versions/:id/audio', {
     schema: {
-      summary: 'One segment of a ready rendition or, without `segment`, the file as delivered. Ranges are supported.',
-      tags: ['Audio'],
-      params,
+      summary: "A version's audio",
+      description: 'One segment of a ready rendition or, without `segment`, the file as delivered. Ranges are supported.',
+      params: idParams,
       querystring: audioQuery
     }
   }, async (request, reply) => {
@@ -75,13 +76,13 @@ export async function renditionRoutes (app) {
     if (!segment) return sendAudio(reply, originalPath(store, version))
 
     const rendition = findRendition(store, version.id, profile)
-    if (rendition?.state !== 'ready') throw app.httpErrors.conflict(`The ${profile} profile of this version is not prepared.`)
+    if (rendition?.state !== 'ready') throw new Refusal(409, `The ${profile} profile of this version is not prepared.`)
     const index = Number(segment)
-    if (index >= countSegments(version, rendition)) throw app.httpErrors.notFound('This version has no such segment.')
+    if (index >= countSegments(version, rendition)) throw notFound('This version has no such segment.')
     return sendAudio(reply, path.join(versionDir(store, version.id), rendition.folder, segmentName(rendition, index)))
   })
 
   app.get('/account/storage', {
-    schema: { summary: 'The space that your own projects use, and your limit.', tags: ['Audio'], response: { 200: storageShape } }
+    schema: { summary: 'The space that your own projects use, and your limit', response: { 200: storageShape } }
   }, async request => readStorage(store, request.userId))
 }

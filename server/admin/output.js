@@ -1,0 +1,15 @@
+/** Names and comments are other people's text, and must not steer the terminal. */
+const plain = text => String(text).replace(/\p{Cc}+/gu, ' ')
+
+export const say = line => console.log(plain(line))
+
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`
+
+/** Prints objects as aligned columns under their keys, or else the text for an empty list. */
+export function printTable (rows, whenEmpty) {
+  if (rows.length === 0) return say(whenEmpty)
+  const headings = Object.keys(rows[0]).map(key => key.toUpperCase())
+  const lines = [headings, ...rows.map(row => Object.values(row).map(plain))]
+  const widths = headings.map((_, column) => lines.reduce((widest, cells) => Math.max(widest, cells[column].length), 0))
+  for (const cells of lines) say(cells.map((cell, column) => cell.padEnd(widths[column])).join('  ').trimEnd())
+}

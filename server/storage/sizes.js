@@ -1,3 +1,0 @@
-import prettyBytes from 'pretty-bytes'
-
-export const formatBytes = bytes => prettyBytes(bytes)
