@@ -1,0 +1,2 @@
+export const realtimeReducer = (state = {}) => state
+export { realtimeSaga } from './sagas'

@@ -1,0 +1,118 @@
+import { mdiCheck, mdiSend } from '@mdi/js'
+import { useEffect, useRef, useState } from 'react'
+import { Keyboard, Platform, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useDispatch, useSelector } from 'react-redux'
+import { Button } from '@components/button'
+import { Field } from '@components/field'
+import { IconButton } from '@components/icon-button'
+import { Text } from '@components/text'
+import { commentsActions, selectDraft, stampOf, textOf } from '@core/comments'
+import { commentBody, commentLength, MAX_COMMENT_LENGTH } from '@rules/comment'
+import { colors, sizes, space } from '@styles'
+import { StampControls } from './stamp-controls'
+
+const TALLEST_INPUT = 120
+const COUNTED_FROM = 0.9 * MAX_COMMENT_LENGTH
+const [KEYBOARD_SHOWN, KEYBOARD_HIDDEN] = Platform.OS === 'ios'
+  ? ['keyboardWillShow', 'keyboardWillHide']
+  : ['keyboardDidShow', 'keyboardDidHide']
+
+/** Room for the home bar, except while the keyboard covers it. */
+function useBottomInset () {
+  const { bottom } = useSafeAreaInsets()
+  const [isCovered, setIsCovered] = useState(false)
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener(KEYBOARD_SHOWN, () => setIsCovered(true)),
+      Keyboard.addListener(KEYBOARD_HIDDEN, () => setIsCovered(false))
+    ]
+    return () => subscriptions.forEach(subscription => subscription.remove())
+  }, [])
+  return isCovered ? 0 : bottom
+}
+
+/** Choosing Reply or Edit brings up the keyboard. Opening the sheet does not, since most visits are to read. */
+function useFocusOn (purpose) {
+  const input = useRef(null)
+  const last = useRef(purpose)
+  useEffect(() => {
+    if (purpose && purpose !== last.current) input.current?.focus()
+    last.current = purpose
+  }, [purpose])
+  return input
+}
+
+function Purpose ({ text, onCancel }) {
+  return (
+    <View style={styles.purpose}>
+      <Text variant='strong' numberOfLines={1} style={styles.grow}>{text}</Text>
+      <Button kind='link' label='Cancel' testID='composer-cancel' onPress={onCancel} />
+    </View>
+  )
+}
+
+export function Composer ({ songId }) {
+  const dispatch = useDispatch()
+  const draft = useSelector(state => selectDraft(state, songId))
+  const [wasRefused, setWasRefused] = useState(false)
+  const { editing, replyTo } = draft
+  const input = useFocusOn(editing ? `edit ${editing.key}` : replyTo?.key)
+
+  const text = textOf(draft)
+  const length = commentLength(text)
+  const problem = commentBody.safeParse(text).error?.issues[0].message
+  const label = replyTo && !editing ? 'Write a reply' : 'Write a comment'
+
+  function change (text) {
+    setWasRefused(false)
+    dispatch(commentsActions.typed({ text }))
+  }
+
+  function send () {
+    setWasRefused(Boolean(problem))
+    dispatch(commentsActions.send())
+  }
+
+  return (
+    <View style={[styles.composer, { paddingBottom: useBottomInset() + space.md }]}>
+      {editing && <Purpose text='Editing your comment' onCancel={() => dispatch(commentsActions.editCancelled())} />}
+      {replyTo && !editing && (
+        <Purpose text={`Replying to ${replyTo.authorName}`} onCancel={() => dispatch(commentsActions.replyCancelled())} />
+      )}
+      {!editing && <StampControls songId={songId} stamp={stampOf(draft)} />}
+      <View style={styles.writing}>
+        <Field
+          ref={input}
+          multiline
+          hideLabel
+          label={label}
+          placeholder={label}
+          testID='comment-input'
+          value={text}
+          onChangeText={change}
+          hint={length >= COUNTED_FROM && `${MAX_COMMENT_LENGTH - length} characters left`}
+          error={(wasRefused || length > 0) && problem}
+          style={styles.grow}
+          inputStyle={styles.input}
+        />
+        <IconButton icon={editing ? mdiCheck : mdiSend} tone='accent' label={editing ? 'Save' : 'Send'} testID='comment-send' onPress={send} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  composer: {
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderTopWidth: sizes.line,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.header
+  },
+  purpose: { flexDirection: 'row', alignItems: 'center' },
+  writing: { flexDirection: 'row', alignItems: 'flex-start' },
+  grow: { flex: 1 },
+  // A phone's input grows with its text by itself.
+  input: { maxHeight: TALLEST_INPUT, ...Platform.select({ web: { fieldSizing: 'content' } }) }
+})

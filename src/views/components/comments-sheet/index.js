@@ -1,0 +1,1 @@
+export { CommentsSheet } from './comments-sheet'
