@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 /** Everything is played at this rate; `frames` always counts at it. */
 export const PLAYBACK_RATE = 48000
+export const CHANNELS = 2
 
 export const PROFILES = ['standard', 'high']
 export const profileName = z.enum(PROFILES)

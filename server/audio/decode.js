@@ -1,9 +1,8 @@
-import { PLAYBACK_RATE } from '../../rules/media.js'
+import { CHANNELS, PLAYBACK_RATE } from '../../rules/media.js'
 import { AudioError } from './audio-error.js'
 import { stereoFilter } from './channels.js'
 import { inputArguments, startFfmpeg } from './ffmpeg.js'
 
-export const CHANNELS = 2
 export const FRAME_BYTES = CHANNELS * Float32Array.BYTES_PER_ELEMENT
 
 /** Describes raw playback audio to ffmpeg, as an input or as an output. */

@@ -1,6 +1,6 @@
-import { PLAYBACK_RATE } from '../../rules/media.js'
+import { CHANNELS, PLAYBACK_RATE } from '../../rules/media.js'
 import { AudioError } from './audio-error.js'
-import { CHANNELS, decode } from './decode.js'
+import { decode } from './decode.js'
 import { windows } from './windows.js'
 
 const WAVEFORM_PEAKS = 200
