@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">MixReview</string>
+    <string name="app_name">Mix Review</string>
 </resources>
