@@ -1,0 +1,1 @@
+export { carDisplaySaga } from './sagas'

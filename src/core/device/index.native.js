@@ -1,0 +1,57 @@
+import 'react-native-get-random-values'
+
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import Clipboard from '@react-native-clipboard/clipboard'
+import NetInfo from '@react-native-community/netinfo'
+import { nanoid } from 'nanoid'
+import { AppState, Platform, Share } from 'react-native'
+import { requestNotifications, RESULTS } from 'react-native-permissions'
+
+import { backendUrl as addresses } from '../../../app.json'
+import { openAudioOutput } from './audio-output'
+import { readBackendUrl } from './backend-url'
+import { browser } from './browser'
+import { carDisplay } from './car-display'
+import { keychain } from './keychain'
+import { lockScreen } from './lock-screen'
+import { startMediaSession } from './media-session'
+import { unsubscribeFrom } from './subscriptions'
+
+const backendUrl = readBackendUrl(addresses, __DEV__ ? 'debug' : 'release')
+
+// Core probes the backend itself. Left alone, the library would poll an address of Google's.
+NetInfo.configure({ reachabilityUrl: `${backendUrl}/health`, reachabilityShouldRun: () => false })
+
+startMediaSession()
+
+async function requestPermission () {
+  const { status } = await requestNotifications(['alert'])
+  return status === RESULTS.GRANTED
+}
+
+/** An iPhone or an Android phone. */
+export const device = {
+  backendUrl,
+  fetch: (url, init) => fetch(url, init),
+  WebSocket,
+  randomId: () => nanoid(),
+  storage: AsyncStorage,
+  keychain,
+  browser,
+  network: {
+    // Null means not known yet.
+    onChange: listener => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false))
+  },
+  appState: {
+    onChange: listener => unsubscribeFrom(AppState.addEventListener('change', state => listener(state === 'active')))
+  },
+  sharing: {
+    // Android's sheet ignores `url`.
+    share: ({ title, url }) => Share.share(Platform.select({ ios: { url }, android: { title, message: url } }), { subject: title }),
+    copy: async text => Clipboard.setString(text)
+  },
+  notifications: { requestPermission },
+  openAudioOutput,
+  lockScreen,
+  carDisplay
+}

@@ -1,0 +1,33 @@
+import { Platform } from 'react-native'
+import { AudioManager } from 'react-native-audio-api'
+import TrackPlayer, { IOSCategory, RepeatMode } from 'react-native-track-player'
+
+import { createTurns } from './turns'
+
+const inTurn = createTurns()
+
+/** Runs calls to track-player after its set-up and after all earlier ones. */
+export function withMediaSession (task) {
+  inTurn(task).catch(console.error)
+}
+
+async function setUpPlayer () {
+  await TrackPlayer.setupPlayer({
+    iosCategory: IOSCategory.Playback,
+    // On Android this takes audio focus at each play. On iOS it would restart playback after a call.
+    autoHandleInterruptions: Platform.OS === 'android'
+  })
+  // Repeating the track rather than the queue pauses at each lap on iOS, which reads as an interruption.
+  await TrackPlayer.setRepeatMode(RepeatMode.Queue)
+}
+
+/**
+ * Gives the audio session to track-player. It comes first at launch: audio-api would claim the session when its context
+ * starts, and track-player's set-up deactivates the session on iOS.
+ */
+export function startMediaSession () {
+  AudioManager.disableSessionManagement()
+  // Android runs timers behind a dark screen only while a headless task is unfinished.
+  TrackPlayer.registerPlaybackService(() => () => new Promise(() => {}))
+  withMediaSession(setUpPlayer)
+}

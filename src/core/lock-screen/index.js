@@ -1,0 +1,1 @@
+export { lockScreenSaga } from './sagas'
