@@ -1,0 +1,59 @@
+import { AudioContext } from 'react-native-audio-api'
+import { SAMPLE_RATE, toFrames } from '@core/shared-clock'
+
+const PULSE_FRAMES = toFrames(100)
+
+/**
+ * Android pauses JavaScript timers in the background, so the pulse comes from the audio thread: one silent loop with
+ * one listener for the life of the context.
+ */
+function startPulse (context, onPulse) {
+  const loop = context.createBufferSource()
+  loop.buffer = context.createBuffer(2, PULSE_FRAMES, SAMPLE_RATE)
+  loop.loop = true
+  loop.onLoopEnded = onPulse
+  loop.connect(context.destination)
+  loop.start()
+  return loop
+}
+
+/** The phone's audio device, as the shared clock's Output. It is suspended whenever nothing plays. */
+export function openAudioOutput () {
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE })
+  let loop = null
+  let listener = null
+  let lastChange = Promise.resolve()
+
+  /** The library runs resume and suspend on a thread pool, where they could overtake each other. */
+  function inTurn (change) {
+    lastChange = lastChange.then(change, change)
+    return lastChange
+  }
+
+  async function start (pulse) {
+    await inTurn(() => context.resume())
+    listener = pulse
+    loop ??= startPulse(context, () => listener?.())
+  }
+
+  function stop () {
+    listener = null
+    return inTurn(() => context.suspend())
+  }
+
+  function close () {
+    listener = null
+    if (loop) loop.onLoopEnded = null
+    return inTurn(() => context.close())
+  }
+
+  return {
+    context,
+    leadFrames: 256,
+    // The engine truncates times to frames, so the middle of a frame is the only time sure to land in it.
+    frameBias: 0.5,
+    start,
+    stop,
+    close
+  }
+}

@@ -1,0 +1,33 @@
+import { SAMPLE_RATE } from '@core/shared-clock'
+
+const PULSE_MS = 100
+const LEAST_LEAD_FRAMES = 256
+
+/** The browser's audio device, as the shared clock's Output. Browsers keep the timers of an audible tab running. */
+export function openAudioOutput () {
+  // The smallest buffer on offer: the clock moves a buffer at a time, and a switch is planned past the next one.
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: 0 })
+  let timer
+
+  const stop = () => clearInterval(timer)
+
+  async function start (pulse) {
+    await context.resume()
+    stop()
+    timer = setInterval(pulse, PULSE_MS)
+  }
+
+  function close () {
+    stop()
+    return context.close()
+  }
+
+  return {
+    context,
+    leadFrames: Math.max(LEAST_LEAD_FRAMES, Math.round(context.baseLatency * SAMPLE_RATE)),
+    frameBias: 0,
+    start,
+    stop,
+    close
+  }
+}

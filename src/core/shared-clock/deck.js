@@ -1,0 +1,100 @@
+import { START } from './horizons.js'
+import { createRun } from './run.js'
+import { segmentsBetween } from './segments.js'
+import { audibleLane, stretchesFrom } from './timeline.js'
+
+/** A start is given up when the clock overtakes it; after this many tries it waits for the next pulse. */
+const START_TRIES = 3
+
+/** Keeps the output running while there is sound, and hands over from one run to the next with a crossfade. */
+export function createDeck ({ output, store, onPulse, onError }) {
+  let run = null
+  let fading = []
+  /** @type {'off'|'starting'|'on'} */
+  let power = 'off'
+
+  function dropFading (isDone) {
+    const done = fading.filter(isDone)
+    fading = fading.filter(old => !done.includes(old))
+    for (const old of done) old.dispose()
+  }
+
+  async function powerOn () {
+    if (power === 'starting' || (power === 'on' && output.context.state === 'running')) return
+
+    // A fade that an interruption froze would otherwise sound when the output comes back.
+    dropFading(() => true)
+    power = 'starting'
+    try {
+      await output.start(onPulse)
+      power = 'on'
+      onPulse()
+    } catch (error) {
+      power = 'off'
+      onError(error)
+    }
+  }
+
+  function powerOffIfSilent () {
+    if (power !== 'on' || run || fading.length) return
+    power = 'off'
+    output.stop()
+  }
+
+  /** Whether enough of the chosen version is decoded to start at a cue. */
+  function isLoaded ({ spans, place, choice }) {
+    return stretchesFrom(spans, place, START).every(({ span, from, to }) => {
+      const lane = audibleLane(span, choice)
+      if (!lane || from >= lane.frames) return true
+      return lane.rendition && segmentsBetween(lane, from, to).every(store.bufferOf)
+    })
+  }
+
+  function retire (frame) {
+    run.fadeOut(frame)
+    fading.push(run)
+    run = null
+  }
+
+  /** Starts a run in place of the one playing, if any, and says whether it did. */
+  function start ({ spans, choice, startPlace }) {
+    if (power !== 'on') return false
+
+    for (let tries = 0; tries < START_TRIES; tries++) {
+      const next = createRun({ output, store, spans, startPlace })
+      if (next.begin(choice)) {
+        if (run) retire(next.startFrame)
+        run = next
+        return true
+      }
+      next.dispose()
+    }
+    return false
+  }
+
+  /** Fades out, and gives the place to resume from. */
+  function stop () {
+    const frame = run.soonest()
+    const place = run.placeAt(frame)
+    retire(frame)
+    return place
+  }
+
+  function close () {
+    if (run) stop()
+    dropFading(() => true)
+    powerOffIfSilent()
+  }
+
+  return {
+    get run () { return run },
+    powerOn,
+    powerOffIfSilent,
+    isLoaded,
+    start,
+    stop,
+    close,
+    dropSilent: () => dropFading(old => old.isSilent()),
+    heldBytes: () => fading.reduce((sum, old) => sum + old.heldBytes(), run?.heldBytes() ?? 0)
+  }
+}

@@ -1,0 +1,18 @@
+import { toFrames } from './frames.js'
+
+// How far ahead of the playhead each thing is done, in frames.
+
+/** The clock stops, with a fade, when less than this of the audible version is scheduled. It must outlast two pulses. */
+export const STALL = toFrames(250)
+
+/** The clock starts once this much of the audible version is decoded. */
+export const START = toFrames(500)
+
+export const SCHEDULE_MUTED = toFrames(2000)
+
+/** Also the longest that the JavaScript thread can be away without a dropout. */
+export const SCHEDULE_AUDIBLE = toFrames(4000)
+
+export const FETCH_MUTED = toFrames(8000)
+
+export const FETCH_AUDIBLE = toFrames(30000)

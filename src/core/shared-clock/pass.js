@@ -1,0 +1,106 @@
+import { createFader } from './fader.js'
+import { RAMP_FRAMES } from './frames.js'
+import { segmentsBetween } from './segments.js'
+import { audibleLane, placeIn } from './timeline.js'
+import { createVoice } from './voice.js'
+
+const profileOf = (span, versionId) => span.lanes.find(lane => lane.versionId === versionId)?.rendition?.profile
+
+/**
+ * One span laid on the context's clock, with a voice for each version that has audio there.
+ * `shift` turns a frame of the song into a frame of the context; every frame passed in or out is the context's.
+ */
+export function createPass ({ output, destination, span, shift, fadesIn }) {
+  const start = span.from + shift
+  const end = span.to + shift
+  const edges = createFader(output.context, destination, fadesIn ? 0 : 1)
+  const voices = new Map()
+
+  if (fadesIn) edges.rampTo(1, start)
+  if (span.cutOut) edges.rampTo(0, end - RAMP_FRAMES)
+
+  function voiceFor (lane, level) {
+    if (!voices.has(lane.versionId)) {
+      voices.set(lane.versionId, createVoice({ output, destination: edges.node, span, shift, level }))
+    }
+    return voices.get(lane.versionId)
+  }
+
+  function fillLane (lane, level, { store, from, to }) {
+    for (const segment of segmentsBetween(lane, Math.max(from, start) - shift, Math.min(to, end) - shift)) {
+      if (voices.get(lane.versionId)?.isPast(segment)) continue
+
+      const buffer = store.bufferOf(segment)
+      if (!buffer) return
+      voiceFor(lane, level).append(segment, buffer)
+    }
+  }
+
+  function fillAudible (choice, window) {
+    const lane = audibleLane(span, choice)
+    if (lane) fillLane(lane, 1, window)
+  }
+
+  function fillMuted (choice, window) {
+    const audible = audibleLane(span, choice)
+    for (const lane of span.lanes) if (lane !== audible) fillLane(lane, 0, window)
+  }
+
+  /** The frame up to which the chosen version would play without a break from `frame`. */
+  function reachFrom (frame, choice) {
+    const lane = audibleLane(span, choice)
+    const musicEnd = lane ? Math.min(lane.frames + shift, end) : start
+    if (frame >= musicEnd) return end
+
+    const reach = voices.get(lane.versionId)?.reachFrom(frame) ?? frame
+    return reach >= musicEnd ? end : reach
+  }
+
+  function switchTo (choice, frame) {
+    const audibleId = audibleLane(span, choice)?.versionId
+    voices.forEach((voice, versionId) => voice.fader.rampTo(versionId === audibleId ? 1 : 0, frame))
+  }
+
+  function dropVoices (isDone) {
+    voices.forEach((voice, versionId) => {
+      if (!isDone(voice)) return
+      voice.dispose()
+      voices.delete(versionId)
+    })
+  }
+
+  /** A gain with no input never drains its events on the phone, so a voice goes with its last source. */
+  function releasePlayed (now) {
+    voices.forEach(voice => voice.releasePlayed(now))
+    dropVoices(voice => voice.isEmpty())
+  }
+
+  /** Whether a newer description of the span agrees with all that is already scheduled. */
+  function fits (newer, choice) {
+    return newer?.id === span.id && newer.from === span.from && newer.to === span.to &&
+      audibleLane(newer, choice)?.versionId === audibleLane(span, choice)?.versionId &&
+      [...voices.keys()].every(versionId => profileOf(newer, versionId) === profileOf(span, versionId))
+  }
+
+  function dispose () {
+    dropVoices(() => true)
+    edges.node.disconnect()
+  }
+
+  return {
+    spanId: span.id,
+    end,
+    fillAudible,
+    fillMuted,
+    reachFrom,
+    switchTo,
+    releasePlayed,
+    fits,
+    dispose,
+    adopt: newer => { span = newer },
+    placeAt: frame => placeIn(span, frame - shift),
+    dropSilent: now => dropVoices(voice => voice.fader.restsAt(0, now)),
+    holds: segment => voices.get(segment.versionId)?.holds(segment) ?? false,
+    heldBytes: () => [...voices.values()].reduce((sum, voice) => sum + voice.heldBytes(), 0)
+  }
+}

@@ -1,0 +1,82 @@
+import { decodedBytes } from './frames.js'
+import { FETCH_AUDIBLE, FETCH_MUTED, SCHEDULE_AUDIBLE, SCHEDULE_MUTED, START } from './horizons.js'
+import { decodedFrames, isWholeFile, segmentsBetween } from './segments.js'
+import { audibleLane, stretchesFrom } from './timeline.js'
+
+/** Decoded audio, the sources' copies included. It leaves room under 64 MB for decodes under way and a fading run. */
+const DECODED_BUDGET_BYTES = 52_000_000
+
+export const FETCHED_BUDGET_BYTES = 24_000_000
+
+/** The user is waiting for it; it is about to play; it may be needed. */
+export const URGENT = 0
+export const NEAR = 1
+export const AHEAD = 2
+
+/**
+ * @typedef {{spans: import('./timeline.js').Span[], place: import('./timeline.js').Place, choice: import('./timeline.js').Choice}} Cue
+ *   Somewhere to play from, and the version to hear there.
+ *
+ * @typedef {{segment: import('./segments.js').Segment, urgency: number, need: 'decode'|'keep'|'fetch'}} Wish
+ *   `keep` holds on to decoded audio that is there, but loads none.
+ */
+
+export function audibleSegments ({ spans, place, choice }, length) {
+  return stretchesFrom(spans, place, length).flatMap(({ span, from, to }) =>
+    span.lanes.length ? segmentsBetween(audibleLane(span, choice), from, to) : [])
+}
+
+function allSegments ({ spans, place }, length) {
+  return stretchesFrom(spans, place, length).flatMap(({ span, from, to }) =>
+    span.lanes.flatMap(lane => segmentsBetween(lane, from, to)).sort((a, b) => a.start - b.start))
+}
+
+/**
+ * Every segment worth holding now, most wanted first, cut off at the two budgets.
+ *
+ * @param {Cue} options.playhead
+ * @param {Cue[]} options.awaited Moves and switches that wait for their audio.
+ * @param {import('./segments.js').Segment[]} options.shown Moments one tap away.
+ * @param {import('./segments.js').Segment[]} options.listed All other commented moments.
+ * @param {function} options.isScheduled Whether a source already holds a segment.
+ * @param {number} options.sourceBytes What the sources hold.
+ * @returns {Map<string, Wish>}
+ */
+export function listWishes ({ playhead, awaited, shown, listed, isScheduled, sourceBytes }) {
+  const wishes = new Map()
+  let decodedRoom = DECODED_BUDGET_BYTES - sourceBytes
+  let fetchedRoom = FETCHED_BUDGET_BYTES
+
+  const sizeDecoded = segment => decodedBytes(decodedFrames(segment))
+
+  function wish (segment, urgency, need) {
+    if (wishes.has(segment.key)) return
+    wishes.set(segment.key, { segment, urgency, need })
+    fetchedRoom -= segment.expectedBytes
+    if (need !== 'fetch') decodedRoom -= sizeDecoded(segment)
+  }
+
+  const wishIfRoom = (segment, need) => wish(segment, AHEAD, sizeDecoded(segment) <= decodedRoom ? need : 'fetch')
+  // A whole file is too slow to decode again at each move.
+  const isDue = segment => !isScheduled(segment) || isWholeFile(segment)
+
+  const urgent = [
+    ...awaited.flatMap(cue => audibleSegments(cue, START)),
+    ...audibleSegments(playhead, START).filter(isDue)
+  ]
+  const near = [
+    ...audibleSegments(playhead, SCHEDULE_MUTED),
+    ...allSegments(playhead, START),
+    ...audibleSegments(playhead, SCHEDULE_AUDIBLE),
+    ...allSegments(playhead, SCHEDULE_MUTED)
+  ]
+  const ahead = [...audibleSegments(playhead, FETCH_AUDIBLE), ...allSegments(playhead, FETCH_MUTED), ...listed]
+
+  for (const segment of urgent) wish(segment, URGENT, 'decode')
+  for (const segment of near.filter(isDue)) wish(segment, NEAR, 'decode')
+  for (const segment of shown) wishIfRoom(segment, 'decode')
+  for (const segment of near) wishIfRoom(segment, 'keep')
+  for (const segment of ahead) if (segment.expectedBytes <= fetchedRoom) wish(segment, AHEAD, 'fetch')
+
+  return wishes
+}
