@@ -17,6 +17,7 @@ module.exports = api => {
     presets: [['module:@react-native/babel-preset', { disableImportExportTransform: forBrowser }]],
     plugins: [
       ['module-resolver', { alias }],
+      './configs/inline-icons.cjs',
       '@babel/plugin-transform-export-namespace-from'
     ]
   }

@@ -1,0 +1,70 @@
+import { buffers, channel } from 'redux-saga'
+import { call, delay, getContext, put, select, takeEvery, takeLatest } from 'redux-saga/effects'
+
+import { BackendError, endpoints, request } from '@core/backend'
+import { createSharedClock } from '@core/shared-clock'
+
+import { selectPlayer } from './selectors'
+import { playbackActions } from './slice'
+
+/** A wait shorter than this is not worth a spinner. */
+const SLOW_MS = 200
+
+/** Returns the failure instead of throwing it: a task that throws counts as a fault of the app. */
+function * download ({ versionId, profile, index }, fresh) {
+  const { projectId } = yield select(selectPlayer)
+  // Without a segment list, the route's plain form gives the whole file.
+  const part = index === null ? {} : { profile, segment: index }
+  try {
+    return { bytes: yield call(request, endpoints.getAudio({ projectId, versionId, fresh, ...part })) }
+  } catch (error) {
+    if (!(error instanceof BackendError)) throw error
+    return { error: Object.assign(error, { isTransient: error.isUnreachable }) }
+  }
+}
+
+const segmentFetcher = runTask => async (segment, { signal, fresh }) => {
+  const task = runTask(download, segment, fresh)
+  signal.addEventListener('abort', () => task.cancel())
+  const { bytes, error } = await task.toPromise()
+  if (!bytes) throw error ?? new Error('The download was cancelled')
+  return bytes
+}
+
+function * showStatus (status) {
+  if (!status.spanId) return yield put(playbackActions.closed())
+
+  yield put(playbackActions.clockReported({ ...status, isSlow: false }))
+  if (status.isBuffering || status.jump || Object.values(status.versionStates).includes('loading')) {
+    yield delay(SLOW_MS)
+    yield put(playbackActions.clockReported({ ...status, isSlow: true }))
+  }
+}
+
+/** Opens the device's audio output and the shared clock on it. */
+export function * openClock () {
+  const device = yield getContext('device')
+  const output = device.openAudioOutput()
+  const statuses = channel(buffers.expanding())
+  const actions = channel(buffers.expanding())
+
+  const clock = createSharedClock({
+    output,
+    fetchSegment: segmentFetcher(yield getContext('runTask')),
+    onStatus: statuses.put,
+    onPosition: ms => actions.put(playbackActions.positionChanged(ms)),
+    onError: () => actions.put(playbackActions.outputFailed())
+  })
+
+  function * feedStore () {
+    yield takeLatest(statuses, showStatus)
+    yield takeEvery(actions, function * (action) { yield put(action) })
+  }
+
+  function close () {
+    clock.close()
+    output.close()
+  }
+
+  return { clock, feedStore, close }
+}

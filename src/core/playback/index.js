@@ -1,0 +1,5 @@
+export { chosenLabelIn, findProject } from './opening'
+export { playbackSaga, readMoment } from './sagas'
+export { selectCurrentSong, selectIsPreparing, selectPlayback, selectPositionMs } from './selectors'
+export { playbackActions, playbackReducer } from './slice'
+export { playableSongs } from './spans'

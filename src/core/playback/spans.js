@@ -1,0 +1,36 @@
+import { toFrames } from '../shared-clock/index.js'
+
+/** A backend with only the spec's fields gives no `frames`. */
+export const framesOf = version => version.frames ?? toFrames(version.durationMs)
+
+const laneOf = (version, renditionOf) =>
+  ({ versionId: version.id, label: version.label, frames: framesOf(version), rendition: renditionOf(version.id) })
+
+/** The songs that can be played, in running order. */
+export const playableSongs = songs => songs.filter(song => song.versions.length).sort((a, b) => a.position - b.position)
+
+/**
+ * A timeline of whole songs, back to back. Each span has its song's id and lasts as long as its longest version.
+ *
+ * @param {function(string): ?object} renditionOf The ready rendition of a version, or null.
+ */
+export function songSpans (songs, renditionOf) {
+  return playableSongs(songs).map(song => ({
+    id: song.id,
+    from: 0,
+    to: Math.max(...song.versions.map(framesOf)),
+    lanes: song.versions.map(version => laneOf(version, renditionOf))
+  }))
+}
+
+/**
+ * @typedef {{id: string, seamIndex: number, songId: string, version: object, from: number, to: number, isSilent: boolean}} Excerpt
+ *   Frames of one version, or a silence.
+ */
+
+/** A timeline of excerpts, each faded where it cuts into the music. */
+export function excerptSpans (excerpts, renditionOf) {
+  return excerpts.map(({ id, version, from, to, isSilent }) => isSilent
+    ? { id, from, to, lanes: [] }
+    : { id, from, to, cutIn: from > 0, cutOut: to < framesOf(version), lanes: [laneOf(version, renditionOf)] })
+}

@@ -1,0 +1,8 @@
+const NAMES = { standard: 'Standard', high: 'High' }
+
+export function describeFailure ({ profile, state }) {
+  if (state !== 'failed_quota') return `The ${NAMES[profile]} profile could not be prepared.`
+
+  const remedy = profile === 'high' ? 'Free space on the website or keep using Standard.' : 'Free space on the website.'
+  return `Your account has no room for the ${NAMES[profile]} profile. ${remedy}`
+}
