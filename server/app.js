@@ -6,7 +6,9 @@ import websocket from '@fastify/websocket'
 import Fastify from 'fastify'
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod'
 import { authentication } from './accounts/authentication.js'
+import { providerRoutes } from './accounts/provider-routes.js'
 import { accountRoutes } from './accounts/routes.js'
+import { loadSigningKey } from './accounts/signing-key.js'
 import { catalogRoutes } from './catalog/routes.js'
 import { commentRoutes } from './comments/routes.js'
 import { guestRoutes } from './guest/routes.js'
@@ -35,6 +37,20 @@ async function healthRoute (app) {
   }, async (request, reply) => reply.code(204).send())
 }
 
+/** What the app uses. The guest page sets up cookies and files for itself. */
+async function appRoutes (app) {
+  app.register(cookie)
+  app.register(fastifyStatic, { root: app.settings.previewDir, serve: false, suppressWarning: true })
+
+  app.register(healthRoute)
+  app.register(accountRoutes)
+  app.register(providerRoutes)
+  app.register(compressedRoutes)
+  app.register(socketRoutes)
+  app.register(renditionRoutes)
+  app.register(linkRoutes)
+}
+
 /** The whole backend, not yet listening. Its plugins load on `ready`, `listen` or `await`. */
 export function buildApp ({ store, settings }) {
   const app = Fastify({
@@ -46,25 +62,19 @@ export function buildApp ({ store, settings }) {
   })
   app.decorate('store', store)
   app.decorate('settings', settings)
+  app.decorate('signingKey', loadSigningKey(store))
   app.setValidatorCompiler(validatorCompiler)
   app.setSerializerCompiler(serializerCompiler)
   app.setErrorHandler(answerError)
   app.setNotFoundHandler(answerNotFound)
 
   app.register(sensible)
-  app.register(cookie)
-  app.register(fastifyStatic, { root: settings.previewDir, serve: false, suppressWarning: true })
   app.register(websocket, websocketOptions)
   app.register(securityHeaders)
   app.register(authentication)
   app.register(rateLimits)
 
-  app.register(healthRoute)
-  app.register(accountRoutes)
-  app.register(compressedRoutes)
-  app.register(socketRoutes)
-  app.register(renditionRoutes)
-  app.register(linkRoutes)
+  app.register(appRoutes)
   app.register(guestRoutes)
   return app
 }

@@ -3,7 +3,6 @@ import jwt from '@fastify/jwt'
 import fastifyPlugin from 'fastify-plugin'
 import { Refusal } from '../http/refusal.js'
 import { isSignedIn } from './sign-ins.js'
-import { loadSigningKey } from './signing-key.js'
 import { findUser } from './users.js'
 
 const AUDIENCE = 'mix-review:access'
@@ -46,7 +45,6 @@ export function tokensFor (app, grant) {
 
 /** Every route needs a bearer token, unless it says `config: { public: true }`. */
 export const authentication = fastifyPlugin(async app => {
-  app.decorate('signingKey', loadSigningKey(app.store))
   await app.register(jwt, { secret: app.signingKey, sign: { algorithm: 'HS256' }, verify: { algorithms: ['HS256'] } })
   app.decorate('accessTokens', createAccessTokens(app))
   app.decorateRequest('userId', null)

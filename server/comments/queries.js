@@ -11,7 +11,8 @@ const columns = {
   versionLabel: versions.label
 }
 
-function selectComments ({ db }, filter) {
+/** The comments that match a filter, oldest first, in two queries however many there are. */
+export function selectComments ({ db }, filter) {
   const rows = db.select(columns)
     .from(comments)
     .leftJoin(users, eq(users.id, comments.authorId))

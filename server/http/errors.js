@@ -31,12 +31,15 @@ function describe (error) {
   return isExpected ? { statusCode, message: PLAIN_MESSAGES[code] ?? message, code, fields } : null
 }
 
-/** Answers every failure as `{ statusCode, message, code?, fields? }`. Faults are logged, never shown. */
-export function answerError (error, request, reply) {
+/** Any failure as `{ statusCode, message, code?, fields? }`. Faults are logged, never shown. */
+export function describeFailure (error, request) {
   const expected = describe(error)
   if (!expected) request.log.error({ err: error, req: request }, 'request failed')
+  return expected ?? { statusCode: 500, message: 'Something went wrong on the server.' }
+}
 
-  const body = expected ?? { statusCode: 500, message: 'Something went wrong on the server.' }
+export function answerError (error, request, reply) {
+  const body = describeFailure(error, request)
   return reply.code(body.statusCode).header('cache-control', 'no-store').type('application/json').send(body)
 }
 
