@@ -2,13 +2,10 @@ import { combineReducers } from '@reduxjs/toolkit'
 
 import { accountActions, accountReducer } from './account'
 import { backendReducer } from './backend'
-import { carDisplayReducer } from './car-display'
 import { commentsReducer } from './comments'
 import { linksReducer } from './links'
-import { lockScreenReducer } from './lock-screen'
 import { playbackReducer } from './playback'
 import { projectsReducer } from './projects'
-import { realtimeReducer } from './realtime'
 import { renditionsReducer } from './renditions'
 import { settingsReducer } from './settings'
 import { toastsReducer } from './toasts'
@@ -17,13 +14,10 @@ import { transitionsReducer } from './transitions'
 const combined = combineReducers({
   account: accountReducer,
   backend: backendReducer,
-  carDisplay: carDisplayReducer,
   comments: commentsReducer,
   links: linksReducer,
-  lockScreen: lockScreenReducer,
   playback: playbackReducer,
   projects: projectsReducer,
-  realtime: realtimeReducer,
   renditions: renditionsReducer,
   settings: settingsReducer,
   toasts: toastsReducer,

@@ -1,9 +1,11 @@
-import { call, cancel, fork, getContext, put, race, spawn, take, takeEvery, takeLatest } from 'redux-saga/effects'
+import { call, getContext, put, race, select, spawn, take, takeEvery, takeLatest } from 'redux-saga/effects'
 
 import { backendActions, dropTokens, endpoints, keepTokens, request, resumeTokens, watchSource } from '@core/backend'
 import { readStored, writeStored } from '@core/stored'
+import { waitUntil } from '@core/watch-state'
 
 import { findProvider, finishProviderLogin, readReturnLink, startProviderLogin } from './provider'
+import { selectAccountStatus, selectUser } from './selectors'
 import { accountActions } from './slice'
 
 const STORED_AS = 'user'
@@ -68,18 +70,17 @@ function * start () {
   return user
 }
 
+/** The link may be what started the app, so it waits until the keychain has been looked at. */
 function * noteReturnLink (url) {
   const fields = readReturnLink(url)
-  if (fields) yield put(accountActions.providerReturned(fields))
+  if (!fields) return
+  yield call(waitUntil, state => selectAccountStatus(state) !== 'starting')
+  if (!(yield select(selectUser))) yield put(accountActions.providerReturned(fields))
 }
 
-function * waitForUser (returnLinks) {
-  const watcher = yield fork(function * () {
-    while (true) yield call(noteReturnLink, yield take(returnLinks))
-  })
+function * waitForUser () {
   let user = null
   while (!user) user = yield call(attempt, yield take(Object.keys(WAYS_IN)))
-  yield cancel(watcher)
   return user
 }
 
@@ -109,14 +110,14 @@ function * rememberUser ({ payload }) {
 
 export function * accountSaga () {
   const { browser } = yield getContext('device')
-  const returnLinks = watchSource(browser.onReturn)
+  yield takeEvery(watchSource(browser.onReturn), noteReturnLink)
   yield takeLatest([accountActions.signInShown.type, backendActions.reconnected.type], findProvider)
   yield takeLatest(accountActions.providerLoginRequested.type, startProviderLogin)
   yield takeEvery(backendActions.userConfirmed.type, rememberUser)
 
   let user = yield call(start)
   while (true) {
-    user ??= yield call(waitForUser, returnLinks)
+    user ??= yield call(waitForUser)
     yield put(accountActions.signedIn({ user }))
     const [refusal] = yield race([take(backendActions.signInRefused.type), take(accountActions.signOutRequested.type)])
     yield call(leave, { isExpired: Boolean(refusal) })

@@ -42,8 +42,8 @@ export const { actions: projectsActions, reducer: projectsReducer } = createSlic
       const project = state.byId[projectId]
       const song = project?.songs?.find(song => song.id === songId)
       if (!song || song.newCommentCount === count) return
-      project.newCommentCount = Math.max(0, project.newCommentCount + count - song.newCommentCount)
       song.newCommentCount = count
+      project.newCommentCount = project.songs.reduce((sum, song) => sum + song.newCommentCount, 0)
     }
   },
   extraReducers: builder => builder.addCase(backendActions.accessLost, (state, { payload: { projectId } }) => {

@@ -1,13 +1,14 @@
 import { createAction } from '@reduxjs/toolkit'
-import { call, fork, getContext, put, select, take, takeEvery } from 'redux-saga/effects'
+import { call, fork, getContext, put, select, take, takeEvery, takeLatest } from 'redux-saga/effects'
 
 import { watchSource } from '@core/backend'
-import { commentsActions, selectSheetSongId, selectStampedThreads } from '@core/comments'
+import { commentsActions, selectComment, selectHasList, selectLoadError, selectSheetSongId } from '@core/comments'
 import { playbackActions } from '@core/playback'
 import { projectsActions, selectSong } from '@core/projects'
 import { selectNotificationsOn } from '@core/settings'
 import { readStored, writeStored } from '@core/stored'
 import { toastsActions } from '@core/toasts'
+import { waitUntil } from '@core/watch-state'
 
 import { createLocalPushService } from './local-push-service'
 
@@ -45,14 +46,12 @@ function * alert ({ comment }) {
 }
 
 /** A comment with no moment, of its own or in its thread, opens in its song's sheet. */
-function * openAlert ({ payload: { comment } }) {
-  const { key, projectId, songId, parentId, timestampMs } = comment
-  const stamped = yield select(selectStampedThreads, songId)
-  const isInStampedThread = parentId !== null && stamped.some(thread => thread.id === parentId)
-  if (timestampMs !== null || isInStampedThread) {
-    yield put(commentsActions.goTo({ key }))
-    return
-  }
+function * openAlert ({ payload: { comment: { key, projectId, songId } } }) {
+  const hasMoment = state => Boolean(selectComment(state, key)?.momentKey)
+  yield put(commentsActions.goTo({ key }))
+  yield call(waitUntil, state => hasMoment(state) || selectHasList(state, songId) || selectLoadError(state, songId))
+  if (yield select(hasMoment)) return
+
   yield put(playbackActions.openSong({ projectId, songId }))
   yield put(commentsActions.sheetOpened({ songId }))
 }
@@ -63,5 +62,5 @@ export function * pushSaga () {
   yield fork(askOnFirstProject, service)
   yield takeEvery(commentsActions.arrived.type, ({ payload }) => service.deliver(payload))
   yield takeEvery(watchSource(service.onMessage), alert)
-  yield takeEvery(alertOpened.type, openAlert)
+  yield takeLatest(alertOpened.type, openAlert)
 }

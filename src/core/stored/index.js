@@ -1,2 +1,2 @@
-export { readStored, removeStored, storedNames, writeStored } from './sagas'
+export { readStored, removeStored, writeStored } from './sagas'
 export { createShelf } from './shelf'

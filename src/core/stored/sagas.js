@@ -20,8 +20,3 @@ export function * removeStored (name) {
   const shelf = yield getContext('shelf')
   yield call(shelf.remove, name)
 }
-
-export function * storedNames () {
-  const shelf = yield getContext('shelf')
-  return (yield call(shelf.names)) ?? []
-}

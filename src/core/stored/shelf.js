@@ -74,10 +74,6 @@ export function createShelf (storage) {
       })),
 
     remove: name => enqueue(userId =>
-      removeWhere(entry => entry.userId === userId && `${entry.name}/`.startsWith(`${name}/`))),
-
-    names: () => enqueue(async userId => (await listEntries())
-      .filter(entry => entry.userId === userId && entry.key === wholeKey(entry.key))
-      .map(entry => entry.name))
+      removeWhere(entry => entry.userId === userId && `${entry.name}/`.startsWith(`${name}/`)))
   }
 }

@@ -1,0 +1,77 @@
+import { screen, waitFor } from '@testing-library/react-native'
+
+import { selectPlayback } from '@core/playback'
+
+import { startApp } from '../../../../test/support/app'
+import { showApp, tap } from '../../../../test/support/app-screens'
+
+let backend, owner, artist, album, single
+
+beforeAll(async () => {
+  backend = await global.startBackend({ logLevel: 'silent' })
+  const { setVerdict } = await global.importNative('server/catalog/index.js')
+  owner = await backend.addUser()
+  artist = await backend.addUser()
+  album = backend.addProject(owner, { title: 'Night Ferry', songCount: 4, members: [artist] })
+  single = backend.addProject(owner, { title: 'Undertow' })
+  const [first, second] = album.songs
+  setVerdict(backend.store, first.versions[0].id, 'changes_requested')
+  setVerdict(backend.store, first.versions[1].id, 'approved')
+  setVerdict(backend.store, second.versions[1].id, 'changes_requested')
+  backend.addComments(second, artist, 3)
+})
+afterAll(() => backend.stop())
+
+async function open (project, user = owner) {
+  const app = await startApp({ backend, user })
+  showApp(app)
+  await tap(`project-${project.id}`)
+  await screen.findByTestId(`song-${project.songs[0].id}`)
+  return app
+}
+
+test('an album shows its counts, and its songs in order with their verdicts and new comments', async () => {
+  await open(album)
+  const rows = screen.getAllByTestId(/^song-/)
+
+  expect(screen.getByTestId('verdict-counts')).toHaveTextContent('1/4 approved · 2 open · 1 changes requested')
+  expect(rows.map(row => row.props.testID)).toEqual(album.songs.map(song => `song-${song.id}`))
+  expect(rows[0]).toHaveTextContent(/AChangesBApproved$/)
+  expect(rows[1]).toHaveAccessibleName(/version A open, version B changes requested, 3 new comments$/)
+  expect(screen.getByRole('tab', { name: 'Links' })).toBeOnTheScreen()
+})
+
+test('a collaborator has no Links tab', async () => {
+  await open(album, artist)
+
+  expect(screen.queryByText('Links')).toBeNull()
+  expect(screen.getByText('Transitions')).toBeOnTheScreen()
+})
+
+test('a single has Play and no Transitions', async () => {
+  await open(single)
+
+  expect(screen.getByTestId('play-album')).toHaveTextContent('Play')
+  expect(screen.queryByText('Transitions')).toBeNull()
+})
+
+test('a song opens paused in the Player, and its row is marked on the way back', async () => {
+  const app = await open(album)
+  const row = `song-${album.songs[2].id}`
+  await tap(row)
+  await screen.findByTestId('play-pause')
+  expect(app.select(selectPlayback)).toMatchObject({ songId: album.songs[2].id, isPlaying: false })
+  expect([screen.queryByTestId(row), screen.queryByTestId('player-bar')]).toEqual([null, null])
+
+  await tap('back')
+  expect(screen.getByTestId(row)).toHaveAccessibleName(/paused/)
+  expect(screen.getByTestId('player-bar')).toBeOnTheScreen()
+})
+
+test('Play album starts at the first song', async () => {
+  const app = await open(album)
+  await tap('play-album')
+
+  await waitFor(() => expect(app.select(selectPlayback)).toMatchObject({ mode: 'album', songId: album.songs[0].id }))
+  expect(await screen.findByTestId('play-pause')).toBeOnTheScreen()
+})

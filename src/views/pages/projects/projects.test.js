@@ -1,0 +1,54 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+
+import { startApp } from '../../../../test/support/app'
+import { showApp } from '../../../../test/support/app-screens'
+
+let backend, user
+
+beforeAll(async () => { backend = await global.startBackend() })
+afterAll(() => backend.stop())
+beforeEach(async () => { user = await backend.addUser() })
+
+test('a row shows the title, the type, the approvals and the new comments', async () => {
+  const { setVerdict } = await global.importNative('server/catalog/index.js')
+  const artist = await backend.addUser()
+  const album = backend.addProject(user, { title: 'Night Ferry', songCount: 10, members: [artist] })
+  for (const song of album.songs.slice(0, 3)) setVerdict(backend.store, song.versions.at(-1).id, 'approved')
+  backend.addComments(album.songs[0], artist, 2)
+  showApp(await startApp({ backend, user }))
+
+  const row = await screen.findByRole('button', { name: 'Night Ferry, Album, 3 of 10 approved, 2 new comments' })
+  expect(row).toHaveTextContent('Night FerryAlbum3/10 approved2 new')
+})
+
+test('a pull fetches the list again', async () => {
+  showApp(await startApp({ backend, user }))
+  await screen.findByText(/No projects yet/)
+  backend.addProject(user, { title: 'Undertow' })
+  fireEvent(screen.getByTestId('projects'), 'refresh')
+
+  expect(await screen.findByText('Undertow')).toBeOnTheScreen()
+})
+
+test('offline, the list stays under the banner', async () => {
+  backend.addProject(user, { title: 'Undertow' })
+  const app = await startApp({ backend, user })
+  showApp(app)
+  expect(screen.queryByText('Offline')).toBeNull()
+  act(() => app.network.setConnected(false))
+
+  expect(screen.getByText('Offline')).toBeOnTheScreen()
+  expect(await screen.findByText('Undertow')).toBeOnTheScreen()
+})
+
+test('a list that cannot be loaded says why and can be tried again', async () => {
+  const app = await startApp({ backend })
+  const mend = app.network.intercept('GET /projects', () => new Response('{"message":"The database is busy."}', { status: 500 }))
+  await app.signIn(user)
+  showApp(app)
+  expect(screen.getByText('The database is busy.')).toBeOnTheScreen()
+
+  mend()
+  fireEvent.press(screen.getByText('Try again'))
+  expect(await screen.findByText(/No projects yet/)).toBeOnTheScreen()
+})
