@@ -1,6 +1,8 @@
 import { AudioContext } from 'react-native-audio-api'
 import { SAMPLE_RATE, toFrames } from '@core/shared-clock'
 
+import { createTurns } from './turns'
+
 const PULSE_FRAMES = toFrames(100)
 
 /**
@@ -22,13 +24,8 @@ export function openAudioOutput () {
   const context = new AudioContext({ sampleRate: SAMPLE_RATE })
   let loop = null
   let listener = null
-  let lastChange = Promise.resolve()
-
-  /** The library runs resume and suspend on a thread pool, where they could overtake each other. */
-  function inTurn (change) {
-    lastChange = lastChange.then(change, change)
-    return lastChange
-  }
+  // The library runs resume and suspend on a thread pool, where they could overtake each other.
+  const inTurn = createTurns()
 
   async function start (pulse) {
     await inTurn(() => context.resume())

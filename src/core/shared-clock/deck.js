@@ -13,17 +13,23 @@ export function createDeck ({ output, store, onPulse, onError }) {
   /** @type {'off'|'starting'|'on'} */
   let power = 'off'
 
-  function dropFading (isDone) {
-    const done = fading.filter(isDone)
+  const isRunning = () => output.context.state === 'running'
+
+  /** A fade that an interruption has frozen goes too: it would sound when the output came back. */
+  function dropSilent () {
+    if (fading.length) dropFading(isRunning() ? fading.filter(old => old.isSilent()) : fading)
+  }
+
+  function dropFading (done) {
     fading = fading.filter(old => !done.includes(old))
     for (const old of done) old.dispose()
   }
 
+  /** Only ever at the listener's request: an output that the system has stopped might come back on the speaker. */
   async function powerOn () {
-    if (power === 'starting' || (power === 'on' && output.context.state === 'running')) return
+    if (power === 'starting' || (power === 'on' && isRunning())) return
 
-    // A fade that an interruption froze would otherwise sound when the output comes back.
-    dropFading(() => true)
+    dropSilent()
     power = 'starting'
     try {
       await output.start(onPulse)
@@ -82,7 +88,7 @@ export function createDeck ({ output, store, onPulse, onError }) {
 
   function close () {
     if (run) stop()
-    dropFading(() => true)
+    dropFading(fading)
     powerOffIfSilent()
   }
 
@@ -94,7 +100,7 @@ export function createDeck ({ output, store, onPulse, onError }) {
     start,
     stop,
     close,
-    dropSilent: () => dropFading(old => old.isSilent()),
+    dropSilent,
     heldBytes: () => fading.reduce((sum, old) => sum + old.heldBytes(), run?.heldBytes() ?? 0)
   }
 }

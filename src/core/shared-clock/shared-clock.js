@@ -80,8 +80,7 @@ export function createSharedClock ({ output, fetchSegment, onStatus, onPosition,
   function refill () {
     deck.dropSilent()
     transport.advance()
-    if (transport.isPlaying()) deck.powerOn()
-    else deck.powerOffIfSilent()
+    if (!transport.isPlaying()) deck.powerOffIfSilent()
     store.want(currentWishes())
     report()
   }

@@ -59,6 +59,7 @@ export function createTransport ({ context, deck }) {
     const span = heardSpan()
     if (!deck.run && place.frame >= span.to && !spanAfter(spans, span.id)) place = startOf(span)
     isPlaying = true
+    deck.powerOn()
   }
 
   function pause () {
