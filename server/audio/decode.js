@@ -8,6 +8,7 @@ export const FRAME_BYTES = CHANNELS * Float32Array.BYTES_PER_ELEMENT
 /** Describes raw playback audio to ffmpeg, as an input or as an output. */
 export const RAW_FORMAT = ['-f', 'f32le', '-ar', `${PLAYBACK_RATE}`, '-ac', `${CHANNELS}`]
 
+const BLOCK_FRAMES = 16384
 const RESAMPLE = `aresample=${PLAYBACK_RATE}:resampler=soxr:precision=28`
 const STOP_AT_DAMAGE = ['-xerror', '-err_detect', 'crccheck+explode']
 
@@ -17,6 +18,8 @@ export function playbackArguments (source) {
   const filters = [
     'asetpts=N/SR/TB',
     exactFrames && `atrim=end_sample=${exactFrames}`,
+    // Blocks larger than a file's own take a third less time to pass on.
+    `asetnsamples=${BLOCK_FRAMES}:pad=0`,
     // In float before anything is summed or resampled, so that nothing clips.
     'aformat=sample_fmts=flt',
     stereoFilter(source),

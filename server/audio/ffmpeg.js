@@ -25,7 +25,15 @@ export function startFfmpeg (args, options) {
   return child
 }
 
-export const runFfmpeg = (args, options) => inJobSlot(() => startFfmpeg(args, { stdout: 'ignore', ...options }))
+/** Runs ffmpeg in a job slot. `input` is a buffer for its standard input; the other options are execa's. */
+export function runFfmpeg (args, { input, ...options } = {}) {
+  return inJobSlot(() => {
+    const child = startFfmpeg(args, { stdout: 'ignore', ...options })
+    // execa's own `input` option would copy the buffer.
+    child.stdin.end(input)
+    return child
+  })
+}
 
 export async function runFfprobe (args) {
   const { stdout } = await execa('ffprobe', [...QUIET, '-of', 'json', ...args])

@@ -5,7 +5,8 @@ export const SEGMENT_FRAMES = 2 * PLAYBACK_RATE
 /** `bytesPerSecond` and `headerBytes` (per segment) are upper estimates: what full-scale noise needs. */
 export const FORMATS = {
   ogg: {
-    encoder: ['-c:a', 'libvorbis', '-q:a', '8'],
+    // A short last segment needs more than one page: ffmpeg, and so Chromium, loses 128 frames of a single one.
+    encoder: ['-c:a', 'libvorbis', '-q:a', '8', '-page_duration', '100000'],
     marginFrames: 4096,
     bytesPerSecond: 50_000,
     headerBytes: 4500
