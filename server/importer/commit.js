@@ -40,7 +40,8 @@ function placeSongs (store, projectId, plan) {
   const ordered = [...plan.songs, ...undelivered].sort((one, other) => naturalOrder(one.name, other.name))
 
   return new Map(ordered.map(({ name, stored }, index) => {
-    const place = { position: index + 1, title: name, sourceName: name }
+    const title = name === stored?.sourceName ? stored.title : name
+    const place = { position: index + 1, title, sourceName: name }
     const { id } = store.db.insert(songs).values({ id: stored?.id, projectId, ...place })
       .onConflictDoUpdate({ target: songs.id, set: place })
       .returning().get()

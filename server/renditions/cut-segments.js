@@ -1,5 +1,6 @@
 import { stat } from 'node:fs/promises'
 import path from 'node:path'
+import pLimit from 'p-limit'
 import { decode, FRAME_BYTES, RAW_FORMAT } from '../audio/decode.js'
 import { MAX_JOBS, runFfmpeg } from '../audio/ffmpeg.js'
 import { windows } from '../audio/windows.js'
@@ -20,17 +21,20 @@ export async function cutSegments ({ source, version, layout, folder, signal, on
   const batches = windows(decode(source, { signal }), { frames: batchSize * segmentFrames, marginFrames })
   const failure = new AbortController()
   const done = { frames: 0, bytes: 0 }
+  const inTurn = pLimit(1)
   let dealt = 0
 
+  // Asking for the next window overwrites this one, so encoders take turns to copy theirs out.
+  const takeBatch = spare => inTurn(async () => {
+    const { value: window } = await batches.next()
+    if (!window) return null
+    const buffer = spare ?? Buffer.allocUnsafe(window.length)
+    return { first: batchSize * dealt++, audio: buffer.subarray(0, window.copy(buffer)) }
+  })
+
   async function encodeUntilEmpty () {
-    let input
-    while (!failure.signal.aborted) {
-      const first = batchSize * dealt++
-      const { value: batch } = await batches.next()
-      if (!batch) return
-      input ??= Buffer.allocUnsafe(batch.length)
-      const audio = input.subarray(0, batch.copy(input))
-      const { files, frames } = await encodeBatch({ audio, first, layout, folder, signal })
+    for (let batch; !failure.signal.aborted && (batch = await takeBatch(batch?.audio));) {
+      const { files, frames } = await encodeBatch({ ...batch, layout, folder, signal })
       for (const { size } of await Promise.all(files.map(file => stat(file)))) done.bytes += size
       done.frames += frames
       onProgress(done.frames / version.frames)
