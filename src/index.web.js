@@ -1,6 +1,6 @@
 import { AppRegistry, StyleSheet, View } from 'react-native'
 
-import { device } from '@core/device'
+import { device } from '@core/device/index.web'
 import { createStore } from '@core/store'
 import { sizes } from '@styles'
 import { Root } from '@views/root'

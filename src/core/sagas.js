@@ -10,7 +10,6 @@ import { playbackSaga } from './playback'
 import { projectsSaga } from './projects'
 import { pushSaga } from './push'
 import { realtimeSaga } from './realtime'
-import { renditionsSaga } from './renditions'
 import { settingsSaga } from './settings'
 import { toastsSaga } from './toasts'
 import { transitionsSaga } from './transitions'
@@ -20,7 +19,6 @@ const WHILE_SIGNED_IN = [
   toastsSaga,
   settingsSaga,
   projectsSaga,
-  renditionsSaga,
   playbackSaga,
   transitionsSaga,
   commentsSaga,

@@ -12,6 +12,15 @@ function listen (target, events, report) {
   return () => controller.abort()
 }
 
+async function share (link) {
+  try {
+    await navigator.share(link)
+  } catch (error) {
+    // Closing the share sheet is not a failure.
+    if (error.name !== 'AbortError') throw error
+  }
+}
+
 /** The browser preview, which the backend serves from its own origin. */
 export const device = {
   backendUrl: window.location.origin,
@@ -31,7 +40,7 @@ export const device = {
     onChange: listener => listen(document, ['visibilitychange'], () => listener(!document.hidden))
   },
   sharing: {
-    share: async link => navigator.share(link),
+    share,
     copy: async text => navigator.clipboard.writeText(text)
   },
   // The preview's alerts are all inside the page, which takes no permission.

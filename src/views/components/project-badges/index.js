@@ -1,1 +1,1 @@
-export { describeApprovals, describeNew, NewBadge, TYPE_NAMES } from './project-badges'
+export { describeApprovals, NewBadge, TYPE_NAMES } from './project-badges'

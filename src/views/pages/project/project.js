@@ -15,6 +15,7 @@ import { space } from '@styles'
 
 import { SongList } from './song-list'
 
+const LARGEST_SCALE = 1.3
 const TABS = [
   { value: 'songs', label: 'Songs', testID: 'tab-songs' },
   { value: 'links', label: 'Links', testID: 'tab-links' }
@@ -22,15 +23,18 @@ const TABS = [
 
 function Summary ({ project }) {
   const counts = [
-    describeApprovals(project),
-    `${project.openCount} open`,
+    `${describeApprovals(project)} ·`,
+    `${project.openCount} open ·`,
     `${project.changesRequestedCount} changes requested`
   ]
 
+  // Each count is a piece of its own, so a narrow header breaks between them.
   return (
     <>
       <Badge label={TYPE_NAMES[project.type]} />
-      <Text variant='caption' tone='secondary' testID='verdict-counts' style={styles.counts}>{counts.join(' · ')}</Text>
+      {counts.map(count => (
+        <Text key={count} variant='caption' tone='secondary' maxFontSizeMultiplier={LARGEST_SCALE} style={styles.count}>{count}</Text>
+      ))}
     </>
   )
 }
@@ -60,6 +64,6 @@ export function ProjectPage () {
 }
 
 const styles = StyleSheet.create({
-  counts: { flex: 1 },
+  count: { flexShrink: 1 },
   tabs: { paddingHorizontal: space.lg, paddingTop: space.xs }
 })

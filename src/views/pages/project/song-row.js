@@ -1,13 +1,14 @@
 import { mdiPause, mdiVolumeHigh } from '@mdi/js'
 import { memo } from 'react'
+import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { Icon } from '@components/icon'
-import { describeNew, NewBadge } from '@components/project-badges'
+import { NewBadge } from '@components/project-badges'
 import { Row } from '@components/row'
 import { Text } from '@components/text'
-import { Verdict, VERDICTS } from '@components/verdict'
+import { Verdict } from '@components/verdict'
 import { playbackActions, selectPlayback } from '@core/playback'
 import { sizes } from '@styles'
 
@@ -25,12 +26,6 @@ export const SongRow = memo(function SongRow ({ song }) {
   const navigate = useNavigate()
   const songState = useSelector(state => selectSongState(state, song.id))
   const isEmpty = song.versions.length === 0
-  const spoken = [
-    `${song.position}. ${song.title}`,
-    songState,
-    ...song.versions.map(({ label, verdict }) => `version ${label} ${VERDICTS[verdict].spoken}`),
-    describeNew(song.newCommentCount)
-  ]
 
   function open () {
     dispatch(playbackActions.openSong({ projectId: song.projectId, songId: song.id }))
@@ -40,13 +35,12 @@ export const SongRow = memo(function SongRow ({ song }) {
   return (
     <Row
       testID={`song-${song.id}`}
-      aria-label={isEmpty ? undefined : spoken.filter(Boolean).join(', ')}
       title={song.title}
       subtitle={isEmpty ? 'No versions yet' : undefined}
       muted={isEmpty}
       highlighted={Boolean(songState)}
       leading={songState
-        ? <Icon path={MARKS[songState]} size={sizes.smallIcon} tone='accent' />
+        ? <View role='img' aria-label={songState}><Icon path={MARKS[songState]} size={sizes.smallIcon} tone='accent' /></View>
         : <Text variant='time' tone='secondary'>{song.position}</Text>}
       trailing={<NewBadge count={song.newCommentCount} />}
       onPress={isEmpty ? undefined : open}

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { Badge } from '@components/badge'
-import { describeApprovals, describeNew, NewBadge, TYPE_NAMES } from '@components/project-badges'
+import { describeApprovals, NewBadge, TYPE_NAMES } from '@components/project-badges'
 import { Row } from '@components/row'
 import { Text } from '@components/text'
 import { selectPlayback } from '@core/playback'
@@ -12,17 +12,10 @@ export const ProjectRow = memo(function ProjectRow ({ project }) {
   const navigate = useNavigate()
   const isInPlayer = useSelector(state => selectPlayback(state).projectId === project.id)
   const isApproved = project.songCount > 0 && project.approvedCount === project.songCount
-  const spoken = [
-    project.title,
-    TYPE_NAMES[project.type],
-    `${project.approvedCount} of ${project.songCount} approved`,
-    describeNew(project.newCommentCount)
-  ]
 
   return (
     <Row
       testID={`project-${project.id}`}
-      aria-label={spoken.filter(Boolean).join(', ')}
       title={project.title}
       highlighted={isInPlayer}
       trailing={<NewBadge count={project.newCommentCount} />}

@@ -1,28 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useController, useForm } from 'react-hook-form'
+import { useForm } from 'react-hook-form'
 
 import { Button } from '@components/button'
 import { ErrorText } from '@components/error-text'
-import { Field } from '@components/field'
+import { FormField } from '@components/form-field'
 import { credentials } from '@rules/account'
 
-function FormField ({ control, name, ...props }) {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name })
-
-  return (
-    <Field
-      ref={ref}
-      testID={name}
-      value={value}
-      error={fieldState.error?.message}
-      autoCapitalize='none'
-      autoCorrect={false}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      {...props}
-    />
-  )
-}
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false }
 
 /** `message` says why the last attempt failed. */
 export function PasswordForm ({ isBusy, message, onSubmit }) {
@@ -35,6 +19,7 @@ export function PasswordForm ({ isBusy, message, onSubmit }) {
   return (
     <>
       <FormField
+        {...AS_TYPED}
         control={control}
         name='email'
         label='Email'
@@ -45,6 +30,7 @@ export function PasswordForm ({ isBusy, message, onSubmit }) {
         onSubmitEditing={() => setFocus('password')}
       />
       <FormField
+        {...AS_TYPED}
         control={control}
         name='password'
         label='Password'

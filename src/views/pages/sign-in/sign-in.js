@@ -1,13 +1,18 @@
-import { mdiFingerprint } from '@mdi/js'
+import { mdiFingerprint, mdiWaveform } from '@mdi/js'
 import { useEffect } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { Button } from '@components/button'
+import { Icon } from '@components/icon'
 import { Text } from '@components/text'
 import { accountActions, selectAccountStatus, selectSignInState } from '@core/account'
 import { Page } from '@layouts/page'
+import { space } from '@styles'
 
 import { PasswordForm } from './password-form'
+
+const MARK_SIZE = 64
 
 /** Asks once by itself. The password form stays below it as the way back. */
 function UnlockButton ({ disabled }) {
@@ -32,7 +37,11 @@ export function SignInPage () {
   useEffect(() => { dispatch(accountActions.signInShown()) }, [dispatch])
 
   return (
-    <Page title='Mix Review' subtitle='Compare mixes and leave notes at the moment' testID='page-sign-in' scroll>
+    <Page title='Mix Review' testID='page-sign-in' scroll>
+      <View style={styles.welcome}>
+        <Icon path={mdiWaveform} size={MARK_SIZE} tone='graphic' />
+        <Text tone='secondary' style={styles.purpose}>Compare mixes, and leave each note at its moment.</Text>
+      </View>
       {isLocked && <UnlockButton disabled={isBusy} />}
       <PasswordForm isBusy={isBusy} message={message} onSubmit={fields => dispatch(accountActions.signInRequested(fields))} />
       {Boolean(providerName) && (
@@ -46,3 +55,8 @@ export function SignInPage () {
     </Page>
   )
 }
+
+const styles = StyleSheet.create({
+  welcome: { alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  purpose: { textAlign: 'center' }
+})
