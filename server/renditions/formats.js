@@ -8,13 +8,13 @@ export const FORMATS = {
     // A short last segment needs more than one page: ffmpeg, and so Chromium, loses 128 frames of a single one.
     encoder: ['-c:a', 'libvorbis', '-q:a', '8', '-page_duration', '100000'],
     marginFrames: 4096,
-    bytesPerSecond: 50_000,
+    bytesPerSecond: 62_000,
     headerBytes: 4500
   },
   flac: {
     encoder: ['-c:a', 'flac', '-sample_fmt', 's32', '-bits_per_raw_sample', '24', '-metadata_header_padding', '0'],
     marginFrames: 0,
-    bytesPerSecond: 288_000,
+    bytesPerSecond: 294_000,
     headerBytes: 1000
   },
   wav: {

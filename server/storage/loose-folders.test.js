@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict'
+import { readdir } from 'node:fs/promises'
+import path from 'node:path'
+import { after, test } from 'node:test'
+import { makeDelivery, tone } from '../../test/support/audio-files.js'
+import { makeTempFolder, removeFolder, startBackend } from '../../test/support/backend.js'
+import { askFor, hear, until } from '../../test/support/renditions.js'
+import { spawnServer } from '../../test/support/serve-process.js'
+import { findRendition } from '../renditions/queries.js'
+import { versionDir } from './paths.js'
+
+const SECONDS = 10
+const folder = await makeDelivery('Song', { 'v1.wav': tone(SECONDS, { rate: 44100 }) })
+const list = parent => readdir(parent).catch(() => [])
+
+/** A data folder with a user in it, and a way to start the backend on it again. */
+async function setUp (t) {
+  const dataDir = await makeTempFolder()
+  after(() => removeFolder(dataDir))
+  const backend = await startBackend({ dataDir })
+  const restart = async () => {
+    const next = await startBackend({ dataDir })
+    t.after(() => next.stop())
+    return next
+  }
+  return { dataDir, backend, owner: await backend.addUser(), restart }
+}
+
+test('an import that is killed leaves no project and, after a restart, no files', async t => {
+  const { dataDir, backend, owner, restart } = await setUp(t)
+  await backend.stop()
+  const versionsFolder = path.join(dataDir, 'versions')
+  const dieMidway = `
+    import { openStore } from './server/database/index.js'
+    import { importFolder } from './server/importer/index.js'
+    const { DATA_DIR: dataDir, FOLDER: folder, OWNER: ownerEmail } = process.env
+    await importFolder(openStore({ dataDir }), { folder, ownerEmail, onProgress: () => process.kill(process.pid, 'SIGKILL') })`
+  await spawnServer({ DATA_DIR: dataDir, FOLDER: folder, OWNER: owner.email }, ['--input-type=module', '--eval', dieMidway]).exited
+  assert.equal((await list(versionsFolder)).length, 1)
+
+  const next = await restart()
+  assert.deepEqual((await next.request(owner, 'GET', '/projects')).body, [])
+  await until(async () => (await list(versionsFolder)).length === 0)
+  assert.deepEqual((await next.importFolder(folder, owner)).songs[0].versions.map(({ label }) => label), ['A'])
+})
+
+test('a rendition whose backend is killed is finished after a restart, unasked, and charged once', async t => {
+  const { dataDir, backend, owner, restart } = await setUp(t)
+  const { songs: [{ versions: [version] }] } = await backend.importFolder(folder, owner)
+  const usedBytes = async ({ request }) => (await request(owner, 'GET', '/account/storage')).body.usedBytes
+  const originalBytes = await usedBytes(backend)
+  await backend.stop()
+
+  const server = spawnServer({ DATA_DIR: dataDir })
+  t.after(() => server.stop('SIGKILL'))
+  await askFor(await server.ready(), owner, version, 'standard')
+  const contents = () => list(versionDir({ dataDir }, version.id))
+  await until(async () => (await contents()).length === 2)
+  await server.stop('SIGKILL')
+
+  const next = await restart()
+  await until(() => findRendition(next.store, version.id, 'standard').state === 'ready')
+  const { rendition, left } = await hear(next, owner, version, 'standard')
+  assert.equal(left.length, version.frames)
+  assert.equal(await usedBytes(next), originalBytes + rendition.bytes)
+  assert.equal((await contents()).length, 2)
+})
