@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto'
+import { formatPosition } from '../../rules/time.js'
+import { hashSecret } from '../accounts/index.js'
+import { getVersion, setVerdict } from '../catalog/index.js'
+import { createComment } from '../comments/index.js'
+import { transact } from '../database/index.js'
+import { invalidField } from '../http/refusal.js'
+import { recordEvent, recordOncePerVisit } from '../links/events.js'
+import { knownName, visitorOf } from './access.js'
+import { parsePosition } from './schemas.js'
+
+function eventOf (request, kind) {
+  return {
+    kind,
+    linkId: request.link.id,
+    songId: request.song?.id,
+    versionId: request.version?.id,
+    visitorId: visitorOf(request),
+    viewerLabel: request.body?.name ?? knownName(request)
+  }
+}
+
+/** Records that an admitted request did something to the song and version that it names. */
+export function record (request, kind) {
+  recordOncePerVisit(request.server.store, eventOf(request, kind))
+}
+
+export function approve (request) {
+  const { store } = request.server
+  transact(store, () => {
+    const isNews = request.version.verdict !== 'approved'
+    setVerdict(store, request.version.id, 'approved')
+    if (isNews) recordEvent(store, eventOf(request, 'approved'))
+    else record(request, 'approved')
+  })
+}
+
+function readStamp (store, song, { versionId, time }) {
+  if (!versionId) {
+    if (time) throw invalidField('versionId', 'Choose the version that the time is in.')
+    return { versionId: null, timestampMs: null }
+  }
+
+  const version = getVersion(store, versionId)
+  if (version.songId !== song.id) throw invalidField('versionId', 'Choose a version of this song.')
+  const timestampMs = time ? parsePosition(time) : null
+  if (timestampMs > version.durationMs) {
+    throw invalidField('time', `Version ${version.label} ends at ${formatPosition(version.durationMs)}.`)
+  }
+  return { versionId, timestampMs }
+}
+
+export function comment (request) {
+  const { store } = request.server
+  const { name, body, formId = randomUUID() } = request.body
+  const stamp = readStamp(store, request.song, request.body)
+  // The words are part of it, because going back and writing another comment reuses the form.
+  const clientId = hashSecret(JSON.stringify([request.link.id, formId, name, body, stamp]))
+
+  transact(store, () => {
+    const { id } = createComment(store, { ...stamp, clientId, songId: request.song.id, guestName: name, body })
+    recordEvent(store, { ...eventOf(request, 'commented'), id, versionId: stamp.versionId })
+  })
+}

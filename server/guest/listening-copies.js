@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto'
+import { existsSync } from 'node:fs'
+import { rename } from 'node:fs/promises'
+import path from 'node:path'
+import { playbackArguments } from '../audio/decode.js'
+import { runFfmpeg } from '../audio/ffmpeg.js'
+import { probe } from '../audio/probe.js'
+import { createLoose, discardUnlessKept } from '../storage/loose-folders.js'
+import { originalPath, versionDir, versionFolder } from '../storage/paths.js'
+
+const FILE_NAME = 'guest.mp3'
+
+// Every browser plays MP3 and seeks a constant bit rate exactly. At lower rates LAME turns the level down.
+const ENCODER = ['-c:a', 'libmp3lame', '-b:a', '320k', '-compression_level', '5', '-map_metadata', '-1']
+
+async function encode (store, version, file, signal) {
+  const folder = path.join(versionFolder(version.id), `guest-${randomUUID()}`)
+  try {
+    const source = await probe(originalPath(store, version))
+    const unfinished = path.join(await createLoose(store, folder), FILE_NAME)
+    await runFfmpeg([...playbackArguments(source), ...ENCODER, `file:${unfinished}`], { cancelSignal: signal })
+    await rename(unfinished, file)
+  } finally {
+    await discardUnlessKept(store, folder)
+  }
+}
+
+/** What guests hear: one file for each version, made when it is first played and deleted with it. */
+export function createListeningCopies (store) {
+  const stopping = new AbortController()
+  const underWay = new Map()
+
+  return {
+    async fileFor (version) {
+      const file = path.join(versionDir(store, version.id), FILE_NAME)
+      if (!underWay.has(file) && !existsSync(file)) {
+        underWay.set(file, encode(store, version, file, stopping.signal).finally(() => underWay.delete(file)))
+      }
+      await underWay.get(file)
+      return file
+    },
+    async stop () {
+      stopping.abort()
+      await Promise.allSettled(underWay.values())
+    }
+  }
+}

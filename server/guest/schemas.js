@@ -1,0 +1,38 @@
+import { z } from 'zod'
+import { commentBody } from '../../rules/comment.js'
+import { identifier } from '../http/schemas.js'
+
+const MAX_NAME_LENGTH = 60
+const SECONDS_PER_MINUTE = 60
+const MS_PER_SECOND = 1000
+const POSITION_OR_NOTHING = /^(\d{1,3}(:[0-5]\d){1,2})?$/
+
+const NAME_NEEDED = 'Enter your name.'
+const PASSWORD_NEEDED = 'Enter the password.'
+
+export const linkParams = z.object({ token: z.string() })
+export const songParams = linkParams.extend({ songId: z.string() })
+export const versionParams = linkParams.extend({ versionId: z.string() })
+
+export const guestName = z.string(NAME_NEEDED).trim()
+  .min(1, NAME_NEEDED)
+  .max(MAX_NAME_LENGTH, `A name can have at most ${MAX_NAME_LENGTH} characters.`)
+
+export const unlockForm = z.object({ password: z.string(PASSWORD_NEEDED).min(1, PASSWORD_NEEDED) })
+
+export const approvalForm = z.object({ name: guestName })
+
+export const commentForm = z.object({
+  name: guestName,
+  // A form sends each line break as two characters.
+  body: z.string().overwrite(text => text.replaceAll('\r\n', '\n')).pipe(commentBody),
+  versionId: identifier.optional(),
+  time: z.string().trim().regex(POSITION_OR_NOTHING, 'Write the time like 2:14, or leave it empty.').optional(),
+  formId: identifier.optional().describe('Sending the same form twice makes one comment')
+})
+
+/** "2:14" or "1:02:14" in milliseconds. */
+export function parsePosition (text) {
+  const seconds = text.split(':').reduce((sum, part) => sum * SECONDS_PER_MINUTE + Number(part), 0)
+  return seconds * MS_PER_SECOND
+}

@@ -1,0 +1,2 @@
+/** Where a link's guest page is. */
+export const guestPath = token => `/l/${token}`

@@ -1,0 +1,1 @@
+export { PickerButton, PickerField } from './picker-field'

@@ -1,0 +1,1 @@
+export { LinkDetailPage } from './link-detail'

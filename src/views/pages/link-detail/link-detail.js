@@ -1,0 +1,69 @@
+import { mdiRefresh } from '@mdi/js'
+import { FlashList } from '@shopify/flash-list'
+import { StyleSheet } from 'react-native'
+import { useSelector } from 'react-redux'
+import { useNavigate, useParams } from 'react-router-native'
+
+import { IconButton } from '@components/icon-button'
+import { LinkRow, useLinksRefresh } from '@components/link-list'
+import { Notice } from '@components/notice'
+import { OfflineBanner } from '@components/offline-banner'
+import { Text } from '@components/text'
+import { selectLink, selectLinkEvents } from '@core/links'
+import { selectProject } from '@core/projects'
+import { Page } from '@layouts/page'
+import { linkState, MAX_LISTED_EVENTS } from '@rules/link'
+import { space } from '@styles'
+
+import { EventRow } from './event-row'
+import { LinkControls } from './link-controls'
+
+const EMPTY = { text: 'Nobody has opened this link.' }
+
+const renderEvent = ({ item }) => <EventRow event={item} />
+
+function Summary ({ link, isCutShort }) {
+  return (
+    <>
+      <LinkRow link={link} accessible testID='link-summary' />
+      {linkState(link) === 'active' && <LinkControls link={link} />}
+      <Text role='heading' aria-level={2} variant='strong' style={styles.heading}>
+        {isCutShort ? `Activity (the latest ${MAX_LISTED_EVENTS})` : 'Activity'}
+      </Text>
+    </>
+  )
+}
+
+export function LinkDetailPage () {
+  const { projectId, linkId } = useParams()
+  const navigate = useNavigate()
+  const project = useSelector(state => selectProject(state, projectId))
+  const link = useSelector(state => selectLink(state, projectId, linkId))
+  const events = useSelector(state => selectLinkEvents(state, projectId, linkId))
+  const { refresh, pulling, waiting } = useLinksRefresh(projectId, linkId)
+
+  return (
+    <Page
+      title='Link'
+      subtitle={project?.title}
+      testID='page-link-detail'
+      onBack={() => navigate(-1)}
+      actions={<IconButton icon={mdiRefresh} label='Refresh' testID='refresh-link' onPress={refresh} />}
+    >
+      <OfflineBanner />
+      <FlashList
+        testID='link-events'
+        data={events}
+        keyExtractor={event => event.id}
+        renderItem={renderEvent}
+        ListHeaderComponent={link && <Summary link={link} isCutShort={events?.length === MAX_LISTED_EVENTS} />}
+        ListEmptyComponent={<Notice {...events ? EMPTY : waiting} />}
+        {...pulling}
+      />
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs }
+})

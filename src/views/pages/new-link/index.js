@@ -1,0 +1,1 @@
+export { NewLinkPage } from './new-link'
