@@ -1,6 +1,6 @@
 import { AppRegistry } from 'react-native'
 
-import { device } from '@core/device'
+import { device } from '@core/device/index.native'
 import { createStore } from '@core/store'
 import { Root } from '@views/root'
 

@@ -27,6 +27,8 @@ async function setUpPlayer () {
  */
 export function startMediaSession () {
   AudioManager.disableSessionManagement()
+  // Unobserved, audio-api restarts its engine when a call ends. On Android the same call would fight for audio focus.
+  if (Platform.OS === 'ios') AudioManager.observeAudioInterruptions(true)
   // Android runs timers behind a dark screen only while a headless task is unfinished.
   TrackPlayer.registerPlaybackService(() => () => new Promise(() => {}))
   withMediaSession(setUpPlayer)

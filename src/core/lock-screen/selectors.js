@@ -7,7 +7,7 @@ const selectProjectTitle = state => selectProject(state, selectPlayback(state).p
 
 /** What the system's media controls show, or null when the player is empty. */
 export const selectNowPlaying = createSelector(
-  [state => selectCurrentSong(state), selectProjectTitle, state => selectPlayback(state)],
+  [selectCurrentSong, selectProjectTitle, selectPlayback],
   (song, projectTitle, { versionId, isPlaying, hasPrevious, hasNext }) => {
     if (!song) return null
     const version = song.versions.find(({ id }) => id === versionId)
