@@ -1,0 +1,95 @@
+import { createPhone, launch } from '../support/native'
+import { launchSignedIn, savedTokens, useStudio } from './studio'
+
+const provider = { name: 'Studio ID', issuer: 'https://id.example.com', clientId: 'mix-review', clientSecret: 'unused' }
+const studio = useStudio({ provider })
+
+async function relaunch (phone, options) {
+  const app = await launch(studio.backend, phone, options)
+  app.show()
+  return app
+}
+
+test('signing in keeps the token behind biometrics and nowhere else, with no prompt', async () => {
+  const phone = createPhone()
+  await launchSignedIn(studio, phone)
+
+  expect([...phone.keychain.values()]).toEqual([expect.objectContaining({ username: studio.user.id, isGuarded: true })])
+  expect([...phone.stored.values()].join()).not.toContain(savedTokens(phone)[0])
+  expect(phone.prompts).toBe(0)
+  expect(phone.requests.filter(url => !url.startsWith(studio.backend.url))).toEqual([])
+})
+
+test('the next launch takes one biometric check, and saves the rotated token without another', async () => {
+  const phone = createPhone()
+  await launchSignedIn(studio, phone)
+  const [first] = savedTokens(phone)
+
+  const app = await relaunch(phone)
+  await app.screen.findByText('Night Ferry')
+  await app.eventually(() => expect(savedTokens(phone)).toEqual([expect.not.stringContaining(first)]))
+  expect(phone.prompts).toBe(1)
+})
+
+test('a failed biometric check shows nothing of the account, and the password still works', async () => {
+  const phone = createPhone()
+  await launchSignedIn(studio, phone)
+  phone.isRecognised = false
+
+  const app = await relaunch(phone)
+  await app.screen.findByText(/Not unlocked/)
+  expect(app.screen.queryByText('Night Ferry')).toBeNull()
+
+  await app.signIn(studio.user)
+  await app.screen.findByText('Night Ferry')
+})
+
+test('a phone with no screen lock stays signed in, and the token is guarded once it has one', async () => {
+  const phone = createPhone({ hasPasscode: false })
+  await launchSignedIn(studio, phone)
+  phone.hasPasscode = true
+
+  const app = await relaunch(phone)
+  await app.screen.findByText('Night Ferry')
+  await app.eventually(() => expect([...phone.keychain.values()].map(item => item.isGuarded)).toEqual([true]))
+  expect(phone.prompts).toBe(0)
+})
+
+test('a sign-out that follows a save at once leaves the keychain empty', async () => {
+  const phone = createPhone()
+  const { device: { keychain } } = await launch(studio.backend, phone)
+
+  await Promise.all([keychain.save({ userId: 'user', refreshToken: 'token' }), keychain.clear()])
+  expect(await keychain.status()).toBe('empty')
+})
+
+describe("the provider's return link", () => {
+  const link = 'mixreview://sign-in?error=The+login+was+cancelled.'
+
+  async function leaveForProvider (phone) {
+    const app = await relaunch(phone)
+    await app.tap('provider-sign-in')
+    await app.eventually(() => expect(app.native.Linking.openURL).toHaveBeenCalledWith(
+      expect.stringMatching(/\/auth\/provider\/start\?returnTo=app&challenge=[\w-]{43}$/)))
+    return app
+  }
+
+  test('reaches the running app, which ignores other links', async () => {
+    const app = await leaveForProvider(createPhone())
+    const [[, onLink]] = app.native.Linking.addEventListener.mock.calls
+
+    await app.act(async () => {
+      onLink({ url: 'trackplayer://notification.click?error=Not+ours' })
+      onLink({ url: link })
+    })
+    await app.screen.findByText('The login was cancelled.')
+  })
+
+  test('reaches an app that was closed meanwhile', async () => {
+    const phone = createPhone()
+    await leaveForProvider(phone)
+
+    const app = await relaunch(phone, { link })
+    await app.screen.findByText('The login was cancelled.')
+  })
+})
