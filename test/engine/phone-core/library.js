@@ -1,0 +1,34 @@
+// react-native-audio-api's own JavaScript, on its C++ core.
+
+import fs from 'node:fs'
+import { createRequire } from 'node:module'
+import path from 'node:path'
+
+import { hostBuffer } from './host-objects.js'
+import { LIBRARY, binaryPath } from './paths.js'
+
+const require = createRequire(import.meta.url)
+
+/** By id. The core takes id 0 to mean no listener. */
+export const listeners = [null]
+
+export function loadCore (variant) {
+  if (!fs.existsSync(binaryPath(variant))) throw new Error("The phone's audio core is not built: run node test/engine/build.js.")
+  return require(binaryPath(variant))
+}
+
+/** What the native module does when the library first asks React Native for it. */
+function install () {
+  const core = loadCore('patched')
+  Object.assign(globalThis, {
+    AudioEventEmitter: { addAudioEventListener: (_, listener) => String(listeners.push(listener) - 1) },
+    createAudioBuffer: (...args) => hostBuffer(core, core.createBuffer(...args)),
+    createAudioDecoder: () => ({
+      decodeWithMemoryBlock: async (bytes, sampleRate) => hostBuffer(core, core.decode(bytes.buffer, sampleRate))
+    })
+  })
+}
+
+require.cache[require.resolve('react-native')] = { loaded: true, exports: { TurboModuleRegistry: { get: () => ({ install }) } } }
+
+export const AudioContext = require(path.join(LIBRARY, 'lib/commonjs/core/AudioContext.js')).default

@@ -1,0 +1,42 @@
+import { register } from 'node:module'
+
+import { hostContext } from '../phone-core/host-objects.js'
+import { listeners, loadCore } from '../phone-core/library.js'
+
+register('../phone-core/resolve-hook.js', import.meta.url)
+const { openAudioOutput } = await import('../../../src/core/device/audio-output.native.js')
+
+/**
+ * The app's own audio output for phones, on the library's core.
+ *
+ * @param {'patched' | 'published'} [options.variant]
+ * @param {number} [options.copyBlocks] How many blocks the audio thread renders while a source copies its buffer.
+ */
+export function openPhoneDevice ({ frames, block, stepBlocks, variant = 'patched', copyBlocks = 0 }) {
+  const left = new Float32Array(frames)
+  const right = new Float32Array(frames)
+  const due = []
+  let frame = 0
+  let host
+
+  function render (blocks) {
+    for (const end = frame + blocks * block; frame < end; frame += block) {
+      if (frame + block > frames) throw new Error('The test has run past the end of its recording.')
+      if (host.state === 'running') due.push(...host.render(left.subarray(frame), right.subarray(frame)))
+    }
+  }
+
+  globalThis.createAudioContext = sampleRate => {
+    host = hostContext(loadCore(variant), sampleRate, () => render(copyBlocks))
+    return host
+  }
+
+  return {
+    output: openAudioOutput(),
+    frame: () => frame,
+    held: () => host.held(),
+    step: async () => render(stepBlocks),
+    sendPulses: () => due.splice(0).forEach(id => listeners[id]()),
+    finish: async () => ({ left: left.subarray(0, frame), right: right.subarray(0, frame) })
+  }
+}

@@ -1,0 +1,60 @@
+import { RATE, toFrames } from '../../support/recording-samples.js'
+import { decodeToLength, mendHold, mendSource } from './web-mends.js'
+
+// With one worker, node-web-audio-api registers every suspension before it starts to render.
+process.env.TOKIO_WORKER_THREADS = '1'
+const { OfflineAudioContext } = await import('node-web-audio-api')
+
+const LEAD_FRAMES = 256
+const PULSE_FRAMES = toFrames(0.1)
+
+/** An offline context, shown as a live one. Its clock cannot stop, so it renders on while "suspended". */
+export async function openWebDevice ({ frames, block, stepBlocks }) {
+  const stepFrames = stepBlocks * block
+  const offline = new OfflineAudioContext(2, frames, RATE)
+  // A suspension's time is rounded up to a whole block.
+  const stops = Array.from({ length: Math.ceil(frames / stepFrames) }, (_, index) => offline.suspend(Math.max(0, index * stepFrames - 1) / RATE))
+  const rendered = offline.startRendering()
+  let index = 0
+  let pulse = null
+  await stops[index]
+
+  const frame = () => index * stepFrames
+  const context = {
+    sampleRate: RATE,
+    destination: offline.destination,
+    get state () { return pulse ? 'running' : 'suspended' },
+    get currentTime () { return offline.currentTime },
+    createGain: () => mendHold(offline.createGain()),
+    createBufferSource: () => mendSource(offline.createBufferSource()),
+    decodeAudioData: bytes => decodeToLength(offline, bytes)
+  }
+  const output = {
+    context,
+    leadFrames: LEAD_FRAMES,
+    frameBias: 0,
+    start: async send => { pulse = { send, frame: frame() } },
+    stop: () => { pulse = null }
+  }
+
+  async function step () {
+    if (index + 1 === stops.length) throw new Error('The test has run past the end of its recording.')
+    await Promise.all([offline.resume(), stops[++index]])
+  }
+
+  function sendPulses () {
+    if (!pulse || frame() - pulse.frame < PULSE_FRAMES) return
+    pulse.frame = frame()
+    pulse.send()
+  }
+
+  async function finish () {
+    const end = frame()
+    while (index + 1 < stops.length) await step()
+    await offline.resume()
+    const buffer = await rendered
+    return { left: buffer.getChannelData(0).slice(0, end), right: buffer.getChannelData(1).slice(0, end) }
+  }
+
+  return { output, frame, step, sendPulses, finish }
+}
