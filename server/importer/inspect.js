@@ -56,5 +56,8 @@ function noticesFor (source, { peak }) {
     notices.push('Has no gapless (LAME) header, so it may start some 25 ms later than the other versions, ' +
       'and a missing end would go unnoticed.')
   }
+  if (source.codec === 'aac' && source.primingFrames === 0) {
+    notices.push('Does not state its encoder\'s delay, so it may start up to 50 ms later than the other versions.')
+  }
   return notices
 }

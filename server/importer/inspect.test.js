@@ -131,9 +131,10 @@ describe('nothing changes silently', SIDE_BY_SIDE, () => {
     assert.equal(peak((await play(file)).left), 2)
   })
 
-  test('an MP3 that does not state its priming gets a notice', async () => {
+  test('an MP3 or M4A that does not state its priming gets a notice', async () => {
     const { notices } = await inspect(await make('bare.mp3', tone(1, { args: ['-write_xing', '0'] })))
     assert.match(notices[0], /no gapless/)
+    assert.match((await inspect(await make('bare.m4a', tone(1, { args: ['-use_editlist', '0'] })))).notices[0], /encoder's delay/)
   })
 
   test('the waveform holds true levels, at their places', async () => {
