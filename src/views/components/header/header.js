@@ -16,7 +16,7 @@ export function Header ({ title, subtitle, onBack, actions }) {
     <View style={[styles.header, { paddingTop: insets.top }]}>
       {onBack && <IconButton icon={mdiArrowLeft} label='Back' testID='back' onPress={onBack} />}
       <View style={[styles.words, !onBack && styles.wordsFirst]}>
-        <Text role='heading' variant='title' numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>{title}</Text>
+        <Text role='heading' aria-level={1} variant='title' numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>{title}</Text>
         {typeof subtitle === 'string'
           ? <Text variant='caption' tone='secondary' numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>{subtitle}</Text>
           : <View style={styles.subtitle}>{subtitle}</View>}

@@ -46,17 +46,15 @@ function NowPlaying ({ song }) {
       <Progress />
       <View style={styles.controls}>
         <Touchable
-          aria-label={`Open ${isSeam ? 'Transitions' : 'the player'}: ${song.title}, ${detail}`}
+          accessibilityHint={isSeam ? 'Opens Transitions' : 'Opens the player'}
           testID='player-bar'
           onPress={() => navigate(destination)}
           style={styles.song}
         >
-          <View style={styles.words}>
-            <Text {...lettering}>{song.title}</Text>
-            <Text variant='caption' tone={error ? 'error' : 'secondary'} {...lettering}>{detail}</Text>
-          </View>
-          <PositionReadout variant='time' tone='secondary' testIDPrefix='bar-' {...lettering} />
+          <Text {...lettering}>{song.title}</Text>
+          <Text variant='caption' tone={error ? 'error' : 'secondary'} {...lettering}>{detail}</Text>
         </Touchable>
+        <PositionReadout variant='time' tone='secondary' testIDPrefix='bar-' {...lettering} />
         <PlayButton testIDPrefix='bar-' />
       </View>
     </View>
@@ -79,7 +77,6 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: colors.page },
   track: { height: PROGRESS_HEIGHT, backgroundColor: colors.divider },
   played: { flex: 1, transformOrigin: 'left', backgroundColor: colors.graphic },
-  controls: { flexDirection: 'row', alignItems: 'center', paddingRight: space.lg },
-  song: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: sizes.row, paddingLeft: space.lg, paddingRight: space.md },
-  words: { flex: 1 }
+  controls: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingRight: space.lg },
+  song: { flex: 1, minHeight: sizes.row, paddingLeft: space.lg }
 })
