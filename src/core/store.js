@@ -11,13 +11,20 @@ import { createShelf } from './stored'
  * and `stop()`. `onError` hears of faults in sagas.
  */
 export function createStore (device, { onError = console.error } = {}) {
+  const tokens = createTokens()
   const runTask = (saga, ...args) => sagas.run(saga, ...args)
   const sagas = createSagaMiddleware({
-    context: { device, runTask, onError, tokens: createTokens(), shelf: createShelf(device.storage) },
+    context: { device, runTask, onError, tokens, shelf: createShelf(device.storage) },
     onError
   })
   // The default checks walk every waveform on each action, and DevTools would log passwords.
   const store = configureStore({ reducer: rootReducer, middleware: () => [sagas], devTools: false })
   const rootTask = runTask(rootSaga)
-  return { ...store, runTask, stop: () => rootTask.cancel() }
+
+  function stop () {
+    rootTask.cancel()
+    tokens.current?.refreshing?.cancel()
+  }
+
+  return { ...store, runTask, stop }
 }

@@ -1,4 +1,4 @@
-import { call, getContext, put, race, select, spawn, take, takeEvery, takeLatest } from 'redux-saga/effects'
+import { call, fork, getContext, put, race, select, take, takeEvery, takeLatest } from 'redux-saga/effects'
 
 import { backendActions, dropTokens, endpoints, keepTokens, request, resumeTokens, watchSource } from '@core/backend'
 import { readStored, writeStored } from '@core/stored'
@@ -96,12 +96,12 @@ function * leave ({ isExpired }) {
   const shelf = yield getContext('shelf')
   yield put(accountActions.leaving())
   const refreshToken = yield call(dropTokens)
-  if (!isExpired) yield spawn(revoke, refreshToken)
   try {
     yield call(shelf.close, { keepLasting: isExpired })
   } finally {
     yield put(accountActions.signedOut({ message: isExpired ? EXPIRED : null }))
   }
+  return refreshToken
 }
 
 function * rememberUser ({ payload }) {
@@ -120,7 +120,8 @@ export function * accountSaga () {
     user ??= yield call(waitForUser)
     yield put(accountActions.signedIn({ user }))
     const [refusal] = yield race([take(backendActions.signInRefused.type), take(accountActions.signOutRequested.type)])
-    yield call(leave, { isExpired: Boolean(refusal) })
+    const refreshToken = yield call(leave, { isExpired: Boolean(refusal) })
+    if (!refusal) yield fork(revoke, refreshToken)
     user = null
   }
 }

@@ -12,14 +12,12 @@ const REFUSALS = [BAD_REQUEST, UNAUTHORIZED]
  * Tokens live in saga context, never in state. `current` is `{ accessToken, refreshToken, refreshing }`, a new object
  * for each sign-in. The keychain is read once, at the start, so a refresh never asks for a face or a finger.
  */
-export const createTokens = () => ({ current: null, keychainWork: Promise.resolve() })
+export const createTokens = () => ({ current: null })
 
-/** Runs after earlier changes, so that a late save cannot undo a sign-out. Returns whether it worked. */
+/** Returns whether it worked. The keychain makes changes in the order asked, so a save cannot undo a later clear. */
 function * changeKeychain (change) {
-  const tokens = yield getContext('tokens')
   const { keychain } = yield getContext('device')
-  tokens.keychainWork = tokens.keychainWork.then(() => change(keychain)).then(() => true, () => false)
-  return yield tokens.keychainWork
+  return yield change(keychain).then(() => true, () => false)
 }
 
 const saveToken = ({ user, refreshToken }) =>
