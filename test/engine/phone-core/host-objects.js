@@ -67,7 +67,13 @@ export function hostContext (core, sampleRate, onCopy) {
       }
     }
     return Object.defineProperties(source, {
-      loop: { get: () => isLooping, set: isOn => core.setLoop(node, isLooping = isOn) },
+      loop: {
+        get: () => isLooping,
+        set (isOn) {
+          isLooping = isOn
+          core.setLoop(node, isOn)
+        }
+      },
       onLoopEnded: { get: undefined, set: id => core.setLoopListener(node, Number(id)) }
     })
   }

@@ -1,5 +1,5 @@
 import { RATE, toFrames } from '../../support/recording-samples.js'
-import { decodeToLength, mendHold, mendSource } from './web-mends.js'
+import { decode, mendHold, mendSource } from './web-mends.js'
 
 // With one worker, node-web-audio-api registers every suspension before it starts to render.
 process.env.TOKIO_WORKER_THREADS = '1'
@@ -27,7 +27,7 @@ export async function openWebDevice ({ frames, block, stepBlocks }) {
     get currentTime () { return offline.currentTime },
     createGain: () => mendHold(offline.createGain()),
     createBufferSource: () => mendSource(offline.createBufferSource()),
-    decodeAudioData: bytes => decodeToLength(offline, bytes)
+    decodeAudioData: bytes => decode(offline, bytes)
   }
   const output = {
     context,

@@ -1,9 +1,11 @@
 // Where node-web-audio-api departs from the standard, and from Chromium, these bring it back.
 
+import { execa } from 'execa'
+
 import { RATE } from '../../support/recording-samples.js'
+import { splitChannels } from '../../support/renditions.js'
 
 const OGG_PAGE = 'OggS'
-const OGG_LENGTH_OFFSET = 6
 
 /** It plays a frame too many of most durations, and warns about each buffer set to null, which it keeps anyway. */
 export function mendSource (source) {
@@ -16,16 +18,17 @@ export function mendSource (source) {
   })
 }
 
-/** It decodes Ogg Vorbis to the end of the last block, past the length that the last page states. */
-export async function decodeToLength (context, bytes) {
-  const file = Buffer.from(bytes.slice(0))
-  const decoded = await context.decodeAudioData(bytes)
-  if (file.indexOf(OGG_PAGE) !== 0) return decoded
+/** Its Vorbis decoder clips at full scale and runs past the stated length, so Ogg goes to FFmpeg, as in Chromium. */
+export async function decode (context, bytes) {
+  const input = Buffer.from(bytes)
+  if (input.indexOf(OGG_PAGE) !== 0) return context.decodeAudioData(bytes)
 
-  const length = Math.min(decoded.length, file.readUInt32LE(file.lastIndexOf(OGG_PAGE) + OGG_LENGTH_OFFSET))
-  const trimmed = context.createBuffer(2, length, RATE)
-  for (const channel of [0, 1]) trimmed.copyToChannel(decoded.getChannelData(channel).slice(0, length), channel)
-  return trimmed
+  const { stdout } = await execa('ffmpeg', ['-v', 'error', '-i', '-', '-f', 'f32le', '-'], { input, encoding: 'buffer', stripFinalNewline: false })
+  const { left, right } = splitChannels(stdout)
+  const buffer = context.createBuffer(2, left.length, RATE)
+  buffer.copyToChannel(left, 0)
+  buffer.copyToChannel(right, 1)
+  return buffer
 }
 
 /**
