@@ -6,7 +6,7 @@ import { endOfLocalDay, linkState, newLink } from './link.js'
 process.env.TZ = 'America/Los_Angeles'
 
 const VALID = { label: 'For the label', canComment: true, canApprove: true, canDownload: false }
-const faultyFields = fields => newLink.safeParse({ ...VALID, ...fields }).error?.issues.map(issue => issue.path[0]) ?? []
+const faultyFields = fields => [...new Set(newLink.safeParse({ ...VALID, ...fields }).error?.issues.map(issue => issue.path[0]))]
 
 test('an expiry day ends at local midnight, also on the day that the clocks change', () => {
   assert.equal(endOfLocalDay('2030-03-10'), '2030-03-11T06:59:59.999Z')
@@ -34,7 +34,7 @@ test('the single-song scope needs a song, and approval needs commenting', () => 
 
 test('every fault is reported at once', () => {
   const fields = { label: '  ', scope: 'song', canComment: false, expiresAt: 'soon', password: 'short' }
-  assert.deepEqual([...new Set(faultyFields(fields))].sort(), ['canApprove', 'expiresAt', 'label', 'password', 'songId'])
+  assert.deepEqual(faultyFields(fields).sort(), ['canApprove', 'expiresAt', 'label', 'password', 'songId'])
 })
 
 test('a link is active until it is revoked or its time has come', () => {
