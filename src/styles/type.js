@@ -10,7 +10,7 @@ const lettering = points => isBrowser ? rem(points) : points
 /** A length that grows with the user's text size, for room that is kept free for text. */
 export const withTextSize = points => isBrowser ? rem(points) : points * PixelRatio.getFontScale()
 
-const system = Platform.select({ web: 'system-ui, sans-serif' })
+const system = Platform.select({ web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, sans-serif' })
 const monospace = Platform.select({ ios: 'Menlo', android: 'monospace', web: 'ui-monospace, Menlo, monospace' })
 
 const face = (size, lineHeight, fontWeight = '400', fontFamily = system) =>

@@ -5,9 +5,6 @@ import { IconButton } from '@components/icon-button'
 import { Text } from '@components/text'
 import { colors, sizes, space } from '@styles'
 
-// As on the platforms' own bars, the lettering stops growing before it crowds out the screen.
-const LARGEST_SCALE = 1.5
-
 /** The grey bar at the top of a page or sheet, reaching under the status bar. `subtitle` is text or elements. */
 export function Header ({ title, subtitle, onBack, actions }) {
   const insets = useSafeAreaInsets()
@@ -16,9 +13,9 @@ export function Header ({ title, subtitle, onBack, actions }) {
     <View style={[styles.header, { paddingTop: insets.top }]}>
       {onBack && <IconButton icon={mdiArrowLeft} label='Back' testID='back' onPress={onBack} />}
       <View style={[styles.words, !onBack && styles.wordsFirst]}>
-        <Text role='heading' aria-level={1} variant='title' numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>{title}</Text>
+        <Text role='heading' aria-level={1} variant='title' numberOfLines={1} maxFontSizeMultiplier={sizes.barTextScale}>{title}</Text>
         {typeof subtitle === 'string'
-          ? <Text variant='caption' tone='secondary' numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>{subtitle}</Text>
+          ? <Text variant='caption' tone='secondary' numberOfLines={1} maxFontSizeMultiplier={sizes.barTextScale}>{subtitle}</Text>
           : <View style={styles.subtitle}>{subtitle}</View>}
       </View>
       {actions}

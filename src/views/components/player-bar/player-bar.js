@@ -13,7 +13,7 @@ import { colors, sizes, space } from '@styles'
 
 const PROGRESS_STEPS = 400
 const PROGRESS_HEIGHT = 3
-const lettering = { numberOfLines: 1, maxFontSizeMultiplier: 1.5 }
+const lettering = { numberOfLines: 1, maxFontSizeMultiplier: sizes.barTextScale }
 
 function selectProgress (state) {
   const axis = { width: PROGRESS_STEPS, durationMs: selectPlayback(state).durationMs }

@@ -21,7 +21,7 @@ export function StampChip ({ label, timestampMs, filled = false, onRemove, remov
     <View style={[styles.chip, style]}>
       <Touchable aria-label={describeStamp(label, timestampMs)} {...props}>
         <View style={[pill, onRemove && styles.start]}>
-          <Text variant='time' tone={tone} numberOfLines={1}>{formatStamp(label, timestampMs)}</Text>
+          <Text variant='time' tone={tone} numberOfLines={1} maxFontSizeMultiplier={sizes.barTextScale}>{formatStamp(label, timestampMs)}</Text>
         </View>
       </Touchable>
       {onRemove && (
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   chip: { flexDirection: 'row' },
   pill: {
     justifyContent: 'center',
-    minHeight: withTextSize(26),
+    minHeight: withTextSize(24),
     paddingHorizontal: 10,
     borderWidth: sizes.line,
     borderColor: colors.accent,

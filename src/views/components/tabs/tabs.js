@@ -26,7 +26,7 @@ export function Tabs ({ label, options, value, onChange, role = 'tab', style }) 
             {...{ [state]: isSelected }}
           >
             <View style={[styles.tab, isSelected && styles.selected]}>
-              <Text variant='label' tone={isSelected ? 'inverse' : 'text'}>{option.label}</Text>
+              <Text variant='label' maxFontSizeMultiplier={sizes.barTextScale} tone={isSelected ? 'inverse' : 'text'}>{option.label}</Text>
             </View>
           </Touchable>
         )

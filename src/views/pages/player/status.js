@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux'
 import { Text } from '@components/text'
 import { selectIsPreparing, selectPlayback } from '@core/playback'
 import { formatPosition } from '@rules/time'
+import { sizes } from '@styles'
 
 function selectStatus (state) {
   const { pendingStamp, isBuffering } = selectPlayback(state)
@@ -18,7 +19,7 @@ export function Status ({ durationMs }) {
   return (
     <View style={styles.status}>
       <View role='status' aria-live='polite' testID='player-status' style={styles.live}>
-        {Boolean(status) && <Text variant='tag' tone='accent' numberOfLines={2} style={styles.words}>{status}</Text>}
+        {Boolean(status) && <Text variant='tag' tone='accent' numberOfLines={2} maxFontSizeMultiplier={sizes.barTextScale} style={styles.words}>{status}</Text>}
       </View>
       {!status && <Text testID='duration' variant='time' tone='secondary'>{formatPosition(durationMs)}</Text>}
     </View>

@@ -45,6 +45,6 @@ export function Timeline ({ song }) {
 }
 
 const styles = StyleSheet.create({
-  waveform: { flexGrow: 2, maxHeight: TALLEST_WAVEFORM, marginHorizontal: space.lg },
+  waveform: { flexGrow: 1, maxHeight: TALLEST_WAVEFORM, marginHorizontal: space.lg },
   readouts: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginHorizontal: space.lg, marginBottom: space.xs }
 })

@@ -52,7 +52,7 @@ function SeamRow ({ projectId, seam: { index, from, to } }) {
       title={from.title}
       subtitle={`into ${to.title}`}
       highlighted={isCurrent}
-      aria-label={[`Play ${from.title} into ${to.title}`, status].filter(Boolean).join('. ')}
+      accessibilityHint='Plays from this seam'
       testID={`seam-${index}`}
       onPress={() => dispatch(transitionsActions.play({ projectId, seamIndex: index }))}
       trailing={status && <Badge kind='accent' label={status} />}

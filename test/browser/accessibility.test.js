@@ -1,0 +1,83 @@
+import assert from 'node:assert/strict'
+import path from 'node:path'
+import { test } from 'node:test'
+import axe from 'axe-core'
+
+import { makeDelivery, tone } from '../support/audio-files.js'
+import { startBackend } from '../support/backend.js'
+import { openPreview, signIn } from '../support/browser.js'
+
+const AXE_OPTIONS = {
+  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+  // Shorthand is spoken in full on purpose: "B · 2:14" reads as "Go to 2:14 in version B".
+  rules: { 'label-content-name-mismatch': { enabled: false } }
+}
+const LAYOUTS = [
+  { width: 320, height: 568, textSize: '100%' },
+  { width: 320, height: 568, textSize: '200%' },
+  { width: 390, height: 844, textSize: '200%' },
+  { width: 390, height: 844, textSize: '100%' }
+]
+
+/** Runs in the page: the visible text and controls that reach past a side of the screen, outside a sideways scroller. */
+function findOverflows () {
+  const scrollsSideways = element => element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement))
+  return [...document.querySelectorAll('[dir], [role], input, textarea')]
+    .filter(element => element.checkVisibility({ visibilityProperty: true }) && !scrollsSideways(element))
+    .filter(element => {
+      const { left, right } = element.getBoundingClientRect()
+      return left < -1 || right > innerWidth + 1
+    })
+    .map(element => element.textContent)
+}
+
+/** With SCREENSHOT_DIR set, a picture of each layout is saved there. */
+async function assertUsable (page, name) {
+  for (const { width, height, textSize } of LAYOUTS) {
+    await page.setViewportSize({ width, height })
+    await page.evaluate(size => { document.documentElement.style.fontSize = size }, textSize)
+    // Lists measure their rows again over the next frames, so wait for a layout that holds.
+    await page.waitForFunction(`(${findOverflows})().length === 0`, null, { timeout: 10_000 }).catch(() => {})
+    const layout = `${name}-${width}-${parseInt(textSize)}`
+    if (process.env.SCREENSHOT_DIR) await page.screenshot({ path: path.join(process.env.SCREENSHOT_DIR, `${layout}.png`) })
+    assert.deepEqual(await page.evaluate(findOverflows), [], `${layout} overflows`)
+  }
+
+  const { violations } = await page.evaluate(options => window.axe.run(options), AXE_OPTIONS)
+  assert.deepEqual(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)), [])
+}
+
+test('every screen passes axe and fits narrow phones and large text', async t => {
+  const backend = await startBackend()
+  t.after(backend.stop)
+  const owner = await backend.addUser()
+  const files = ['The Long Way Round the Harbour at Night/v1', 'The Long Way Round the Harbour at Night/v2', 'Undertow/v1']
+  const folder = await makeDelivery('Night Ferry (Deluxe Anniversary Edition)', Object.fromEntries(files.map(file => [`${file}.wav`, tone(8)])))
+  const project = await backend.importFolder(folder, owner)
+  const [song] = project.songs
+  backend.addComments(song, owner, 6)
+  const permissions = { canComment: true, canApprove: true, canDownload: false }
+  const { body: link } = await backend.request(owner, 'POST', `/projects/${project.id}/links`, { label: 'For the label', ...permissions })
+  const { page, close } = await openPreview({ url: backend.url, bypassCSP: true, prepare: page => page.addInitScript(axe.source) })
+  t.after(close)
+
+  const visible = testID => page.getByTestId(testID).filter({ visible: true })
+  const visit = (name, taps, landmark) => t.test(name, async () => {
+    for (const testID of taps) await visible(testID).tap()
+    await visible(landmark).click({ trial: true })
+    await assertUsable(page, name)
+  })
+
+  await visit('sign-in', [], 'email')
+  await signIn(page, owner)
+  await visit('projects', [], `project-${project.id}`)
+  await visit('settings', ['open-settings'], 'sign-out')
+  await visit('player', ['back', `project-${project.id}`, `song-${song.id}`, 'marker-1'], 'replay')
+  await visit('comments', ['open-comments'], 'comment-input')
+  await visit('project', ['close-comments', 'back'], 'play-album')
+  await visit('transitions', ['open-transitions'], 'seam-0')
+  await visit('links', ['back', 'tab-links'], `link-${link.id}`)
+  await visit('new-link', ['new-link'], 'link-label')
+  await visit('link-detail', ['back', `link-${link.id}`], 'revoke-link')
+  await visit('menu', ['revoke-link'], 'menu-cancel')
+})
