@@ -40,7 +40,7 @@ export const VersionButton = memo(function VersionButton ({ version, height = si
       onPress={() => dispatch(action({ versionId: version.id }))}
       style={[verdictAs === 'icon' ? styles.tight : styles.spaced, style]}
     >
-      <View style={[styles.box, { height }, hasFailed && styles.failed, isSelected && styles.selected]}>
+      <View style={[styles.box, { height: verdictAs === 'icon' ? height - 2 * space.xxs : height }, hasFailed && styles.failed, isSelected && styles.selected]}>
         <Text variant={height > sizes.touch ? 'display' : 'button'} tone={toneOr('text')} {...lettering}>{version.label}</Text>
         {isWaiting && <Spinner tone={toneOr('text')} />}
         {hasFailed && <Text variant='tag' tone={toneOr('error')} {...lettering}>Retry</Text>}

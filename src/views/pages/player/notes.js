@@ -43,7 +43,7 @@ export function Notes ({ songId }) {
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: withTextSize(LEAST_HEIGHT), marginBottom: space.sm },
+  room: { flexGrow: 1, minHeight: withTextSize(LEAST_HEIGHT), marginBottom: space.xs },
   problem: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: space.lg, paddingVertical: space.xs },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: withTextSize(160) },
   hint: { padding: space.lg, textAlign: 'center' }
