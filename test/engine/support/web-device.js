@@ -1,12 +1,21 @@
 import { RATE, toFrames } from '../../support/recording-samples.js'
 import { decode, mendHold, mendSource } from './web-mends.js'
 
-// With one worker, node-web-audio-api registers every suspension before it starts to render.
+// One worker, so that drainWorker has only one queue to wait for.
 process.env.TOKIO_WORKER_THREADS = '1'
 const { OfflineAudioContext } = await import('node-web-audio-api')
 
 const LEAD_FRAMES = 256
 const PULSE_FRAMES = toFrames(0.1)
+const DRAIN_ROUNDS = 16
+
+/**
+ * Suspensions are registered on the library's worker, must all be in before rendering starts, and give no sign when
+ * they are. A new task can overtake a few waiting ones, so it takes several round trips to be behind them all.
+ */
+async function drainWorker () {
+  for (let round = 0; round < DRAIN_ROUNDS; round++) await new OfflineAudioContext(1, 1, RATE).startRendering()
+}
 
 /** An offline context, shown as a live one. Its clock cannot stop, so it renders on while "suspended". */
 export async function openWebDevice ({ frames, block, stepBlocks }) {
@@ -14,6 +23,7 @@ export async function openWebDevice ({ frames, block, stepBlocks }) {
   const offline = new OfflineAudioContext(2, frames, RATE)
   // A suspension's time is rounded up to a whole block.
   const stops = Array.from({ length: Math.ceil(frames / stepFrames) }, (_, index) => offline.suspend(Math.max(0, index * stepFrames - 1) / RATE))
+  await drainWorker()
   const rendered = offline.startRendering()
   let index = 0
   let pulse = null
