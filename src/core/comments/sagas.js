@@ -29,7 +29,7 @@ function * showStamps ({ payload: { keys } }) {
   const state = yield select()
   const momentKeys = new Set(keys.map(key => selectComment(state, key)?.momentKey).filter(Boolean))
   const stamps = [...momentKeys].map(key => momentOf(selectComment(state, key)))
-  yield put(playbackActions.stampsShown({ place: 'sheet', stamps }))
+  yield put(playbackActions.stampsShown({ place: 'sheet', songId: songIdOf(keys[0]), stamps }))
 }
 
 function * markReadOnClosing () {

@@ -1,2 +1,1 @@
-export const realtimeReducer = (state = {}) => state
 export { realtimeSaga } from './sagas'
