@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit'
+import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 import { call, cancel, delay, fork, put, race, select, take } from 'redux-saga/effects'
 import { selectUser } from '@core/account'
 import { backendActions, BackendError, backoffMs, currentAccessToken, refreshAccess, selectIsConnected } from '@core/backend'
@@ -14,7 +14,8 @@ const COMMENT_EVENTS = ['comment.created', 'comment.updated', 'comment.deleted',
 
 const selectWatchedProjectIds = createSelector(
   [selectLostProjects, selectOpenProjectId, state => selectPlayback(state).projectId],
-  (lost, ...projectIds) => new Set(projectIds.filter(projectId => projectId && !lost[projectId]))
+  (lost, ...projectIds) => new Set(projectIds.filter(projectId => projectId && !lost[projectId])),
+  { memoize: lruMemoize }
 )
 
 function * handle (projectId, { type, comment }) {
