@@ -78,7 +78,7 @@ const COMMANDS = {
   [playbackActions.profileTaken.type]: updateTimeline,
   [projectsActions.received.type]: updateTimeline,
   [renditionsActions.received.type]: updateTimeline,
-  [backendActions.reconnected.type]: clock => clock.retry(),
+  [backendActions.reconnected.type]: clock => clock.reconnect(),
   [backendActions.accessLost.type]: leaveLostProject
 }
 

@@ -2,4 +2,3 @@ export { describeFailure } from './failure-text'
 export { prepareRenditions } from './sagas'
 export { isFailed, isReady, selectRenditions } from './selectors'
 export { renditionsActions, renditionsReducer } from './slice'
-export function * renditionsSaga () {}

@@ -1,5 +1,6 @@
 import { decodeSegment } from './decode-segment.js'
 import { decodedBytes } from './frames.js'
+import { isOfVersion } from './segments.js'
 import { AHEAD, FETCHED_BUDGET_BYTES, NEAR, URGENT } from './wishlist.js'
 
 /** A download starts only while fewer than this many are under way, so the line is never full of what can wait. */
@@ -20,8 +21,8 @@ export function createSegmentStore ({ context, fetchSegment, onChange }) {
   const fetched = new Map()
   const decodes = new Set()
   const decoded = new Map()
-  const failures = new Map()
-  // A bad copy may be in the HTTP cache.
+  const failures = new Set()
+  // Versions of which the HTTP cache may hold a bad copy.
   const suspects = new Set()
   let rest = { ms: 0, until: 0 }
 
@@ -37,10 +38,9 @@ export function createSegmentStore ({ context, fetchSegment, onChange }) {
     rest = { ms: 0, until: 0 }
   }
 
-  function fail ({ key, versionId }) {
+  function fail ({ key }) {
     fetched.delete(key)
-    failures.set(key, versionId)
-    suspects.add(key)
+    failures.add(key)
   }
 
   async function download (segment) {
@@ -49,7 +49,7 @@ export function createSegmentStore ({ context, fetchSegment, onChange }) {
     downloads.set(segment.key, controller)
 
     try {
-      const bytes = await fetchSegment(segment, { signal, fresh: suspects.has(segment.key) })
+      const bytes = await fetchSegment(segment, { signal, fresh: suspects.has(segment.versionId) })
       if (signal.aborted) return
       fetched.set(segment.key, bytes)
       endRest()
@@ -113,8 +113,12 @@ export function createSegmentStore ({ context, fetchSegment, onChange }) {
     }
   }
 
+  /** What was fetched ahead of a bad segment may be bad as well, so the whole version is fetched afresh. */
   function retry (versionId) {
-    for (const [key, failedId] of failures) if (failedId === versionId) failures.delete(key)
+    suspects.add(versionId)
+    for (const held of [failures, fetched]) {
+      for (const key of held.keys()) if (isOfVersion(key, versionId)) held.delete(key)
+    }
     endRest()
   }
 
@@ -127,9 +131,10 @@ export function createSegmentStore ({ context, fetchSegment, onChange }) {
   return {
     want,
     retry,
+    endRest,
     close,
     bufferOf: segment => decoded.get(segment.key),
-    hasFailed: versionId => [...failures.values()].includes(versionId),
+    hasFailed: versionId => [...failures].some(key => isOfVersion(key, versionId)),
     heldBytes: () => [...decoded.values()].reduce((sum, buffer) => sum + decodedBytes(buffer.length), 0)
   }
 }

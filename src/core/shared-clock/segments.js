@@ -39,4 +39,6 @@ export function segmentsBetween (lane, from, to) {
 
 export const decodedFrames = ({ start, end, marginFrames }) => end - start + 2 * marginFrames
 
+export const isOfVersion = (key, versionId) => key.startsWith(`${versionId}/`)
+
 export const isWholeFile = segment => segment.index === null

@@ -100,6 +100,8 @@ export function createSharedClock ({ output, fetchSegment, onStatus, onPosition,
   const commands = {
     ...transport.commands,
     retry: store.retry,
+    /** The network is back, so downloads need not wait for their next try. */
+    reconnect: store.endRest,
     /** Moments to decode ahead (`shown`) and to fetch ahead (`listed`), most likely first. */
     expect: moments => { expected = { ...expected, ...moments } }
   }
