@@ -6,7 +6,7 @@ const MOST_JOBS = 8
 const NICENESS = 5
 const QUIET = ['-hide_banner', '-loglevel', 'error']
 const CONTAINERS = 'wav,aiff,flac,mp3,mov,ogg'
-const REQUIRED_LIBRARIES = ['libsoxr', 'libvorbis']
+const REQUIRED_LIBRARIES = ['libsoxr', 'libvorbis', 'libmp3lame']
 const INSTALL_HINT = 'Install it with `apt-get install ffmpeg`, or with `brew install ffmpeg-full` and put its bin folder first in PATH.'
 
 export const MAX_JOBS = Math.min(os.availableParallelism(), MOST_JOBS)
