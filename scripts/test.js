@@ -13,7 +13,7 @@ const STAGES = {
   lint: [tool('eslint', '.')],
   backend: [nodeTests(['rules', 'server', 'test/server'])],
   engine: [node('test/engine/build.js'), nodeTests(['test/engine'])],
-  app: [tool('jest')],
+  app: [node('test/engine/build.js'), tool('jest')],
   phone: [node('scripts/bundle.js'), nodeTests(['test/phone'], { ending: '.check.js' })],
   // These play in real time, so they are given room.
   browser: [nodeTests(['test/acceptance', 'test/browser'], { concurrency: 2 })],
