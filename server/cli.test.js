@@ -87,7 +87,7 @@ test('bad input is refused with its cause', () => Promise.all([
 test('an ffmpeg that is missing, or lacks a library, is named as the cause', async () => {
   const folder = await makeDelivery('Song', { 'v1.wav': tone(0.1) })
   const [empty, slim] = await Promise.all([makeFolder(), makeFolder()])
-  await writeFile(path.join(slim, 'ffmpeg'), '#!/bin/sh\necho "configuration: --enable-libvorbis"\n', { mode: 0o755 })
+  await writeFile(path.join(slim, 'ffmpeg'), '#!/bin/sh\necho "configuration: --enable-libvorbis --enable-libmp3lame"\n', { mode: 0o755 })
   const args = ['import', folder, '--owner', owner.email]
   await Promise.all([
     fail(args, /ffmpeg is not installed/, { env: { PATH: empty } }),
