@@ -42,6 +42,7 @@ export default (env, { mode = 'production' }) => ({
   optimization: { minimizer: [new TerserPlugin()] },
   plugins: [
     new webpack.DefinePlugin({ __DEV__: mode === 'development' }),
+    new webpack.NormalModuleReplacementPlugin(/exports\/BackHandler$/, path.join(root, 'configs/back-handler.js')),
     new HtmlWebpackPlugin({ template: 'src/index.html' })
   ]
 })
