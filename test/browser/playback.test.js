@@ -25,17 +25,17 @@ async function play (t, title, files, { profile = 'high', ...options } = {}) {
   return { ...preview, project, from: await preview.recording.waitForSound() + toFrames(0.1) }
 }
 
-test('switches that interrupt each other keep the level and never click', async t => {
+test('switches in quick succession keep the level and never click', async t => {
   const steady = right => ({ channels: ['0.5', `${right}`], seconds: 60 })
   const { page, recording, from } = await play(t, 'Steps', { 'A.wav': steady(0.5), 'B.wav': steady(-0.5) })
   await page.getByTestId('version-A').tap()
   await recording.waitFor((left, right) => right === 0.5)
 
   await page.evaluate(async () => {
-    for (let tap = 0; tap < 60; tap++) {
+    for (let tap = 0; tap < 200; tap++) {
       const button = document.querySelector(`[data-testid=version-${'BA'[tap % 2]}]`)
       for (const type of ['mousedown', 'mouseup']) button.dispatchEvent(new MouseEvent(type, { bubbles: true, buttons: 1 }))
-      await new Promise(resolve => setTimeout(resolve, tap % 12))
+      await new Promise(resolve => setTimeout(resolve, tap % 25))
     }
   })
 

@@ -26,6 +26,8 @@ export function openAudioOutput () {
     context,
     leadFrames: Math.max(LEAST_LEAD_FRAMES, Math.round(context.baseLatency * SAMPLE_RATE)),
     frameBias: 0,
+    // Chromium freezes a gain for a block when it is changed just as it is being rendered, which clicks in mid-ramp.
+    finishesRamps: true,
     start,
     stop,
     close

@@ -6,12 +6,15 @@ import { audibleLane, stretchesFrom } from './timeline.js'
 /** A start is given up when the clock overtakes it; after this many tries it waits for the next pulse. */
 const START_TRIES = 3
 
+const RAMP_POLL_MS = 2
+
 /** Keeps the output running while there is sound, and hands over from one run to the next with a crossfade. */
 export function createDeck ({ output, store, onPulse, onError }) {
   let run = null
   let fading = []
   /** @type {'off'|'starting'|'on'} */
   let power = 'off'
+  let rampTimer
 
   const isRunning = () => output.context.state === 'running'
 
@@ -56,6 +59,15 @@ export function createDeck ({ output, store, onPulse, onError }) {
     })
   }
 
+  /** Whether the run can switch to a version now. If only a ramp is in the way, a pulse follows its end. */
+  function canSwitchTo (choice) {
+    if (!output.finishesRamps || !run.isSwitching()) return run.covers(choice)
+
+    clearTimeout(rampTimer)
+    rampTimer = setTimeout(onPulse, RAMP_POLL_MS)
+    return false
+  }
+
   function retire (frame) {
     run.fadeOut(frame)
     fading.push(run)
@@ -97,6 +109,7 @@ export function createDeck ({ output, store, onPulse, onError }) {
     powerOn,
     powerOffIfSilent,
     isLoaded,
+    canSwitchTo,
     start,
     stop,
     close,

@@ -8,7 +8,7 @@ import { findSpan, spanAfter } from './timeline.js'
  * Time to build a run before it sounds. Its sources start within this, under a gain of zero, which also keeps a
  * first source from starting and stopping inside one render block: the phone engine plays such a one a frame too long.
  */
-const SETUP_FRAMES = toFrames(16)
+const SETUP_FRAMES = toFrames(10)
 
 /**
  * One unbroken stretch of playback, from a start until a pause, a move or the end. All its versions share one mapping
@@ -25,6 +25,7 @@ export function createRun ({ output, store, spans, startPlace }) {
   let passes = [lay(findSpan(spans, place.spanId), startFrame - place.frame, false)]
   let scheduledUntil = startFrame
   let silentFrom = Infinity
+  let switchedBy = -Infinity
 
   const lastPass = () => passes[passes.length - 1]
   const nextSpan = () => spanAfter(spans, lastPass().spanId)
@@ -77,6 +78,7 @@ export function createRun ({ output, store, spans, startPlace }) {
   function switchTo (choice) {
     const frame = soonest()
     for (const pass of passes) pass.switchTo(choice, frame)
+    switchedBy = frame + RAMP_FRAMES
     scheduledUntil = reach(choice)
   }
 
@@ -125,6 +127,7 @@ export function createRun ({ output, store, spans, startPlace }) {
     hasEnded: () => scheduledUntil === Infinity && !nextSpan() && currentFrame(context) >= lastPass().end,
     /** Too late to chain another source on. */
     hasRunDry: () => scheduledUntil < soonest() + SETUP_FRAMES,
+    isSwitching: () => currentFrame(context) <= switchedBy,
     isSilent: () => currentFrame(context) > silentFrom,
     holds: segment => passes.some(pass => pass.holds(segment)),
     heldBytes: () => passes.reduce((sum, pass) => sum + pass.heldBytes(), 0)

@@ -73,13 +73,17 @@ export function createSegmentStore ({ context, fetchSegment, onChange }) {
     onChange()
   }
 
-  /** What has been fetched stays, oldest out first, until the budget is needed: people go back to what they just heard. */
-  function forgetUnwanted (wishes) {
+  function abortDownloads (isUnwanted) {
     for (const [key, controller] of downloads) {
-      if (wishes.has(key)) continue
+      if (!isUnwanted(key)) continue
       controller.abort()
       downloads.delete(key)
     }
+  }
+
+  /** What has been fetched stays, oldest out first, until the budget is needed: people go back to what they just heard. */
+  function forgetUnwanted (wishes) {
+    abortDownloads(key => !wishes.has(key))
     for (const key of decoded.keys()) {
       if ((wishes.get(key)?.need ?? 'fetch') === 'fetch') decoded.delete(key)
     }
@@ -116,6 +120,7 @@ export function createSegmentStore ({ context, fetchSegment, onChange }) {
   /** What was fetched ahead of a bad segment may be bad as well, so the whole version is fetched afresh. */
   function retry (versionId) {
     suspects.add(versionId)
+    abortDownloads(key => isOfVersion(key, versionId))
     for (const held of [failures, fetched]) {
       for (const key of held.keys()) if (isOfVersion(key, versionId)) held.delete(key)
     }

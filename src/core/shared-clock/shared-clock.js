@@ -11,6 +11,7 @@ import { listWishes } from './wishlist.js'
  * @property {BaseAudioContext} context Running at 48 kHz.
  * @property {number} leadFrames How far ahead of the clock a change must be planned to reach the audio thread in time.
  * @property {number} frameBias Added to a source's start frame and offset: 0.5 where the engine truncates them.
+ * @property {boolean} [finishesRamps] A switch waits for the ramp of the one before, instead of taking over from it.
  * @property {function(function): Promise} start Runs the context, and calls back ten times a second until `stop`.
  * @property {function} stop
  */
