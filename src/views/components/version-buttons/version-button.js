@@ -57,6 +57,8 @@ const styles = StyleSheet.create({
   spaced: { paddingHorizontal: space.xs },
   tight: { padding: space.xxs },
   box: {
+    // Its contents change as the finger lands, and a browser never reports the end of a touch on a removed element.
+    pointerEvents: 'none',
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: sizes.line,
