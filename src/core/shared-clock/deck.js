@@ -78,8 +78,8 @@ export function createDeck ({ output, store, onPulse, onError }) {
   function start ({ spans, choice, startPlace }) {
     if (power !== 'on') return false
 
-    for (let tries = 0; tries < START_TRIES; tries++) {
-      const next = createRun({ output, store, spans, startPlace })
+    for (let failedStarts = 0; failedStarts < START_TRIES; failedStarts++) {
+      const next = createRun({ output, store, spans, startPlace, failedStarts })
       if (next.begin(choice)) {
         if (run) retire(next.startFrame)
         run = next

@@ -1,5 +1,5 @@
 import { createFader } from './fader.js'
-import { currentFrame, RAMP_FRAMES, toFrames } from './frames.js'
+import { currentFrame, RAMP_FRAMES } from './frames.js'
 import { SCHEDULE_AUDIBLE, SCHEDULE_MUTED, STALL } from './horizons.js'
 import { createPass } from './pass.js'
 import { findSpan, spanAfter } from './timeline.js'
@@ -8,17 +8,18 @@ import { findSpan, spanAfter } from './timeline.js'
  * Time to build a run before it sounds. Its sources start within this, under a gain of zero, which also keeps a
  * first source from starting and stopping inside one render block: the phone engine plays such a one a frame too long.
  */
-const SETUP_FRAMES = toFrames(10)
+const SETUP_FRAMES = 512
 
 /**
  * One unbroken stretch of playback, from a start until a pause, a move or the end. All its versions share one mapping
  * from song frames to context frames, so they cannot drift. A move crossfades from one run to the next.
  *
  * @param {function(number): import('./timeline.js').Place} options.startPlace Where to start, given the context frame.
+ * @param {number} options.failedStarts Each start that the clock overtook doubles the time allowed for this one.
  */
-export function createRun ({ output, store, spans, startPlace }) {
+export function createRun ({ output, store, spans, startPlace, failedStarts }) {
   const { context, leadFrames } = output
-  const startFrame = currentFrame(context) + leadFrames + SETUP_FRAMES
+  const startFrame = currentFrame(context) + leadFrames + SETUP_FRAMES * 2 ** failedStarts
   const place = startPlace(startFrame)
   const fader = createFader(context, context.destination, 0)
   const lay = (span, shift, fadesIn) => createPass({ output, destination: fader.node, span, shift, fadesIn })
