@@ -4,13 +4,13 @@ import { enqueue, queuedPost } from './outbox-reducers'
 /**
  * One per song. A stamp is `{ versionId, versionLabel, timestampMs }`.
  * - `replyTo`: `{ key, id, authorName, stamp }`. A reply has a stamp of its own, so the draft's waits.
- * - `editing`: `{ key, id }`. Edited texts are in `edits`, by key, so `body` waits too.
+ * - `editing`: `{ key, id, body }`. What is typed over that body is in `edits`, by key, so the draft's own waits too.
  */
 export const EMPTY_DRAFT = { body: '', stamp: null, replyTo: null, editing: null, edits: {} }
 
 export const hasText = draft => draft.body !== '' || Object.keys(draft.edits).length > 0
 
-export const textOf = draft => draft.editing ? draft.edits[draft.editing.key] : draft.body
+export const textOf = draft => draft.editing ? draft.edits[draft.editing.key] ?? draft.editing.body : draft.body
 
 export const stampOf = draft => (draft.replyTo ?? draft).stamp
 
@@ -52,8 +52,7 @@ export const draftReducers = {
   }),
 
   editStarted: onDraft((draft, { comment: { key, id, body } }) => {
-    draft.editing = { key, id }
-    draft.edits[key] ??= body
+    draft.editing = { key, id, body }
   }),
 
   editCancelled: onDraft(endEdit),

@@ -49,8 +49,10 @@ function detachFromDiscarded (state, { songId, key }) {
     if (entry.parent?.key === key) Object.assign(entry, { parent: null, hasFailed: true })
   }
   const draft = state.drafts[songId]
-  if (draft?.replyTo?.key === key) draft.replyTo = null
-  if (draft?.editing?.key === key) draft.editing = null
+  if (!draft) return
+  if (draft.replyTo?.key === key) draft.replyTo = null
+  if (draft.editing?.key === key) draft.editing = null
+  delete draft.edits[key]
 }
 
 export const outboxReducers = {

@@ -1,7 +1,8 @@
 import { selectToast } from '@core/toasts'
 import { until } from '../../../test/support/app'
+import { writeDraft } from '../../../test/support/app-comments'
 import { makeTimeSkippable, setUpConversation } from '../../../test/support/app-conversation'
-import { commentsActions, selectDraft, selectUnsentCount } from './index'
+import { commentsActions, selectDraft, selectUnsentCount, textOf } from './index'
 
 const POST = /^POST \/comments$/
 const PATCH = /^PATCH /
@@ -113,6 +114,24 @@ test('a comment that cannot be sent holds back its replies and nothing else', as
   expect(await scene.saved()).toMatchObject([{ body: 'Another thread' }])
 })
 
+test('queued replies to a reply join its thread, and double no row', async () => {
+  const first = await scene.asArtist.post(scene.song, 'Snare is loud', { on: 'A', timestampMs: 5000 })
+  await scene.asArtist.post(scene.song, 'Or is it the hat?', { parentId: first.id })
+  const { dispatch, network } = await scene.open()
+  network.setConnected(false)
+  for (const text of ['The hat', 'Both, in fact']) {
+    dispatch(commentsActions.replyStarted({ comment: scene.rows().at(-1) }))
+    scene.write(text)
+  }
+
+  const [{ key }] = scene.rows()
+  const thread = ['Snare is loud', 'Or is it the hat?', 'The hat', 'Both, in fact'].map(body => ({ body, threadKey: key, momentKey: key }))
+  expect(scene.rows()).toMatchObject(thread)
+  network.setConnected(true)
+  await scene.untilSent()
+  expect(scene.rows()).toMatchObject(thread)
+})
+
 test('discarding a comment keeps its replies, unsent', async () => {
   const { dispatch } = await scene.open()
   const comment = await failToPost('Stuck')
@@ -120,6 +139,33 @@ test('discarding a comment keeps its replies, unsent', async () => {
   scene.write('Its reply')
   dispatch(commentsActions.discarded({ key: comment.key }))
   expect(scene.rows()).toMatchObject([{ body: 'Its reply', delivery: 'failed' }])
+})
+
+test('discarding a comment takes a half-typed rewrite of it off the device too', async () => {
+  const { dispatch } = await scene.open()
+  const comment = await failToPost('Stuck')
+  dispatch(commentsActions.editStarted({ comment }))
+  await writeDraft(scene.app, 'Stuck, and rude')
+  dispatch(commentsActions.discarded({ key: comment.key }))
+  expect(scene.app.select(selectDraft, scene.song.id).edits).toEqual({})
+  await until(() => !onDevice('Stuck'))
+})
+
+test("an edit that was left untouched starts again from the comment's latest text, and a typed one is kept", async () => {
+  const comment = await scene.asEngineer.post(scene.song, 'Vocal up')
+  const { dispatch, select } = await scene.open()
+  const leaveAndReturn = () => {
+    dispatch(commentsActions.replyStarted({ comment: scene.rows()[0] }))
+    dispatch(commentsActions.editStarted({ comment: scene.rows()[0] }))
+    return textOf(select(selectDraft, scene.song.id))
+  }
+  dispatch(commentsActions.editStarted({ comment: scene.rows()[0] }))
+  await scene.asEngineer.edit(comment, 'Vocal down')
+  await scene.untilRow(row => row.editedAt)
+
+  expect(leaveAndReturn()).toBe('Vocal down')
+  dispatch(commentsActions.typed({ text: 'Vocal down 1 dB' }))
+  expect(leaveAndReturn()).toBe('Vocal down 1 dB')
 })
 
 test('rewriting an unsent comment that had got through after all becomes an edit', async () => {

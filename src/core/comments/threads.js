@@ -78,8 +78,14 @@ export function buildThreads (sources) {
   const keysById = new Map([...rows.values()].map(row => [row.id, row.key]))
   const threads = new Map()
 
+  // The backend files a reply to a reply under the thread's first comment, and a queued one shows there already.
+  function rootOf (row) {
+    const parent = rows.get(row.parentId ? keysById.get(row.parentId) : row.parentKey)
+    return parent ? rootOf(parent) : row
+  }
+
   for (const row of rows.values()) {
-    const root = rows.get(row.parentId ? keysById.get(row.parentId) : row.parentKey) ?? row
+    const root = rootOf(row)
     row.threadKey = root.key
     row.momentKey = [row, root].find(hasStamp)?.key ?? null
     if (!threads.has(root)) threads.set(root, [])
