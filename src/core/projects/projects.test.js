@@ -137,14 +137,15 @@ describe('a member who is removed', () => {
     await app.until(state => selectPlayback(state).songId === null)
   })
 
-  test('does not get it back from a list that was already on its way', async () => {
-    app.network.intercept(LIST, async send => {
+  test.each(['list', 'project'])('does not get it back from a %s that was already on its way', async asked => {
+    const projectId = asked === 'project' ? album.id : undefined
+    app.network.intercept(/GET \/projects/, async send => {
       const response = await send()
       app.dispatch(backendActions.accessLost({ projectId: album.id }))
       return response
     })
-    app.dispatch(projectsActions.refresh({ isPulled: true }))
-    await app.until(state => !selectRefresh(state).isPulled)
+    app.dispatch(projectsActions.refresh({ projectId, isPulled: true }))
+    await app.until(state => !selectRefresh(state, projectId).isPulled)
     await expectGone()
   })
 

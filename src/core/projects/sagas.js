@@ -15,6 +15,7 @@ import {
 import { projectsActions, refreshKey } from './slice'
 
 const COUNTS_SETTLE_MS = 500
+const NO_LONGER_A_MEMBER = { status: 403, code: 'not_a_member', message: 'You are not a member of this project.' }
 
 function * fetchList () {
   const known = yield select(selectProjects)
@@ -31,6 +32,8 @@ function * fetchList () {
 
 function * fetchProject (projectId) {
   const project = yield call(request, endpoints.getProject(projectId))
+  // It may have been lost while the answer was on its way.
+  if (yield select(selectIsProjectLost, projectId)) throw new BackendError(NO_LONGER_A_MEMBER)
   yield put(projectsActions.received({ project }))
   return project
 }

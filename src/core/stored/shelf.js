@@ -1,3 +1,5 @@
+import { createTurns } from '@core/device/turns'
+
 import { readValue, toEntries, wholeKey } from './entries'
 
 const PREFIX = 'mix-review/'
@@ -17,13 +19,11 @@ function describe (key) {
  */
 export function createShelf (storage) {
   let currentUserId = null
-  let queue = Promise.resolve()
+  const inTurn = createTurns()
 
   function enqueue (operation) {
     const userId = currentUserId
-    const result = queue.then(() => userId && operation(userId))
-    queue = result.catch(() => {})
-    return result
+    return inTurn(() => userId && operation(userId))
   }
 
   async function listEntries () {
