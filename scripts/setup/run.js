@@ -14,6 +14,8 @@ export function stop (text) {
 
 export const succeeds = (program, ...args) => spawnSync(program, args, { stdio: 'ignore' }).status === 0
 
+export const outputOf = (program, ...args) => spawnSync(program, args, { encoding: 'utf8' }).stdout ?? ''
+
 /** Runs a program in the project's folder, and says whether it succeeded. */
 export function run ([program, ...args], options) {
   return spawnSync(program, args, { cwd: ROOT, stdio: ['inherit', process.stderr, 'inherit'], ...options }).status === 0
