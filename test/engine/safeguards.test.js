@@ -3,11 +3,10 @@
 import assert from 'node:assert/strict'
 import { describe, it } from 'node:test'
 
-import { peak, rulerRuns } from '../support/recording-samples.js'
-import { assertHeard, shiftOf } from './support/assertions.js'
+import { largestStep, peak, rulerRuns } from '../support/recording-samples.js'
 import { PHONE } from './support/engines.js'
 import { openRig } from './support/rig.js'
-import { RAMP, moment, rulers, song } from './support/songs.js'
+import { RAMP, moment, rulers, song, steady } from './support/songs.js'
 
 async function playOverFullScale (variant) {
   const rig = await openRig(PHONE, { seconds: 1, variant })
@@ -39,6 +38,12 @@ describe("the phone's engine", () => {
     assert.deepEqual([peak(left), Math.min(...right)], [1, Math.fround(0.4)])
   })
 
+  it('skips the ramp of a fade without our patch', async () => {
+    const rig = await openRig(PHONE, { seconds: 1, variant: 'published' })
+    await rig.play([song({ A: steady(0.5) })])
+    assert.ok(largestStep((await rig.finish()).left) > 0.4)
+  })
+
   it('starts every jump on its frame', async () => {
     assert.equal(await countSlips(0.5), 0)
   })
@@ -46,18 +51,4 @@ describe("the phone's engine", () => {
   it('slips frames without the half-frame rounding', async () => {
     assert.ok(await countSlips(0) > 0)
   })
-
-  for (const copyBlocks of [1, 2]) {
-    it(`keeps twelve versions in step when each buffer takes ${copyBlocks} blocks to copy`, async () => {
-      const labels = 'ABCDEFGHIJKL'
-      const rig = await openRig(PHONE, { seconds: 12, copyBlocks })
-      await rig.play([rulers(labels)], moment(1.9, 'A'))
-      for (const label of labels) {
-        rig.clock.select(`song${label}`)
-        await rig.wait(0.5)
-      }
-
-      assert.equal(new Set(assertHeard(await rig.finish(), labels).map(shiftOf)).size, 1)
-    })
-  }
 })

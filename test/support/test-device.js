@@ -25,14 +25,17 @@ function createSource () {
 }
 
 /** A real audio clock that plays to nowhere. */
-function openSilentOutput (AudioContext) {
+function openSilentOutput ({ AudioContext, GainNode }, mendSource) {
   const context = new AudioContext({ sampleRate: 48_000, sinkId: { type: 'none' } })
+  const createBufferSource = context.createBufferSource.bind(context)
+  context.createBufferSource = () => mendSource(createBufferSource())
   let timer
   const stop = () => clearInterval(timer)
   return {
     context,
     leadFrames: 256,
     frameBias: 0,
+    createGain: options => new GainNode(context, options),
     async start (pulse) {
       stop()
       timer = setInterval(pulse, PULSE_MS)
@@ -51,7 +54,8 @@ function openSilentOutput (AudioContext) {
  */
 export async function createTestPhone (backendUrl, { hasBiometrics = false } = {}) {
   const { WebSocket } = await global.importNative('ws')
-  const { AudioContext } = await global.importNative('node-web-audio-api')
+  const webAudio = await global.importNative('node-web-audio-api')
+  const { mendSource } = await global.importNative('test/engine/support/web-mends.js')
   const [appState, links] = [createSource(), createSource()]
 
   const phone = {
@@ -100,7 +104,7 @@ export async function createTestPhone (backendUrl, { hasBiometrics = false } = {
         return false
       }
     },
-    openAudioOutput: () => openSilentOutput(AudioContext),
+    openAudioOutput: () => openSilentOutput(webAudio, mendSource),
     lockScreen: null,
     carDisplay: null
   })

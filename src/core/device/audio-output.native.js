@@ -1,4 +1,4 @@
-import { AudioContext } from 'react-native-audio-api'
+import { AudioContext, GainNode } from 'react-native-audio-api'
 import { SAMPLE_RATE, toFrames } from '@core/shared-clock'
 
 import { createTurns } from './turns'
@@ -49,6 +49,7 @@ export function openAudioOutput () {
     leadFrames: 256,
     // The engine truncates times to frames, so the middle of a frame is the only time sure to land in it.
     frameBias: 0.5,
+    createGain: options => new GainNode(context, options),
     start,
     stop,
     close

@@ -5,7 +5,7 @@ const LEAST_LEAD_FRAMES = 256
 
 /** The browser's audio device, as the shared clock's Output. Browsers keep the timers of an audible tab running. */
 export function openAudioOutput () {
-  // The smallest buffer on offer: the clock moves a buffer at a time, and a switch is planned past the next one.
+  // The smallest buffer on offer: the clock moves a buffer at a time, and nothing is heard before the next one.
   const context = new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: 0 })
   let timer
 
@@ -26,8 +26,7 @@ export function openAudioOutput () {
     context,
     leadFrames: Math.max(LEAST_LEAD_FRAMES, Math.round(context.baseLatency * SAMPLE_RATE)),
     frameBias: 0,
-    // Chromium freezes a gain for a block when it is changed just as it is being rendered, which clicks in mid-ramp.
-    finishesRamps: true,
+    createGain: options => new GainNode(context, options),
     start,
     stop,
     close

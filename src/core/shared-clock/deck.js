@@ -1,3 +1,4 @@
+import { createCrossfader } from './crossfader.js'
 import { START } from './horizons.js'
 import { createRun } from './run.js'
 import { segmentsBetween } from './segments.js'
@@ -6,21 +7,21 @@ import { audibleLane, stretchesFrom } from './timeline.js'
 /** A start is given up when the clock overtakes it; after this many tries it waits for the next pulse. */
 const START_TRIES = 3
 
-const RAMP_POLL_MS = 2
-
 /** Keeps the output running while there is sound, and hands over from one run to the next with a crossfade. */
 export function createDeck ({ output, store, onPulse, onError }) {
+  const crossfader = createCrossfader(output)
   let run = null
   let fading = []
   /** @type {'off'|'starting'|'on'} */
   let power = 'off'
-  let rampTimer
 
   const isRunning = () => output.context.state === 'running'
 
   /** A fade that an interruption has frozen goes too: it would sound when the output came back. */
   function dropSilent () {
-    if (fading.length) dropFading(isRunning() ? fading.filter(old => old.isSilent()) : fading)
+    if (!run && !isRunning()) crossfader.clear()
+    crossfader.dropFaded()
+    dropFading(fading.filter(old => !old.lingers()))
   }
 
   function dropFading (done) {
@@ -47,6 +48,7 @@ export function createDeck ({ output, store, onPulse, onError }) {
   function powerOffIfSilent () {
     if (power !== 'on' || run || fading.length) return
     power = 'off'
+    crossfader.clear()
     output.stop()
   }
 
@@ -59,19 +61,10 @@ export function createDeck ({ output, store, onPulse, onError }) {
     })
   }
 
-  /** Whether the run can switch to a version now. If only a ramp is in the way, a pulse follows its end. */
-  function canSwitchTo (choice) {
-    if (!output.finishesRamps || !run.isSwitching()) return run.covers(choice)
-
-    clearTimeout(rampTimer)
-    rampTimer = setTimeout(onPulse, RAMP_POLL_MS)
-    return false
-  }
-
-  function retire (frame) {
-    run.fadeOut(frame)
-    fading.push(run)
-    run = null
+  function replaceRun (next) {
+    if (run) fading.push(run)
+    run = next
+    dropSilent()
   }
 
   /** Starts a run in place of the one playing, if any, and says whether it did. */
@@ -79,10 +72,9 @@ export function createDeck ({ output, store, onPulse, onError }) {
     if (power !== 'on') return false
 
     for (let failedStarts = 0; failedStarts < START_TRIES; failedStarts++) {
-      const next = createRun({ output, store, spans, startPlace, failedStarts })
+      const next = createRun({ output, store, crossfader, spans, startPlace, failedStarts })
       if (next.begin(choice)) {
-        if (run) retire(next.startFrame)
-        run = next
+        replaceRun(next)
         return true
       }
       next.dispose()
@@ -92,9 +84,10 @@ export function createDeck ({ output, store, onPulse, onError }) {
 
   /** Fades out, and gives the place to resume from. */
   function stop () {
-    const frame = run.soonest()
+    const frame = run.playhead()
     const place = run.placeAt(frame)
-    retire(frame)
+    crossfader.handTo([], frame)
+    replaceRun(null)
     return place
   }
 
@@ -109,7 +102,6 @@ export function createDeck ({ output, store, onPulse, onError }) {
     powerOn,
     powerOffIfSilent,
     isLoaded,
-    canSwitchTo,
     start,
     stop,
     close,

@@ -10,6 +10,9 @@ export const toSeconds = frames => frames / SAMPLE_RATE
 /** The next frame that the context will render. */
 export const currentFrame = context => Math.round(context.currentTime * SAMPLE_RATE)
 
+/** The audio thread renders this many at a time, and the clock moves on when it has. */
+export const BLOCK_FRAMES = 128
+
 /** Every change of gain is a straight line this long. */
 export const RAMP_FRAMES = toFrames(10)
 

@@ -1,5 +1,4 @@
-import { createFader } from './fader.js'
-import { RAMP_FRAMES } from './frames.js'
+import { createEdges } from './edges.js'
 import { segmentsBetween } from './segments.js'
 import { audibleLane, placeIn } from './timeline.js'
 import { createVoice } from './voice.js'
@@ -10,40 +9,39 @@ const profileOf = (span, versionId) => span.lanes.find(lane => lane.versionId ==
  * One span laid on the context's clock, with a voice for each version that has audio there.
  * `shift` turns a frame of the song into a frame of the context; every frame passed in or out is the context's.
  */
-export function createPass ({ output, destination, span, shift, fadesIn }) {
+export function createPass ({ output, span, shift, fadesIn }) {
   const start = span.from + shift
   const end = span.to + shift
-  const edges = createFader(output.context, destination, fadesIn ? 0 : 1)
+  const edges = createEdges(output.context, { fadeInAt: fadesIn && start, fadeOutBy: span.cutOut && end })
   const voices = new Map()
 
-  if (fadesIn) edges.rampTo(1, start)
-  if (span.cutOut) edges.rampTo(0, end - RAMP_FRAMES)
-
-  function voiceFor (lane, level) {
+  function voiceFor (lane, onNewGain) {
     if (!voices.has(lane.versionId)) {
-      voices.set(lane.versionId, createVoice({ output, destination: edges.node, span, shift, level }))
+      const voice = createVoice({ output, destination: edges, span, shift })
+      voices.set(lane.versionId, voice)
+      onNewGain?.(voice.gain)
     }
     return voices.get(lane.versionId)
   }
 
-  function fillLane (lane, level, { store, from, to }) {
+  function fillLane (lane, { store, from, to, onNewGain }) {
     for (const segment of segmentsBetween(lane, Math.max(from, start) - shift, Math.min(to, end) - shift)) {
       if (voices.get(lane.versionId)?.isPast(segment)) continue
 
       const buffer = store.bufferOf(segment)
       if (!buffer) return
-      voiceFor(lane, level).append(segment, buffer)
+      voiceFor(lane, onNewGain).append(segment, buffer)
     }
   }
 
   function fillAudible (choice, window) {
     const lane = audibleLane(span, choice)
-    if (lane) fillLane(lane, 1, window)
+    if (lane) fillLane(lane, window)
   }
 
   function fillMuted (choice, window) {
     const audible = audibleLane(span, choice)
-    for (const lane of span.lanes) if (lane !== audible) fillLane(lane, 0, window)
+    for (const lane of span.lanes) if (lane !== audible) fillLane(lane, window)
   }
 
   /** The frame up to which the chosen version would play without a break from `frame`. */
@@ -56,11 +54,6 @@ export function createPass ({ output, destination, span, shift, fadesIn }) {
     return reach >= musicEnd ? end : reach
   }
 
-  function switchTo (choice, frame) {
-    const audibleId = audibleLane(span, choice)?.versionId
-    voices.forEach((voice, versionId) => voice.fader.rampTo(versionId === audibleId ? 1 : 0, frame))
-  }
-
   function dropVoices (isDone) {
     voices.forEach((voice, versionId) => {
       if (!isDone(voice)) return
@@ -69,7 +62,7 @@ export function createPass ({ output, destination, span, shift, fadesIn }) {
     })
   }
 
-  /** A gain with no input never drains its events on the phone, so a voice goes with its last source. */
+  /** A voice goes with its last source. */
   function releasePlayed (now) {
     voices.forEach(voice => voice.releasePlayed(now))
     dropVoices(voice => voice.isEmpty())
@@ -84,7 +77,7 @@ export function createPass ({ output, destination, span, shift, fadesIn }) {
 
   function dispose () {
     dropVoices(() => true)
-    edges.node.disconnect()
+    edges.disconnect()
   }
 
   return {
@@ -93,13 +86,14 @@ export function createPass ({ output, destination, span, shift, fadesIn }) {
     fillAudible,
     fillMuted,
     reachFrom,
-    switchTo,
     releasePlayed,
     fits,
     dispose,
     adopt: newer => { span = newer },
     placeAt: frame => placeIn(span, frame - shift),
-    dropSilent: now => dropVoices(voice => voice.fader.restsAt(0, now)),
+    gainOf: choice => voices.get(audibleLane(span, choice)?.versionId)?.gain,
+    keepOnly: isKept => dropVoices(voice => !isKept(voice.gain)),
+    isEmpty: () => voices.size === 0,
     holds: segment => voices.get(segment.versionId)?.holds(segment) ?? false,
     heldBytes: () => [...voices.values()].reduce((sum, voice) => sum + voice.heldBytes(), 0)
   }

@@ -1,5 +1,4 @@
-import { createFader } from './fader.js'
-import { currentFrame, RAMP_FRAMES } from './frames.js'
+import { currentFrame } from './frames.js'
 import { SCHEDULE_AUDIBLE, SCHEDULE_MUTED, STALL } from './horizons.js'
 import { createPass } from './pass.js'
 import { findSpan, spanAfter } from './timeline.js'
@@ -17,25 +16,22 @@ const SETUP_FRAMES = 512
  * @param {function(number): import('./timeline.js').Place} options.startPlace Where to start, given the context frame.
  * @param {number} options.failedStarts Each start that the clock overtook doubles the time allowed for this one.
  */
-export function createRun ({ output, store, spans, startPlace, failedStarts }) {
+export function createRun ({ output, store, crossfader, spans, startPlace, failedStarts }) {
   const { context, leadFrames } = output
   const startFrame = currentFrame(context) + leadFrames + SETUP_FRAMES * 2 ** failedStarts
   const place = startPlace(startFrame)
-  const fader = createFader(context, context.destination, 0)
-  const lay = (span, shift, fadesIn) => createPass({ output, destination: fader.node, span, shift, fadesIn })
+  const lay = (span, shift, fadesIn) => createPass({ output, span, shift, fadesIn })
   let passes = [lay(findSpan(spans, place.spanId), startFrame - place.frame, false)]
   let scheduledUntil = startFrame
-  let silentFrom = Infinity
-  let switchedBy = -Infinity
 
   const lastPass = () => passes[passes.length - 1]
   const nextSpan = () => spanAfter(spans, lastPass().spanId)
   const playhead = () => Math.max(currentFrame(context), startFrame)
-  /** The earliest frame at which a ramp can safely begin. */
+  /** The earliest frame at which a source can safely start. */
   const soonest = () => Math.max(currentFrame(context) + leadFrames, startFrame)
 
-  function reach (choice) {
-    let frame = soonest()
+  function reach (choice, from) {
+    let frame = from
     for (const pass of passes) {
       if (pass.end <= frame) continue
       frame = pass.reachFrom(frame, choice)
@@ -44,17 +40,17 @@ export function createRun ({ output, store, spans, startPlace, failedStarts }) {
     return nextSpan() ? frame : Infinity
   }
 
-  const covers = choice => reach(choice) >= playhead() + STALL
+  const covers = (choice, from = soonest()) => reach(choice, from) >= playhead() + STALL
 
-  function fillAudible (choice) {
+  function schedule (choice, onNewGain) {
     const from = playhead()
     const to = from + SCHEDULE_AUDIBLE
     while (lastPass().end < to && nextSpan()) {
       const span = nextSpan()
       passes.push(lay(span, lastPass().end - span.from, span.cutIn))
     }
-    for (const pass of passes) pass.fillAudible(choice, { store, from, to })
-    scheduledUntil = reach(choice)
+    for (const pass of passes) pass.fillAudible(choice, { store, from, to, onNewGain })
+    scheduledUntil = reach(choice, soonest())
   }
 
   function fillMuted (choice) {
@@ -68,25 +64,29 @@ export function createRun ({ output, store, spans, startPlace, failedStarts }) {
     for (const pass of passes) pass.releasePlayed(now)
   }
 
-  /** Schedules the audible version and fades in. False when the clock has overtaken the start meanwhile. */
+  function fadeIn (choice, frame) {
+    crossfader.handTo(passes.map(pass => pass.gainOf(choice)).filter(Boolean), frame)
+  }
+
+  /** Schedules the audible version and fades it in. False when the clock has overtaken the start meanwhile. */
   function begin (choice) {
-    fillAudible(choice)
+    schedule(choice)
     if (!covers(choice) || soonest() > startFrame) return false
-    fader.rampTo(1, startFrame)
+    fadeIn(choice, startFrame)
     return true
   }
 
+  /** At once, unless the version has only just joined and its first source is still to start. */
   function switchTo (choice) {
-    const frame = soonest()
-    for (const pass of passes) pass.switchTo(choice, frame)
-    switchedBy = frame + RAMP_FRAMES
-    scheduledUntil = reach(choice)
+    const now = playhead()
+    fadeIn(choice, covers(choice, now) ? now : soonest())
+    scheduledUntil = reach(choice, soonest())
   }
 
-  function fadeOut (frame) {
-    fader.rampTo(0, frame)
-    silentFrom = frame + RAMP_FRAMES
-    for (const pass of passes) pass.dropSilent(currentFrame(context))
+  /** For a run that has been replaced: drops the voices that no longer sound, and says whether any is left. */
+  function lingers () {
+    for (const pass of passes) pass.keepOnly(crossfader.isSounding)
+    return passes.some(pass => !pass.isEmpty())
   }
 
   /** Never past the audio that was scheduled: after a dropout, playback resumes where the sound stopped. */
@@ -108,28 +108,24 @@ export function createRun ({ output, store, spans, startPlace, failedStarts }) {
   function dispose () {
     for (const pass of passes) pass.dispose()
     passes = []
-    fader.node.disconnect()
   }
 
   return {
-    startFrame,
     begin,
-    fillAudible,
     fillMuted,
     releasePlayed,
     covers,
     switchTo,
-    soonest,
-    fadeOut,
+    playhead,
+    lingers,
     placeAt,
     adopt,
     dispose,
+    fillAudible: choice => schedule(choice, crossfader.include),
     spans: () => spans,
     hasEnded: () => scheduledUntil === Infinity && !nextSpan() && currentFrame(context) >= lastPass().end,
     /** Too late to chain another source on. */
     hasRunDry: () => scheduledUntil < soonest() + SETUP_FRAMES,
-    isSwitching: () => currentFrame(context) <= switchedBy,
-    isSilent: () => currentFrame(context) > silentFrom,
     holds: segment => passes.some(pass => pass.holds(segment)),
     heldBytes: () => passes.reduce((sum, pass) => sum + pass.heldBytes(), 0)
   }

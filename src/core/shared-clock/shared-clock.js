@@ -9,9 +9,9 @@ import { listWishes } from './wishlist.js'
 /**
  * @typedef {object} Output The audio device.
  * @property {BaseAudioContext} context Running at 48 kHz.
- * @property {number} leadFrames How far ahead of the clock a change must be planned to reach the audio thread in time.
+ * @property {number} leadFrames How far ahead of the clock a source's start must be planned to reach the audio thread in time.
  * @property {number} frameBias Added to a source's start frame and offset: 0.5 where the engine truncates them.
- * @property {boolean} [finishesRamps] A switch waits for the ramp of the one before, instead of taking over from it.
+ * @property {function(GainOptions): GainNode} createGain The engine's own GainNode constructor, on this context.
  * @property {function(function): Promise} start Runs the context, and calls back ten times a second until `stop`.
  * @property {function} stop
  */

@@ -89,7 +89,7 @@ export function createTransport ({ context, deck }) {
   }
 
   function takeNextChoice () {
-    if (!nextChoice || (deck.run && !deck.canSwitchTo(nextChoice))) return
+    if (!nextChoice || (deck.run && !deck.run.covers(nextChoice))) return
     choice = nextChoice
     nextChoice = null
     deck.run?.switchTo(choice)

@@ -1,23 +1,20 @@
-import { createFader } from './fader.js'
-import { currentFrame, decodedBytes, toSeconds } from './frames.js'
-
-function release (source) {
-  source.disconnect()
-  // On the phone each source holds its own copy of the buffer, which outlives the connection.
-  source.buffer = null
-}
+import { BLOCK_FRAMES, currentFrame, decodedBytes, toSeconds } from './frames.js'
+import { releaseSource } from './release-source.js'
 
 /**
- * One version sounding within one span: a chain of sources, one a segment, into the version's own gain.
+ * One version sounding within one span: a chain of sources, one a segment, into the version's own gain, which
+ * rests at zero until the crossfader drives it.
  * `shift` turns a frame of the song into a frame of the context.
  */
-export function createVoice ({ output, destination, span, shift, level }) {
+export function createVoice ({ output, destination, span, shift }) {
   const { context, leadFrames, frameBias } = output
-  const fader = createFader(context, destination, level)
+  const node = output.createGain({ gain: 0 })
   let links = []
   // The context frames for which the chain is unbroken.
   let since = Infinity
   let until = -Infinity
+
+  node.connect(destination)
 
   /** Chains a segment on at its own time, or joins it in the middle when that time is too near. */
   function append (segment, buffer) {
@@ -26,16 +23,16 @@ export function createVoice ({ output, destination, span, shift, level }) {
 
     const start = Math.max(Math.max(segment.start, span.from) + shift, currentFrame(context) + leadFrames)
     const end = Math.min(segment.end, span.to) + shift
-    if (start >= end) return release(source)
+    if (start >= end) return releaseSource(source)
 
     const offset = start - shift - segment.start + segment.marginFrames
-    source.connect(fader.node)
+    source.connect(node)
     source.start(toSeconds(start + frameBias), toSeconds(offset + frameBias), toSeconds(end - start))
 
-    // A start that the clock overtook would play late for good.
-    if (currentFrame(context) > start) {
+    // A start that the audio thread has reached, in the block it may be rendering now, would play late for good.
+    if (currentFrame(context) + BLOCK_FRAMES > start) {
       source.stop()
-      return release(source)
+      return releaseSource(source)
     }
 
     if (start !== until) since = start
@@ -44,21 +41,21 @@ export function createVoice ({ output, destination, span, shift, level }) {
   }
 
   function releasePlayed (now) {
-    for (const link of links) if (link.end < now) release(link.source)
+    for (const link of links) if (link.end < now) releaseSource(link.source)
     links = links.filter(link => link.end >= now)
   }
 
   function dispose () {
     for (const { source } of links) {
       source.stop()
-      release(source)
+      releaseSource(source)
     }
     links = []
-    fader.node.disconnect()
+    node.disconnect()
   }
 
   return {
-    fader,
+    gain: node.gain,
     append,
     releasePlayed,
     dispose,

@@ -93,7 +93,11 @@ Napi::Object describeNode(Call call, const std::shared_ptr<AudioNode> &node) {
 }
 
 Napi::Value createGain(Call call) {
-  auto gain = unwrap<SteppedContext>(call[0])->createGain(GainOptions{});
+  GainOptions options;
+  options.gain = number(call[1]);
+  options.channelCount = number(call[2]);
+  if (call[3].As<Napi::String>().Utf8Value() == "explicit") options.channelCountMode = ChannelCountMode::EXPLICIT;
+  auto gain = unwrap<SteppedContext>(call[0])->createGain(options);
   auto result = describeNode(call, gain);
   result["gain"] = wrap(call.Env(), gain->getGainParam());
   return result;
@@ -113,6 +117,10 @@ void disconnectNode(Call call) {
   auto node = unwrap<AudioNode>(call[0]);
   call[1].IsUndefined() ? node->disconnect() : node->disconnect(unwrap<AudioNode>(call[1]));
 }
+
+void connectParam(Call call) { unwrap<AudioNode>(call[0])->connect(unwrap<AudioParam>(call[1])); }
+
+void disconnectParam(Call call) { unwrap<AudioNode>(call[0])->disconnect(unwrap<AudioParam>(call[1])); }
 
 void setSourceBuffer(Call call) {
   auto context = unwrap<SteppedContext>(call[0]);
@@ -139,6 +147,12 @@ void setLoop(Call call) {
   schedule(call, source, [source, loop = call[1].ToBoolean().Value()] { source->setLoop(loop); });
 }
 
+template <void (AudioBufferSourceNode::*set)(double)>
+void setLoopPoint(Call call) {
+  auto source = unwrapSource(call[0]);
+  schedule(call, source, [source, seconds = number(call[1])] { ((*source).*set)(seconds); });
+}
+
 void setLoopListener(Call call) { unwrapSource(call[0])->assignOnLoopEndedCallbackId(number(call[1])); }
 
 Napi::Value getValue(Call call) { return Napi::Number::New(call.Env(), unwrap<AudioParam>(call[0])->getValue()); }
@@ -152,12 +166,6 @@ template <void (AudioParam::*automate)(float, double)>
 void automateParam(Call call) {
   auto param = unwrap<AudioParam>(call[0]);
   schedule(call, param, [param, value = static_cast<float>(number(call[1])), time = number(call[2])] { ((*param).*automate)(value, time); });
-}
-
-template <void (AudioParam::*cancel)(double)>
-void cancelParam(Call call) {
-  auto param = unwrap<AudioParam>(call[0]);
-  schedule(call, param, [param, time = number(call[1])] { ((*param).*cancel)(time); });
 }
 
 Napi::Value describeBuffer(Napi::Env env, const std::shared_ptr<AudioBuffer> &buffer) {
@@ -198,17 +206,19 @@ Napi::Object init(Napi::Env env, Napi::Object exports) {
   add("createBufferSource", createBufferSource);
   add("connect", connectNode);
   add("disconnect", disconnectNode);
+  add("connectParam", connectParam);
+  add("disconnectParam", disconnectParam);
   add("setBuffer", setSourceBuffer);
   add("start", start);
   add("stop", stop);
   add("setLoop", setLoop);
+  add("setLoopStart", setLoopPoint<&AudioBufferSourceNode::setLoopStart>);
+  add("setLoopEnd", setLoopPoint<&AudioBufferSourceNode::setLoopEnd>);
   add("setLoopListener", setLoopListener);
   add("getValue", getValue);
   add("setValue", setValue);
   add("setValueAtTime", automateParam<&AudioParam::setValueAtTime>);
   add("linearRampToValueAtTime", automateParam<&AudioParam::linearRampToValueAtTime>);
-  add("cancelScheduledValues", cancelParam<&AudioParam::cancelScheduledValues>);
-  add("cancelAndHoldAtTime", cancelParam<&AudioParam::cancelAndHoldAtTime>);
   add("createBuffer", createBuffer);
   add("decode", decode);
   add("channelMemory", channelMemory);

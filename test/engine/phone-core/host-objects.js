@@ -1,7 +1,7 @@
 // The objects that the library's JavaScript expects from its native module, made from the binding.
 
 const GRAPH_QUEUE_SLOTS = 1024
-const PARAM_METHODS = ['setValueAtTime', 'linearRampToValueAtTime', 'cancelScheduledValues', 'cancelAndHoldAtTime']
+const PARAM_METHODS = ['setValueAtTime', 'linearRampToValueAtTime']
 
 export function hostBuffer (core, buffer) {
   return { ...buffer, getChannelData: channel => new Float32Array(core.channelMemory(buffer.handle, channel)) }
@@ -9,6 +9,7 @@ export function hostBuffer (core, buffer) {
 
 function hostParam (core, handle) {
   return {
+    param: handle,
     get value () { return core.getValue(handle) },
     set value (value) { core.setValue(handle, value) },
     // Only value curves can conflict, and the binding offers none.
@@ -38,17 +39,19 @@ export function hostContext (core, sampleRate, onCopy) {
       handle,
       connect (target) {
         changeGraph()
-        core.connect(handle, target.handle)
+        if (target.param) core.connectParam(handle, target.param)
+        else core.connect(handle, target.handle)
       },
       disconnect (target) {
         changeGraph()
-        core.disconnect(handle, target?.handle)
+        if (target?.param) core.disconnectParam(handle, target.param)
+        else core.disconnect(handle, target?.handle)
       }
     }
   }
 
-  function createGain () {
-    const { node, gain } = core.createGain(context)
+  function createGain ({ gain: level = 1, channelCount = 2, channelCountMode = 'max' }) {
+    const { node, gain } = core.createGain(context, level, channelCount, channelCountMode)
     return { ...hostNode(node), gain: hostParam(core, gain) }
   }
 
@@ -74,6 +77,8 @@ export function hostContext (core, sampleRate, onCopy) {
           core.setLoop(node, isOn)
         }
       },
+      loopStart: { get: undefined, set: seconds => core.setLoopStart(node, seconds) },
+      loopEnd: { get: undefined, set: seconds => core.setLoopEnd(node, seconds) },
       onLoopEnded: { get: undefined, set: id => core.setLoopListener(node, Number(id)) }
     })
   }

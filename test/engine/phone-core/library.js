@@ -31,4 +31,5 @@ function install () {
 
 require.cache[require.resolve('react-native')] = { loaded: true, exports: { TurboModuleRegistry: { get: () => ({ install }) } } }
 
-export const AudioContext = require(path.join(LIBRARY, 'lib/commonjs/core/AudioContext.js')).default
+export const [AudioContext, GainNode] = ['AudioContext', 'GainNode']
+  .map(name => require(path.join(LIBRARY, `lib/commonjs/core/${name}.js`)).default)

@@ -1,5 +1,6 @@
 import { register } from 'node:module'
 
+import { RATE } from '../../support/recording-samples.js'
 import { hostContext } from '../phone-core/host-objects.js'
 import { listeners, loadCore } from '../phone-core/library.js'
 
@@ -11,8 +12,10 @@ const { openAudioOutput } = await import('../../../src/core/device/audio-output.
  *
  * @param {'patched' | 'published'} [options.variant]
  * @param {number} [options.copyBlocks] How many blocks the audio thread renders while a source copies its buffer.
+ * @param {function(): number} [options.overtake] How many it renders before each call that the app makes into the core.
+ * @param {boolean} [options.isMidBlock] The app always finds it inside a block, which the clock does not count yet.
  */
-export function openPhoneDevice ({ frames, block, stepBlocks, variant = 'patched', copyBlocks = 0 }) {
+export function openPhoneDevice ({ frames, block, stepBlocks, variant = 'patched', copyBlocks = 0, overtake = () => 0, isMidBlock = false }) {
   const left = new Float32Array(frames)
   const right = new Float32Array(frames)
   const due = []
@@ -26,8 +29,18 @@ export function openPhoneDevice ({ frames, block, stepBlocks, variant = 'patched
     }
   }
 
+  function racing (core) {
+    const overtaken = call => (...args) => {
+      if (host) render(overtake())
+      return call(...args)
+    }
+    const currentTime = context => Math.max(0, core.currentTime(context) - (isMidBlock ? block / RATE : 0))
+    const calls = Object.entries({ ...core, currentTime }).map(([name, call]) => [name, overtaken(call)])
+    return { ...Object.fromEntries(calls), render: core.render }
+  }
+
   globalThis.createAudioContext = sampleRate => {
-    host = hostContext(loadCore(variant), sampleRate, () => render(copyBlocks))
+    host = hostContext(racing(loadCore(variant)), sampleRate, () => render(copyBlocks))
     return host
   }
 

@@ -1,9 +1,9 @@
 import { RATE, toFrames } from '../../support/recording-samples.js'
-import { decode, mendHold, mendSource } from './web-mends.js'
+import { decode, mendSource } from './web-mends.js'
 
 // One worker, so that drainWorker has only one queue to wait for.
 process.env.TOKIO_WORKER_THREADS = '1'
-const { OfflineAudioContext } = await import('node-web-audio-api')
+const { GainNode, OfflineAudioContext } = await import('node-web-audio-api')
 
 const LEAD_FRAMES = 256
 const PULSE_FRAMES = toFrames(0.1)
@@ -35,7 +35,8 @@ export async function openWebDevice ({ frames, block, stepBlocks }) {
     destination: offline.destination,
     get state () { return pulse ? 'running' : 'suspended' },
     get currentTime () { return offline.currentTime },
-    createGain: () => mendHold(offline.createGain()),
+    createGain: () => offline.createGain(),
+    createBuffer: (...args) => offline.createBuffer(...args),
     createBufferSource: () => mendSource(offline.createBufferSource()),
     decodeAudioData: bytes => decode(offline, bytes)
   }
@@ -43,6 +44,7 @@ export async function openWebDevice ({ frames, block, stepBlocks }) {
     context,
     leadFrames: LEAD_FRAMES,
     frameBias: 0,
+    createGain: options => new GainNode(offline, options),
     start: async send => { pulse = { send, frame: frame() } },
     stop: () => { pulse = null }
   }

@@ -11,7 +11,7 @@ const OGG_PAGE = 'OggS'
 export function mendSource (source) {
   const prototype = Object.getPrototypeOf(source)
   const start = source.start.bind(source)
-  source.start = (when, offset, duration) => start(when, offset, duration - 0.5 / RATE)
+  source.start = (when, offset, duration) => duration ? start(when, offset, duration - 0.5 / RATE) : start(when)
   return Object.defineProperty(source, 'buffer', {
     get: () => Reflect.get(prototype, 'buffer', source),
     set: buffer => buffer && Reflect.set(prototype, 'buffer', buffer, source)
@@ -29,32 +29,4 @@ export async function decode (context, bytes) {
   buffer.copyToChannel(left, 0)
   buffer.copyToChannel(right, 1)
   return buffer
-}
-
-/**
- * It leaves a held ramp at its old place in the queue, so that a later event overtakes it and the
- * gain jumps. This does what the standard says: it replaces the ramp with the part that comes before the hold.
- */
-export function mendHold (node) {
-  const { gain } = node
-  let points = []
-
-  for (const method of ['setValueAtTime', 'linearRampToValueAtTime']) {
-    const original = gain[method].bind(gain)
-    gain[method] = (value, time) => {
-      points.push({ value, time, isRamp: method !== 'setValueAtTime' })
-      return original(value, time)
-    }
-  }
-
-  gain.cancelAndHoldAtTime = time => {
-    const next = points.find(point => point.time > time)
-    if (!next) return
-    points = points.filter(point => point.time <= time)
-    const last = points.at(-1)
-    gain.cancelScheduledValues(time + 0.5 / RATE)
-    if (!next.isRamp || last.time === time) return
-    gain.linearRampToValueAtTime(last.value + (next.value - last.value) * (time - last.time) / (next.time - last.time), time)
-  }
-  return node
 }

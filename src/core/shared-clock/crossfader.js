@@ -1,0 +1,66 @@
+import { BLOCK_FRAMES, currentFrame, RAMP_FRAMES } from './frames.js'
+import { createRampBuffer, createShare } from './share.js'
+
+/** Well past the time by which the audio thread has taken up a change to the graph. */
+const SETTLE_FRAMES = 8 * BLOCK_FRAMES
+
+/**
+ * Hands the whole output from some gains to others: at a switch, a move, play and pause.
+ *
+ * The gains are not automated, because automation is set for a time and loses its beginning when it arrives late. They
+ * follow one ramp that is played from a buffer, which starts whole whenever it arrives. So a handover needs no notice,
+ * cannot click, and keeps the sum of the gains at 1 also when it interrupts another. The ramp is linear: near-identical
+ * mixes then keep their level, where equal power would add 3 dB.
+ */
+export function createCrossfader (output) {
+  const { context } = output
+  let rampBuffer
+  let current = null
+  let lastStart = 0
+  /** Earlier shares, each with the frame at which it may take its next step: first off its gains, then away. */
+  let fading = []
+  let unplugged = []
+
+  const settled = () => currentFrame(context) + SETTLE_FRAMES
+
+  /** Fades `gains` in and all others out, from `frame` or as soon as the audio thread hears of it. */
+  function handTo (gains, frame) {
+    rampBuffer ??= createRampBuffer(context)
+    const next = createShare({ output, rampBuffer })
+    lastStart = Math.max(frame, lastStart)
+
+    gains.forEach(next.drive)
+    next.begin(lastStart, current)
+    if (current) fading.push({ share: current, due: Math.max(lastStart, settled()) + RAMP_FRAMES })
+    current = next
+  }
+
+  /** A browser stops a ramp at once but disconnects it a block later, so a share goes in two steps. */
+  function dropFaded () {
+    const now = currentFrame(context)
+    while (unplugged[0]?.due < now) unplugged.shift().share.dispose()
+    while (fading[0]?.due < now) {
+      const { share } = fading.shift()
+      share.unplug()
+      unplugged.push({ share, due: settled() })
+    }
+  }
+
+  /** Only for when nothing sounds. */
+  function clear () {
+    for (const { share } of [...unplugged, ...fading]) share.dispose()
+    current?.dispose()
+    current = null
+    fading = []
+    unplugged = []
+  }
+
+  return {
+    handTo,
+    dropFaded,
+    clear,
+    /** Gives a gain that has no input yet the same level as those handed to last. */
+    include: gain => current.drive(gain),
+    isSounding: gain => Boolean(current?.drives(gain)) || fading.some(({ share }) => share.drives(gain))
+  }
+}
