@@ -19,12 +19,26 @@ async function pack () {
   return path.join(folder, JSON.parse(stdout)[0].filename)
 }
 
-async function checkMainJob (t, source) {
+/** Where it cannot download a build, better-sqlite3 compiles for minutes. Its installer is offered the checkout's. */
+async function offerSqliteBuild () {
+  const sqlite = path.join(ROOT, 'node_modules/better-sqlite3')
+  const { version } = JSON.parse(await fs.readFile(path.join(sqlite, 'package.json')))
+  const folder = await makeFolder('prebuilds')
+  const name = `better-sqlite3-v${version}-node-v${process.versions.modules}-${process.platform}-${process.arch}.tar.gz`
+  await execa('tar', ['-czf', path.join(folder, name), 'build/Release/better_sqlite3.node'], { cwd: sqlite })
+  return { npm_config_better_sqlite3_local_prebuilds: folder }
+}
+
+/** Gives the installed program. */
+async function install (source, { isGlobal = false } = {}) {
   const prefix = await makeFolder('installed')
   await fs.writeFile(path.join(prefix, 'package.json'), '{}')
-  await execa('npm', ['install', '--prefer-offline', source], { cwd: prefix, env: { JOBS: 'max' } })
+  const place = isGlobal ? ['--global', '--prefix', prefix] : []
+  await execa('npm', ['install', '--prefer-offline', ...place, source], { cwd: prefix, env: await offerSqliteBuild() })
+  return path.join(prefix, isGlobal ? 'bin' : 'node_modules/.bin', 'mix-review')
+}
 
-  const program = path.join(prefix, 'node_modules/.bin/mix-review')
+async function checkMainJob (t, program) {
   const env = { DATA_DIR: await makeFolder('data') }
   await execa(program, ['user', 'add', OWNER.email, '--name', 'Engineer'], { env, input: OWNER.password })
   await execa(program, ['import', await makeRulerSingle('Single', { A: 60, B: 60 }), '--owner', OWNER.email], { env })
@@ -55,6 +69,6 @@ async function checkMainJob (t, source) {
 }
 
 describe('installed outside the checkout, mix-review serves the main job', { concurrency: true }, () => {
-  test('from npm pack', async t => checkMainJob(t, await pack()))
-  test('from a git URL', t => checkMainJob(t, `git+${pathToFileURL(ROOT)}`))
+  test('globally, from npm pack', async t => checkMainJob(t, await install(await pack(), { isGlobal: true })))
+  test('from a git URL', async t => checkMainJob(t, await install(`git+${pathToFileURL(ROOT)}`)))
 })
