@@ -12,9 +12,15 @@ const BLOCK_FRAMES = 16384
 const RESAMPLE = `aresample=${PLAYBACK_RATE}:resampler=soxr:precision=28`
 const STOP_AT_DAMAGE = ['-xerror', '-err_detect', 'crccheck+explode']
 
-/** ffmpeg's arguments, up to the output, that read a probed file as stereo at the playback rate and at its own level. */
-export function playbackArguments (source) {
-  const { file, exactFrames } = source
+/** Plain samples have nothing to check, and ffmpeg takes the end of a streamed WAV for damage. */
+export const damageChecks = source => source.codec.startsWith('pcm_') ? [] : STOP_AT_DAMAGE
+
+/**
+ * ffmpeg's arguments, up to the output, that read a probed file as stereo at the playback rate and at its own level.
+ * `lastFilters` work on that audio.
+ */
+export function playbackArguments (source, lastFilters = []) {
+  const { exactFrames } = source
   const filters = [
     'asetpts=N/SR/TB',
     exactFrames && `atrim=end_sample=${exactFrames}`,
@@ -23,16 +29,15 @@ export function playbackArguments (source) {
     // In float before anything is summed or resampled, so that nothing clips.
     'aformat=sample_fmts=flt',
     stereoFilter(source),
-    RESAMPLE
+    RESAMPLE,
+    ...lastFilters
   ]
-  return [...inputArguments(file), '-map', '0:a:0', '-af', filters.filter(Boolean).join(',')]
+  return [...inputArguments(source), '-map', '0:a:0', '-af', filters.filter(Boolean).join(',')]
 }
 
 /** Yields a probed file as interleaved playback frames, in buffers of any size, no faster than they are taken. */
 export async function * decode (source, { signal } = {}) {
-  // Plain samples have nothing to check, and ffmpeg takes the end of a streamed WAV for damage.
-  const checks = source.codec.startsWith('pcm_') ? [] : STOP_AT_DAMAGE
-  const args = [...checks, ...playbackArguments(source), ...RAW_FORMAT, 'pipe:1']
+  const args = [...damageChecks(source), ...playbackArguments(source), ...RAW_FORMAT, 'pipe:1']
   const decoder = startFfmpeg(args, { cancelSignal: signal, reject: false })
   try {
     yield * decoder.stdout

@@ -14,9 +14,11 @@ export const MAX_JOBS = Math.min(os.availableParallelism(), MOST_JOBS)
 /** Runs a task once fewer than MAX_JOBS others are running, first come first served. */
 export const inJobSlot = pLimit(MAX_JOBS)
 
-/** Opens a local audio file, and nothing that a playlist or an address in it might point to. */
-export const inputArguments = file =>
-  ['-protocol_whitelist', 'file', '-format_whitelist', CONTAINERS, '-i', `file:${file}`]
+/** Opens a local audio file up to `endByte`, and nothing that a playlist or an address in it might point to. */
+export function inputArguments ({ file, endByte }) {
+  const range = endByte ? `subfile,,start,0,end,${endByte},,:` : ''
+  return ['-protocol_whitelist', 'file,subfile', '-format_whitelist', CONTAINERS, '-i', `${range}file:${file}`]
+}
 
 /** Starts ffmpeg below the backend's own priority. The caller bounds how many run. */
 export function startFfmpeg (args, options) {

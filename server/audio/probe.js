@@ -1,5 +1,6 @@
 import { AudioError } from './audio-error.js'
 import { inputArguments, runFfprobe } from './ffmpeg.js'
+import { findMp3End } from './mp3-end.js'
 
 const FIRST_PACKET = ['-read_intervals', '%+#1']
 const FIELDS = [
@@ -16,6 +17,7 @@ const EDIT_LIST_STEP_SECONDS = 1 / 600
 /**
  * @typedef {object} Source What a file's headers say about its first audio stream, at its own rate.
  * @property {string} file
+ * @property {number | null} endByte Set where tags or padding after the audio must be kept from the decoder.
  * @property {string} container
  * @property {string} codec
  * @property {number} sampleRate
@@ -28,13 +30,19 @@ const EDIT_LIST_STEP_SECONDS = 1 / 600
 
 /** @returns {Promise<Source>} */
 export async function probe (file) {
-  const { streams, format, packets } = await describe(file, [...FIRST_PACKET, '-show_entries', FIELDS])
+  const source = await readHeaders({ file, endByte: null })
+  const endByte = source.container === 'mp3' && await findMp3End(source)
+  return endByte ? readHeaders({ file, endByte }) : source
+}
+
+async function readHeaders (input) {
+  const { streams, format, packets } = await describe(input, [...FIRST_PACKET, '-show_entries', FIELDS])
   const [stream] = streams
   if (!stream?.channels) throw new AudioError('holds no audio')
 
   const sampleRate = Number(stream.sample_rate)
   const source = {
-    file,
+    ...input,
     container: format.format_name.split(',')[0],
     codec: stream.codec_name,
     sampleRate,
@@ -56,16 +64,17 @@ function readGaplessTag (tag = '') {
 }
 
 /** The edit list's length is rounded. Where the track's own length agrees with it, that one is exact. */
-async function readEditedLength ({ file, sampleRate, statedFrames, primingFrames }) {
-  const { streams: [track] } = await describe(file, ['-ignore_editlist', '1', '-show_entries', 'stream=duration'])
+async function readEditedLength (source) {
+  const { sampleRate, statedFrames, primingFrames } = source
+  const { streams: [track] } = await describe(source, ['-ignore_editlist', '1', '-show_entries', 'stream=duration'])
   const trackFrames = Math.round(track.duration * sampleRate) - primingFrames
   const agrees = Math.abs(trackFrames - statedFrames) <= sampleRate * EDIT_LIST_STEP_SECONDS
   return agrees ? trackFrames : statedFrames
 }
 
-async function describe (file, args) {
+async function describe (input, args) {
   try {
-    return await runFfprobe(['-select_streams', 'a:0', ...args, ...inputArguments(file)])
+    return await runFfprobe(['-select_streams', 'a:0', ...args, ...inputArguments(input)])
   } catch (cause) {
     if (cause.exitCode === undefined) throw cause
     throw new AudioError('is damaged, cut off or not audio', { cause })

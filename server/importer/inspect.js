@@ -1,13 +1,16 @@
+import prettyBytes from 'pretty-bytes'
 import { PLAYBACK_RATE } from '../../rules/media.js'
 import { AudioError } from '../audio/audio-error.js'
 import { ASSUMED_CHANNELS, canMakeStereo } from '../audio/channels.js'
 import { isBareMp3, isCutOff } from '../audio/cut-off.js'
 import { measure } from '../audio/measure.js'
 import { probe } from '../audio/probe.js'
+import { checkSampleChunk } from '../audio/sample-chunk.js'
 
 const MAX_HOURS = 4
 const SECONDS_PER_HOUR = 3600
 const SAMPLE_RATES = { min: 8000, max: 384_000 }
+const HARMLESS_PADDING_BYTES = 2 ** 15
 // The last step is reported once the file has passed every check.
 const ALMOST_DONE = 0.99
 
@@ -17,6 +20,8 @@ export async function inspectAudio (file, onProgress) {
   const statedSeconds = source.statedFrames / source.sampleRate
   checkFormat(source)
   checkLength(statedSeconds)
+  const { isEmpty, strayBytes } = await checkSampleChunk(source)
+  if (isEmpty) throw new AudioError('holds no audio')
 
   const measured = await measure(source, frames => {
     const seconds = frames / PLAYBACK_RATE
@@ -24,7 +29,7 @@ export async function inspectAudio (file, onProgress) {
     if (statedSeconds > 0) onProgress(Math.min(seconds / statedSeconds, ALMOST_DONE))
   })
   if (await isCutOff(source, measured.frames)) throw new AudioError('is cut off: it ends before its headers say it should')
-  return { ...measured, sampleRate: source.sampleRate, notices: noticesFor(source, measured) }
+  return { ...measured, sampleRate: source.sampleRate, notices: noticesFor(source, { peak: measured.peak, strayBytes }) }
 }
 
 function checkFormat (source) {
@@ -41,7 +46,7 @@ function checkLength (seconds) {
 }
 
 /** Whatever a listener might not expect from this file. */
-function noticesFor (source, { peak }) {
+function noticesFor (source, { peak, strayBytes }) {
   const notices = []
   if (source.channels > 2) {
     const layout = source.layout ?? `taken as ${ASSUMED_CHANNELS[source.channels].join(' ')}`
@@ -51,6 +56,10 @@ function noticesFor (source, { peak }) {
   if (peak > 1) {
     notices.push(`Peaks at +${(20 * Math.log10(peak)).toFixed(2)} dBFS as played, at 48 kHz. ` +
       'The level is kept, with no clipping or limiting here; a phone\'s output may clip it.')
+  }
+  if (strayBytes > HARMLESS_PADDING_BYTES) {
+    notices.push(`Goes on for ${prettyBytes(strayBytes)} past the end that its header states, and that part is not played. ` +
+      'If the length is wrong, export it again.')
   }
   if (isBareMp3(source)) {
     notices.push('Has no gapless (LAME) header, so it may start some 25 ms later than the other versions, ' +

@@ -22,6 +22,14 @@ const inspect = file => inspectAudio(file, () => {})
 const play = async file => splitChannels(await buffer(decode(await probe(file))))
 const refuses = (file, message) => assert.rejects(inspect(file), error => error instanceof AudioError && message.test(error.message))
 
+/** Changes the size that a WAV states for its samples. */
+async function restate (file, size) {
+  const bytes = await readFile(file)
+  bytes.writeUInt32LE(size, bytes.indexOf('data') + 4)
+  await writeFile(file, bytes)
+  return file
+}
+
 describe('files import at the right length, start and level', SIDE_BY_SIDE, () => {
   const formats = [
     ['16-bit.wav', 8000, '-c:a pcm_s16le'],
@@ -81,7 +89,50 @@ describe('files import at the right length, start and level', SIDE_BY_SIDE, () =
   })
 })
 
+describe('what taggers and recorders add changes nothing', SIDE_BY_SIDE, () => {
+  const ID3V1 = Buffer.concat([Buffer.from('TAGMix'), Buffer.alloc(122)])
+  const endings = {
+    'a few zeros': Buffer.alloc(3),
+    'more zeros than audio': Buffer.alloc(200_000),
+    'an APE tag with a picture, and ID3v1': Buffer.concat([Buffer.from('APETAGEX'), Buffer.alloc(30_000, 'fffb90a1b2', 'hex'), ID3V1]),
+    'a Lyrics3 tag': Buffer.concat([Buffer.from('LYRICSBEGININD0000200000021LYRICS200'), ID3V1])
+  }
+  const mp3s = { constant: [44100, '-b:a 320k'], variable: [22050, '-q:a 2'], bare: [8000, '-write_xing 0'] }
+  for (const [kind, [rate, options]] of Object.entries(mp3s)) {
+    test(`after the last frame of a ${kind} MP3`, async () => {
+      const file = await make('a.mp3', tone(1, { rate, args: options.split(' ') }))
+      const [bytes, ...clean] = await Promise.all([readFile(file), inspect(file), play(file)])
+      for (const [what, ending] of Object.entries(endings)) {
+        await writeFile(file, [bytes, ending])
+        assert.deepEqual(await Promise.all([inspect(file), play(file)]), clean, what)
+      }
+    })
+  }
+
+  for (const size of [0, 0x7FFFF000, 0xFFFFFFFF]) {
+    test(`a streamed WAV that states a size of ${size}, and starts in silence`, async () => {
+      const { frames, notices } = await inspect(await restate(await make('a.wav', { channels: ['0.5*gte(t,0.01)'], seconds: 1 }), size))
+      assert.deepEqual([frames, notices], [RATE, []])
+    })
+  }
+})
+
 describe('cut-off files are refused', SIDE_BY_SIDE, () => {
+  test('an MP3 whose end, or middle, was overwritten with zeros', async () => {
+    const file = await make('a.mp3', tone(3))
+    const bytes = await readFile(file)
+    for (const end of [bytes.length * 0.7 | 0, bytes.length]) {
+      await writeFile(file, bytes.fill(0, bytes.length >> 1, end))
+      await refuses(file, /cut off/)
+    }
+  })
+
+  test('a WAV behind an ID3 tag', async () => {
+    const file = await make('a.wav', tone(1))
+    await writeFile(file, [Buffer.from('ID3\x03\0\0\0\0\x01\0'), Buffer.alloc(128), (await readFile(file)).subarray(0, -600)])
+    await refuses(file, /ends before its headers say/)
+  })
+
   const files = {
     'a.wav': [],
     'rf64.wav': ['-rf64', 'always'],
@@ -137,6 +188,11 @@ describe('nothing changes silently', SIDE_BY_SIDE, () => {
     assert.match((await inspect(await make('bare.m4a', tone(1, { args: ['-use_editlist', '0'] })))).notices[0], /encoder's delay/)
   })
 
+  test('a WAV whose header was last updated halfway through the recording gets a notice', async () => {
+    const { notices } = await inspect(await restate(await make('crashed.wav', tone(1)), 144_000))
+    assert.match(notices[0], /Goes on for 144 kB past the end/)
+  })
+
   test('the waveform holds true levels, at their places', async () => {
     const { waveformPeaks } = await inspect(await make('steps.wav', { channels: ['0.1', 'if(eq(n,72100),-0.8,0.25*lt(t,1))'], seconds: 2 }))
     assert.equal(waveformPeaks.length, 200)
@@ -146,6 +202,12 @@ describe('nothing changes silently', SIDE_BY_SIDE, () => {
 
 describe('other files are refused with the cause', SIDE_BY_SIDE, () => {
   test('a header with no samples', async () => refuses(await make('none.wav', tone(0, { args: ['-t', '0'], frames: 1 })), /no audio/))
+
+  test('no samples, and a chunk after them that must not be played', async () => {
+    const file = await make('none.wav', tone(0, { args: ['-t', '0'], frames: 1 }))
+    await appendFile(file, Buffer.concat([Buffer.from('regn\x40\0\0\0'), Buffer.alloc(0x40, 0x7f)]))
+    await refuses(file, /no audio/)
+  })
 
   test('samples that are not numbers', async () =>
     refuses(await make('nan.wav', { channels: ['if(eq(n,99),0/0,0)'], seconds: 1, args: ['-c:a', 'pcm_f32le'] }), /not numbers/))

@@ -1,74 +1,29 @@
 import { stat } from 'node:fs/promises'
 import path from 'node:path'
-import pLimit from 'p-limit'
-import { decode, FRAME_BYTES, RAW_FORMAT } from '../audio/decode.js'
-import { MAX_JOBS, runFfmpeg } from '../audio/ffmpeg.js'
-import { windows } from '../audio/windows.js'
-import { countSegments, FORMATS, segmentName } from './formats.js'
+import { encodeBatches } from './encode-batches.js'
+import { encodeStream } from './encode-stream.js'
+import { countSegments, segmentName } from './formats.js'
 
-const SMALLEST_BATCH = 4
-const LARGEST_BATCH = 20
+const PROGRESS_STEP = 0.05
 
-/**
- * Writes a version's segments into a folder, and returns their size in bytes.
- * One decoder runs from start to end, so the resampler never restarts and no frame can slip at a
- * join. Its output is dealt in batches to an encoder per core.
- */
-export async function cutSegments ({ source, version, layout, folder, signal, onProgress }) {
-  const { segmentFrames, marginFrames } = layout
-  const count = countSegments(version, layout)
-  const batchSize = chooseBatchSize(count)
-  const batches = windows(decode(source, { signal }), { frames: batchSize * segmentFrames, marginFrames })
-  const failure = new AbortController()
-  const done = { frames: 0, bytes: 0 }
-  const inTurn = pLimit(1)
-  let dealt = 0
+/** Writes a version's segments into a folder, and returns their size in bytes. */
+export async function cutSegments ({ onProgress, ...job }) {
+  const { version, layout, folder } = job
+  let reported = 0
 
-  // Asking for the next window overwrites this one, so encoders take turns to copy theirs out.
-  const takeBatch = spare => inTurn(async () => {
-    const { value: window } = await batches.next()
-    if (!window) return null
-    const buffer = spare ?? Buffer.allocUnsafe(window.length)
-    return { first: batchSize * dealt++, audio: buffer.subarray(0, window.copy(buffer)) }
-  })
-
-  async function encodeUntilEmpty () {
-    for (let batch; !failure.signal.aborted && (batch = await takeBatch(batch?.audio));) {
-      const { files, frames } = await encodeBatch({ ...batch, layout, folder, signal })
-      for (const { size } of await Promise.all(files.map(file => stat(file)))) done.bytes += size
-      done.frames += frames
-      onProgress(done.frames / version.frames)
-    }
+  function onFrames (frames) {
+    if (frames / version.frames - reported < PROGRESS_STEP) return
+    reported = frames / version.frames
+    onProgress(reported)
   }
 
-  await Promise.all(Array.from({ length: MAX_JOBS }, () => encodeUntilEmpty().catch(error => failure.abort(error))))
-  await batches.return()
-  failure.signal.throwIfAborted()
-  if (done.frames !== version.frames) throw new Error(`The original decoded to ${done.frames} frames, not ${version.frames}.`)
-  return done.bytes
-}
+  const encode = layout.marginFrames > 0 ? encodeBatches : encodeStream
+  const frames = await encode({ ...job, onFrames })
+  if (frames !== version.frames) throw new Error(`The original decoded to ${frames} frames, not ${version.frames}.`)
 
-/** Starting ffmpeg costs as much as a few segments, and equal shares let the cores finish together. */
-function chooseBatchSize (count) {
-  const rounds = Math.ceil(count / (MAX_JOBS * LARGEST_BATCH))
-  return Math.max(SMALLEST_BATCH, Math.ceil(count / (MAX_JOBS * rounds)))
-}
-
-async function encodeBatch ({ audio, first, layout, folder, signal }) {
-  const { segmentFrames, marginFrames, extension } = layout
-  const frames = audio.length / FRAME_BYTES - 2 * marginFrames
-  const offsets = Array.from({ length: countSegments({ frames }, layout) }, (_, offset) => offset)
-  const files = offsets.map(offset => path.join(folder, segmentName(layout, first + offset)))
-
-  const split = `asplit=${offsets.length}${offsets.map(offset => `[in${offset}]`).join('')}`
-  const trims = offsets.map(offset => {
-    const start = offset * segmentFrames
-    const end = start + segmentFrames + 2 * marginFrames
-    return `[in${offset}]atrim=start_sample=${start}:end_sample=${end},asetpts=N/SR/TB[out${offset}]`
-  })
-  const outputs = offsets.flatMap(offset => ['-map', `[out${offset}]`, ...FORMATS[extension].encoder, `file:${files[offset]}`])
-
-  const graph = ['-filter_complex_threads', '1', '-filter_complex', [split, ...trims].join(';')]
-  await runFfmpeg([...RAW_FORMAT, '-i', 'pipe:0', ...graph, ...outputs], { input: audio, cancelSignal: signal })
-  return { files, frames }
+  let bytes = 0
+  for (let index = 0; index < countSegments(version, layout); index++) {
+    bytes += (await stat(path.join(folder, segmentName(layout, index)))).size
+  }
+  return bytes
 }

@@ -22,12 +22,14 @@ async function importOne (name, sound) {
   return { version, file: path.join(folder, name), heard: profile => hear(backend, owner, version, profile) }
 }
 
-test('High equals a 48 kHz, 24-bit source within one step, across segments and batches', async () => {
+test('High equals a 48 kHz, 24-bit source within one step, across segments', async () => {
   const { version, file, heard } = await importOne('noise.wav', { channels: NOISE, frames: 5 * SEGMENT_FRAMES + 777 })
   const [source, high] = await Promise.all([decodeFile(file), heard('high')])
 
   assert.deepEqual(high.rendition.segments, { count: 6, frames: SEGMENT_FRAMES, marginFrames: 0 })
   assert.equal(high.segments[0].bytes.toString('latin1', 0, 4), 'fLaC')
+  const streamInfos = high.segments.map(({ bytes }) => bytes.toString('hex', 0, 42))
+  assert.equal(new Set(streamInfos).size, 1, 'no segment states the length or checksum of the whole version')
   assert.equal(high.left.length, source.left.length)
   assert.ok(largestDifference(high.left, source.left) <= LSB)
   assert.ok(largestDifference(high.right, source.right) <= LSB)
@@ -42,8 +44,8 @@ test('High equals a 48 kHz, 24-bit source within one step, across segments and b
 for (const rate of [22050, 44100, 96000]) {
   test(`no frame slips at any join of a ${rate} Hz source`, async () => {
     const { heard } = await importOne('tone.wav', tone(9, { hertz: 997.3, rate }))
-    const { left } = await heard('high')
-    assert.equal(left.length, 9 * RATE)
+    const { left, segments } = await heard('high')
+    assert.deepEqual(segments.map(segment => segment.left.length), [...Array(4).fill(SEGMENT_FRAMES), RATE])
     // A slip of one frame would differ by 0.06.
     assert.ok(largestDifference(inner(left), inner(sine(997.3, left.length))) < 1e-4)
   })
@@ -64,8 +66,16 @@ test('Standard segments have exact lengths, with the neighbouring audio in their
 })
 
 test('a length of whole segments leaves no empty one at the end', async () => {
-  const { segments } = await (await importOne('tone.wav', tone(0, { frames: 4 * SEGMENT_FRAMES }))).heard('standard')
-  assert.deepEqual(segments.map(segment => segment.left.length), Array(4).fill(SEGMENT_FRAMES + 2 * 4096))
+  const { heard } = await importOne('tone.wav', tone(0, { frames: 4 * SEGMENT_FRAMES }))
+  for (const [profile, marginFrames] of [['standard', 4096], ['high', 0]]) {
+    const { segments } = await heard(profile)
+    assert.deepEqual(segments.map(segment => segment.left.length), Array(4).fill(SEGMENT_FRAMES + 2 * marginFrames))
+  }
+})
+
+test('High keeps a last segment of one frame', async () => {
+  const { segments } = await (await importOne('level.wav', { channels: ['0.25'], frames: SEGMENT_FRAMES + 1 })).heard('high')
+  assert.deepEqual([...segments[1].left], [0.25])
 })
 
 test('Standard keeps the level of a loud, clipped master within 0.1 dB, and its peaks above full scale', async () => {
@@ -91,9 +101,10 @@ test('a click in a 44.1 kHz mono MP3 and in a 96 kHz stereo WAV sounds on the sa
 })
 
 test('High does not clip a float file above full scale', async () => {
-  const { file, heard } = await importOne('hot.wav', tone(1, { level: 2, args: ['-c:a', 'pcm_f32le'] }))
+  const { file, heard } = await importOne('hot.wav', tone(4.1, { level: 2, args: ['-c:a', 'pcm_f32le'] }))
   const [source, high] = await Promise.all([decodeFile(file), heard('high')])
   assert.ok(peak(source.left) > 1.99)
+  assert.deepEqual(high.segments.map(segment => segment.left.length), [SEGMENT_FRAMES, SEGMENT_FRAMES, 0.1 * RATE])
   assert.deepEqual(high.left, source.left)
 })
 

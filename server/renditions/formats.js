@@ -12,7 +12,7 @@ export const FORMATS = {
     headerBytes: 4500
   },
   flac: {
-    encoder: ['-c:a', 'flac', '-sample_fmt', 's32', '-bits_per_raw_sample', '24', '-metadata_header_padding', '0'],
+    encoder: ['-c:a', 'flac', '-sample_fmt', 's32', '-bits_per_raw_sample', '24'],
     marginFrames: 0,
     bytesPerSecond: 294_000,
     headerBytes: 1000

@@ -9,8 +9,8 @@ import { cutSegments } from './cut-segments.js'
 import { nextInQueue, updateRendition } from './queries.js'
 
 /**
- * Works through the queued renditions one at a time, each on all cores, so that the one
- * a listener waits for is ready soonest. The queue is in the database and outlives a restart.
+ * Works through the queued renditions one at a time, so that the one a listener
+ * waits for is ready soonest. The queue is in the database and outlives a restart.
  */
 export function createPreparer (store, log) {
   const stopping = new AbortController()
