@@ -25,25 +25,42 @@ async function play (t, title, files, { profile = 'high', ...options } = {}) {
   return { ...preview, project, from: await preview.recording.waitForSound() + toFrames(0.1) }
 }
 
+const steady = right => ({ channels: ['0.5', `${right}`], seconds: 60 })
+
+/** Presses controls in turn from inside the page, 0 to 24 ms apart, which is quicker than the driver can. */
+const pressRapidly = (page, selectors) => page.evaluate(async selectors => {
+  for (let press = 0; press < 200; press++) {
+    const control = document.querySelector(selectors[press % selectors.length])
+    const { x, y, width } = control.getBoundingClientRect()
+    const mouse = { bubbles: true, buttons: 1, clientX: x + width / 100, clientY: y + 1 }
+    for (const type of ['mousedown', 'mouseup', 'click']) control.dispatchEvent(new MouseEvent(type, mouse))
+    await new Promise(resolve => setTimeout(resolve, press % 25))
+  }
+}, selectors)
+
+const arrivals = (samples, level) => samples.filter((sample, index) => sample === level && samples[index - 1] < level).length
+
 test('switches in quick succession keep the level and never click', async t => {
-  const steady = right => ({ channels: ['0.5', `${right}`], seconds: 60 })
   const { page, recording, from } = await play(t, 'Steps', { 'A.wav': steady(0.5), 'B.wav': steady(-0.5) })
   await page.getByTestId('version-A').tap()
   await recording.waitFor((left, right) => right === 0.5)
-
-  await page.evaluate(async () => {
-    for (let tap = 0; tap < 200; tap++) {
-      const button = document.querySelector(`[data-testid=version-${'BA'[tap % 2]}]`)
-      for (const type of ['mousedown', 'mouseup']) button.dispatchEvent(new MouseEvent(type, { bubbles: true, buttons: 1 }))
-      await new Promise(resolve => setTimeout(resolve, tap % 25))
-    }
-  })
+  await pressRapidly(page, ['[data-testid=version-B]', '[data-testid=version-A]'])
 
   const { left, right } = await recording.read(from, await recording.now() + toFrames(0.1))
-  const crossings = right.filter((sample, index) => sample > 0 && right[index - 1] <= 0).length
-  assert.ok(crossings > 5, `Only ${crossings} switches were heard.`)
+  assert.ok(arrivals(right, 0.5) > 5, `Only ${arrivals(right, 0.5)} switches were heard.`)
   assert.ok(largestStep(right) <= 0.0025, `The largest step is ${largestStep(right)}.`)
-  assert.ok(peak(left.map(sample => sample - 0.5)) < 0.001)
+  assert.ok(peak(left.map(sample => sample - 0.5)) < 1e-6)
+})
+
+test('play, pause and seek in quick succession never click or overshoot', async t => {
+  const { page, recording, from } = await play(t, 'Moves', { 'A.wav': steady(0.5) })
+  const [toggle, waveform] = ['[data-testid=play-pause]', '[role=slider]']
+  await pressRapidly(page, [toggle, toggle, waveform, waveform, waveform])
+
+  const { left } = await recording.read(from, await recording.now() + toFrames(0.1))
+  assert.ok(arrivals(left, 0.5) > 5, `Only ${arrivals(left, 0.5)} starts were heard.`)
+  assert.ok(largestStep(left) <= 0.00125, `The largest step is ${largestStep(left)}.`)
+  assert.ok(peak(left) < 0.5 + 1e-6)
 })
 
 test('Standard plays through its joins without a doubled or missing frame', async t => {
