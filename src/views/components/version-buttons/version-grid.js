@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 import { Verdict } from '@components/verdict'
 import { selectPlayback } from '@core/playback'
@@ -15,10 +16,11 @@ function SelectedVerdict ({ versions }) {
 
 export function VersionGrid ({ versions, testIDPrefix }) {
   const screen = useWindowDimensions()
+  const insets = useSafeAreaInsets()
   const { columns, buttonHeight, showsWords } = arrangeVersions({
     count: versions.length,
     width: Math.min(screen.width, sizes.column) - 2 * space.md,
-    screenHeight: screen.height
+    screenHeight: screen.height - insets.top - insets.bottom
   })
   // Rounded down, or a row could add up to more than its width and wrap early.
   const cell = { width: `${Math.floor(10000 / columns) / 100}%` }
