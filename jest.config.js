@@ -19,34 +19,29 @@ const shared = {
   testEnvironment: '<rootDir>/test/support/jest-environment.js'
 }
 
-const onPhone = platform => ({
+const onPhone = (platform, ...testMatch) => ({
   ...reactNativePreset,
   ...shared,
+  displayName: platform,
+  testMatch: ['<rootDir>/test/phone/**/*.test.js', ...testMatch],
+  setupFiles: [...reactNativePreset.setupFiles, '<rootDir>/test/support/known-warnings.js'],
   haste: { ...reactNativePreset.haste, defaultPlatform: platform },
   transform: { ...shared.transform, '\\.(png|m4a)$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] }
 })
 
-const wholeApp = platform => ({
-  ...onPhone(platform),
-  displayName: platform,
-  testMatch: ['<rootDir>/test/phone/**/*.test.js']
-})
-
 export default {
-  testTimeout: 60_000,
+  // With an empty cache, a project's first test also waits for Babel to read React Native.
+  testTimeout: 180_000,
+  // The default leaves a core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...shared,
       displayName: 'core',
       testMatch: ['<rootDir>/src/core/**/*.test.js', '<rootDir>/test/app/**/*.test.js']
     },
-    {
-      ...onPhone('ios'),
-      displayName: 'screens',
-      testMatch: ['<rootDir>/src/{views,styles}/**/*.test.js']
-    },
-    wholeApp('ios'),
-    wholeApp('android')
+    onPhone('ios', '<rootDir>/src/{views,styles}/**/*.test.js'),
+    onPhone('android')
   ]
 }

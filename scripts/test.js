@@ -1,12 +1,15 @@
 // Runs lint and every test, or the stages named: `npm test -- lint engine`.
+import os from 'node:os'
+
 import { run, say, stop, tool } from './setup/run.js'
 import { filesIn } from './setup/stamp.js'
 
 const node = (...args) => [process.execPath, ...args]
 
-function nodeTests (folders, { ending = '.test.js', concurrency } = {}) {
+// Node's default concurrency leaves a core idle, which is half of a small machine.
+function nodeTests (folders, { ending = '.test.js', concurrency = os.availableParallelism() } = {}) {
   const files = folders.flatMap(filesIn).filter(name => name.endsWith(ending))
-  return node('--test', '--test-reporter=spec', ...(concurrency ? [`--test-concurrency=${concurrency}`] : []), ...files)
+  return node('--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, ...files)
 }
 
 const STAGES = {
@@ -26,7 +29,10 @@ if (unknown) stop(`There is no stage "${unknown}". The stages are ${Object.keys(
 
 const failed = (named.length ? named : Object.keys(STAGES)).filter(name => {
   say(`\n== ${name}`)
-  return !STAGES[name].every(command => run(command, { stdio: 'inherit' }))
+  const startMs = performance.now()
+  const hasPassed = STAGES[name].every(command => run(command, { stdio: 'inherit' }))
+  say(`== ${name} ${hasPassed ? 'passed' : 'failed'} in ${Math.round((performance.now() - startMs) / 1000)} s`)
+  return !hasPassed
 })
 
 if (failed.length) stop(`\nFailed: ${failed.join(', ')}`)

@@ -49,14 +49,14 @@ export const createPhone = overrides => ({
   ...overrides
 })
 
-async function installNativeSide (native, phone) {
+async function installNativeSide (native, phone, bundleHasRun) {
   const { AppRegistry, DeviceEventEmitter, Image, NativeModules } = native
   const emit = (name, body) => setImmediate(() => DeviceEventEmitter.emit(name, body))
 
   function startHeadlessTask () {
     if (PLATFORM !== 'android' || phone.hasHeadlessTask) return
     phone.hasHeadlessTask = true
-    setImmediate(() => AppRegistry.startHeadlessTask(1, 'TrackPlayer', {}))
+    bundleHasRun.then(() => AppRegistry.startHeadlessTask(1, 'TrackPlayer', {}))
   }
 
   const carPlay = createCarPlay({ emit })
@@ -118,6 +118,8 @@ export async function launch (backend, phone, { byCar = false, link = null } = {
   jest.resetModules()
   phone.hasHeadlessTask = false
   delete global.crypto
+  // Without it, react-native-get-random-values takes this for a remote debugger and never asks the phone.
+  global.nativeCallSyncHook = () => {}
 
   const native = require('react-native')
   const testing = require('@testing-library/react-native/pure')
@@ -125,7 +127,8 @@ export async function launch (backend, phone, { byCar = false, link = null } = {
   global.IS_REACT_ACT_ENVIRONMENT = false
   testing.configure({ asyncUtilTimeout: PATIENCE_MS })
   require('@testing-library/react-native/build/matchers/extend-expect')
-  const hardware = await installNativeSide(native, phone)
+  let noteBundleRun
+  const hardware = await installNativeSide(native, phone, new Promise(resolve => { noteBundleRun = resolve }))
   await installNetwork(backend, phone)
   native.Linking.getInitialURL.mockResolvedValue(link)
   if (byCar) {
@@ -136,6 +139,7 @@ export async function launch (backend, phone, { byCar = false, link = null } = {
 
   const register = jest.spyOn(native.AppRegistry, 'registerComponent')
   require('../../../index')
+  noteBundleRun()
   const [[, provideApp]] = register.mock.calls
   const root = provideApp()()
 
