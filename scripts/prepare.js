@@ -6,7 +6,7 @@ import { stop, tool } from './setup/run.js'
 
 if (!fs.existsSync(...tool('webpack'))) {
   stop('Building Mix Review takes its development dependencies, which npm leaves out of a global install from git or ' +
-    'from a folder. Pack it first: npm install --global "./$(npm pack <git URL>)"')
+    'from a folder. Run `npm pack <git URL>`, then `npm install --global` on the file that it makes.')
 }
 
 patchPackages()
