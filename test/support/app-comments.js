@@ -14,7 +14,7 @@ export async function openSheet (app, { id: songId, projectId }) {
 /** Types into the open sheet, and waits until the draft is on the device. */
 export async function writeDraft (app, text) {
   app.dispatch(commentsActions.typed({ text }))
-  await until(() => [...app.phone.stored.values()].some(entry => entry.includes(text)))
+  await until(() => app.phone.holds(text))
 }
 
 /** Sends a comment from the open sheet while it cannot get through. */

@@ -18,6 +18,7 @@ export function setUpConversation () {
     untilRow: matches => scene.app.until(() => scene.rows().find(matches)),
     untilSent: () => scene.app.until(state => state.comments.outbox.length === 0),
     untilCurrent: (song = scene.song) => scene.app.until(state => state.comments.songs[song.id]?.isCurrent),
+    isStored: text => scene.app.phone.holds(text),
     saved: (song = scene.song) => scene.asEngineer.list(song),
 
     async remove ({ id }) {

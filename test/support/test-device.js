@@ -60,6 +60,7 @@ export async function createTestPhone (backendUrl, { hasBiometrics = false } = {
 
   const phone = {
     stored: new Map(),
+    holds: text => [...phone.stored.values()].some(entry => entry.includes(text)),
     signIn: null,
     network: createTestNetwork(WebSocket),
     isRecognised: true,

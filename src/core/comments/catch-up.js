@@ -1,16 +1,15 @@
 import { all, call, cancel, delay, fork, put, select, takeEvery } from 'redux-saga/effects'
 import { backendActions, BackendError, backoffMs, endpoints, request } from '@core/backend'
-import { selectPlayback } from '@core/playback'
 import { selectSong } from '@core/projects'
 import { followState } from '@core/watch-state'
 import { isRefusal } from './refusal'
-import { selectHeldSong, selectHeldSongs, selectIsLive, selectSheetSongId } from './selectors'
+import { selectHeldSong, selectHeldSongs, selectIsLive, selectPlayerSongId, selectSheetSongId } from './selectors'
 import { commentsActions } from './slice'
 import { restoreSong } from './stored-comments'
 
-const selectPlayerSong = state => selectSong(state, selectPlayback(state).songId)
+const selectPlayerSong = state => selectSong(state, selectPlayerSongId(state))
 const selectSheetSong = state => selectSong(state, selectSheetSongId(state))
-const selectIsShown = (state, songId) => [selectPlayback(state).songId, selectSheetSongId(state)].includes(songId)
+const selectIsShown = (state, songId) => [selectPlayerSongId(state), selectSheetSongId(state)].includes(songId)
 
 function * fetchChanges ({ projectId, songId }) {
   const { cursor } = yield select(selectHeldSong, songId)

@@ -9,7 +9,6 @@ const TEN_MINUTES_MS = 600_000
 
 const scene = setUpConversation()
 
-const onDevice = text => [...scene.app.phone.stored.values()].some(entry => entry.includes(text))
 const newTexts = () => scene.rows().filter(row => row.isNew).map(row => row.body)
 
 /** Holds the answers to a route, as the backend gave them, until `release` is called. */
@@ -101,7 +100,7 @@ test('comments read offline stay read, and the backend hears of it later', async
   const { network, dispatch } = await scene.open()
   network.setConnected(false)
   dispatch(commentsActions.sheetClosed())
-  await until(() => onDevice('"kind":"marker"') && onDevice('Vocal up'))
+  await until(() => scene.isStored('"kind":"marker"') && scene.isStored('Vocal up'))
   await scene.restart()
   network.setConnected(true)
 
@@ -135,9 +134,9 @@ test("a deleted comment's text leaves the cache, and its replies stay", async ()
   const comment = await scene.asArtist.post(scene.song, 'Regrettable')
   await scene.asEngineer.post(scene.song, 'Noted', { parentId: comment.id })
   const { network } = await scene.open()
-  await until(() => onDevice('Regrettable'))
+  await until(() => scene.isStored('Regrettable'))
   await scene.remove(comment)
-  await until(() => !onDevice('Regrettable'))
+  await until(() => !scene.isStored('Regrettable'))
 
   network.setConnected(false)
   await scene.restart()

@@ -1,16 +1,16 @@
 import { call, getContext, put, select, takeEvery } from 'redux-saga/effects'
-import { playbackActions, readMoment, selectPlayback } from '@core/playback'
+import { playbackActions, readMoment } from '@core/playback'
 import { selectSong } from '@core/projects'
 import { commentBody } from '@rules/comment'
 import { stampOf, textOf } from './draft-reducers'
-import { selectComment, selectDraft, selectSheetSongId } from './selectors'
+import { selectComment, selectDraft, selectPlayerSongId, selectSheetSongId } from './selectors'
 import { commentsActions } from './slice'
 
 const selectSheetDraft = state => selectDraft(state, selectSheetSongId(state))
 
 /** From the audio clock, or null if the player has moved on to another song. */
 function * readStamp (songId) {
-  if ((yield select(selectPlayback)).songId !== songId) return null
+  if ((yield select(selectPlayerSongId)) !== songId) return null
   const moment = yield call(readMoment)
   if (moment?.songId !== songId || !moment.versionId) return null
   const { versionId, versionLabel, timestampMs } = moment

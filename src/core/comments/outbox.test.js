@@ -13,7 +13,6 @@ const scene = setUpConversation()
 
 const drop = () => { throw new TypeError('Network request failed') }
 const loseReply = async send => drop(await send())
-const onDevice = text => [...scene.app.phone.stored.values()].some(entry => entry.includes(text))
 
 /** Skips the waits between the three attempts at what is first in the queue. */
 async function skipRetries () {
@@ -43,7 +42,7 @@ test('a comment is on the device, with its client id, before it is sent', async 
   const { network } = await scene.open()
   let wasStored
   network.intercept(POST, (send, { body }) => {
-    wasStored = onDevice(body.clientId)
+    wasStored = scene.isStored(body.clientId)
     return send()
   })
   scene.write('Vocal up')
@@ -148,7 +147,7 @@ test('discarding a comment takes a half-typed rewrite of it off the device too',
   await writeDraft(scene.app, 'Stuck, and rude')
   dispatch(commentsActions.discarded({ key: comment.key }))
   expect(scene.app.select(selectDraft, scene.song.id).edits).toEqual({})
-  await until(() => !onDevice('Stuck'))
+  await until(() => !scene.isStored('Stuck'))
 })
 
 test("an edit that was left untouched starts again from the comment's latest text, and a typed one is kept", async () => {
@@ -182,7 +181,7 @@ test('an edit that fails keeps its text through a restart', async () => {
   network.intercept(PATCH, drop)
   edit(scene.rows()[0], 'Vocal down')
   await skipRetries()
-  await until(() => onDevice('"hasFailed":true'))
+  await until(() => scene.isStored('"hasFailed":true'))
 
   await scene.restart()
   expect(scene.rows()).toMatchObject([{ body: 'Vocal down', delivery: 'failed' }])
@@ -265,7 +264,7 @@ test("one user's unsent comments and drafts never show or post for the next", as
   scene.write('Mine')
   await scene.untilSent()
   expect(scene.texts()).toEqual(['Mine'])
-  expect(onDevice('Private')).toBe(false)
+  expect(scene.isStored('Private')).toBe(false)
 })
 
 test('an expired sign-in keeps unsent comments, and sends them when the same user returns', async () => {

@@ -17,6 +17,7 @@ export const selectHeldSongs = state => state.comments.songs
 export const selectHeldSong = (state, songId) => state.comments.songs[songId]
 export const selectIsLive = (state, projectId) => Boolean(state.comments.liveProjects[projectId])
 export const selectOutbox = state => state.comments.outbox
+export const selectPlayerSongId = state => selectPlayback(state).songId
 export const selectSheetSongId = state => state.comments.sheet?.songId ?? null
 export const selectSheetFilter = state => state.comments.sheet?.filter ?? 'all'
 export const selectDraft = (state, songId) => state.comments.drafts[songId] ?? EMPTY_DRAFT
@@ -69,8 +70,6 @@ export const selectNewCount = createSelector([selectAllRows], rows => rows.filte
 
 const isSameListing = (a, b) => a.songId === b.songId &&
   a.stamps.length === b.stamps.length && a.stamps.every((stamp, index) => shallowEqual(stamp, b.stamps[index]))
-
-const selectPlayerSongId = state => selectPlayback(state).songId
 
 export const selectPlayerStamps = createSelector(
   [selectPlayerSongId, state => selectStampedThreads(state, selectPlayerSongId(state))],
