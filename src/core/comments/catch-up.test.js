@@ -111,6 +111,22 @@ test('comments read offline stay read, and the backend hears of it later', async
   expect(body.newCommentCount).toBe(0)
 })
 
+test('comments stay read when the app is killed before its cache has their marker', async () => {
+  await scene.asArtist.post(scene.song, 'Vocal up')
+  const { network, dispatch, phone } = await scene.open()
+  await until(() => scene.isStored('Vocal up'))
+  const caches = [...phone.stored].filter(([key]) => key.includes('/cache/'))
+  network.intercept(/^PUT \/read-markers/, () => new Promise(() => {}))
+  dispatch(commentsActions.sheetClosed())
+  await until(() => scene.isStored('"kind":"marker"'))
+  scene.app.stop()
+  caches.forEach(([key, text]) => phone.stored.set(key, text))
+
+  await scene.restart()
+  await scene.untilCurrent()
+  expect(scene.rows()).toMatchObject([{ body: 'Vocal up', isNew: false }])
+})
+
 test('the counts of a project and its songs follow comments as they arrive, go and are read', async () => {
   await scene.asArtist.post(scene.nextSong, 'Earlier')
   const app = await scene.open()

@@ -24,6 +24,8 @@ export function enqueue (state, fields) {
 
 export const queuedPost = (state, key) => state.outbox.find(entry => entry.kind === 'post' && entry.key === key)
 
+export const queuedMarker = (state, songId) => state.outbox.find(entry => entry.kind === 'marker' && entry.songId === songId)
+
 /** Clears the posts that the backend turns out to have, and gives their ids to whatever waits for them. */
 export function settleOutbox (state, { projectId, songId, byKey }) {
   const draft = state.drafts[songId]

@@ -1,5 +1,5 @@
 import { commentKey } from './comment-key'
-import { enqueue, settleOutbox } from './outbox-reducers'
+import { enqueue, queuedMarker, settleOutbox } from './outbox-reducers'
 import { isLater, latestTime } from './server-time'
 
 /**
@@ -58,7 +58,8 @@ export const savedReducers = {
     const song = songIn(state, payload)
     keep(state, song, payload.comments ?? [])
     song.cursor = payload.cursor ?? null
-    song.lastSeenAt = latestTime([song.lastSeenAt, payload.lastSeenAt])
+    // The outbox is stored at once and the cache a little later, so the outbox may have the newer marker.
+    song.lastSeenAt = latestTime([song.lastSeenAt, payload.lastSeenAt, queuedMarker(state, song.songId)?.lastSeenAt])
     song.isRestored = true
   },
 

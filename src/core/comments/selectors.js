@@ -5,7 +5,7 @@ import { selectPlayback, selectPositionMs } from '@core/playback'
 import { selectSong } from '@core/projects'
 import { songIdOf } from './comment-key'
 import { EMPTY_DRAFT, hasText } from './draft-reducers'
-import { holdsText } from './outbox-reducers'
+import { holdsText, queuedMarker } from './outbox-reducers'
 import { buildThreads, bySongOrder, hasStamp, momentOf } from './threads'
 
 const HEARD_FOR_MS = 8000
@@ -80,7 +80,7 @@ export const selectPlayerStamps = createSelector(
 /** A song whose count of new comments is better known here than in its project: it is current, or was just read. */
 export function selectCountToCorrect (state) {
   for (const { projectId, songId, isCurrent } of Object.values(selectHeldSongs(state))) {
-    const isKnown = isCurrent || selectOutbox(state).some(entry => entry.kind === 'marker' && entry.songId === songId)
+    const isKnown = isCurrent || queuedMarker(state.comments, songId)
     const song = selectSong(state, songId)
     if (!isKnown || !song || !selectHasList(state, songId)) continue
     const count = selectNewCount(state, songId)
