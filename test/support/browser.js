@@ -17,14 +17,6 @@ const FLAGS = [
   '--disable-sync'
 ]
 
-/**
- * The app plans changes one output buffer ahead. Tests report a long one, so that their samples do not depend on how
- * promptly a busy machine runs the page. Benchmarks keep the real one.
- */
-function reportLongBuffer () {
-  Object.defineProperty(AudioContext.prototype, 'baseLatency', { value: 0.04 })
-}
-
 /** The CHROMIUM_PATH setting, or else the first Chromium that is installed. */
 export function findChromium () {
   const folders = [process.env.PATH, ...MAC_FOLDERS].join(path.delimiter)
@@ -57,7 +49,6 @@ export async function openPreview ({ url, width = PHONE.width, height = PHONE.he
     context.setDefaultTimeout(PATIENCE_MS)
     const page = await context.newPage()
     page.on('pageerror', error => errors.push(error))
-    if (process.env.NODE_TEST_CONTEXT) await page.addInitScript(reportLongBuffer)
     const recording = record ? await attachRecorder(page) : null
     await prepare?.(page)
     await page.goto(url)
