@@ -1,13 +1,13 @@
 import { z } from 'zod'
 
-export const MIN_PASSWORD_LENGTH = 8
-export const MAX_PASSWORD_LENGTH = 256
+const MIN_PASSWORD_LENGTH = 8
+const MAX_PASSWORD_LENGTH = 256
 const MAX_EMAIL_LENGTH = 254
 const MAX_NAME_LENGTH = 100
 
 export const normalizeEmail = text => text.trim().toLowerCase()
 
-export const emailAddress = z.string('Enter your email.')
+const emailAddress = z.string('Enter your email.')
   .overwrite(normalizeEmail)
   .min(1, 'Enter your email.')
   .max(MAX_EMAIL_LENGTH, `An email can have at most ${MAX_EMAIL_LENGTH} characters.`)

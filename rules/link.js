@@ -1,7 +1,7 @@
 import dayjs from 'dayjs'
 import { z } from 'zod'
 
-export const MAX_LABEL_LENGTH = 80
+const MAX_LABEL_LENGTH = 80
 export const PASSWORD_LENGTH = { min: 6, max: 64 }
 export const MAX_LISTED_EVENTS = 1000
 

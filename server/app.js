@@ -1,6 +1,5 @@
 import compress from '@fastify/compress'
 import cookie from '@fastify/cookie'
-import sensible from '@fastify/sensible'
 import fastifyStatic from '@fastify/static'
 import websocket from '@fastify/websocket'
 import Fastify from 'fastify'
@@ -68,7 +67,6 @@ export function buildApp ({ store, settings }) {
   app.setErrorHandler(answerError)
   app.setNotFoundHandler(answerNotFound)
 
-  app.register(sensible)
   app.register(websocket, websocketOptions)
   app.register(securityHeaders)
   app.register(authentication)

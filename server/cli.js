@@ -13,7 +13,7 @@ const admin = (moduleName, functionName) => async (...args) => {
   await withStore(store => commands[functionName](store, ...args))
 }
 
-const PASSWORD_HELP = '\nThe password comes from a prompt, or from standard input when that is not a terminal.'
+const PASSWORD_HELP = '\nThe password comes from a prompt, or from the first line of standard input when that is not a terminal.'
 
 const program = new Command('mix-review')
   .description('The Mix Review backend and its admin commands. Changes reach connected apps at once.')

@@ -32,7 +32,7 @@ async function fail (args, message, options) {
 
 test('a user is added, and their password reset, from standard input', async () => {
   const signIn = async password => (await request(null, 'POST', '/auth/login', { email: 'label@example.com', password })).status
-  await succeed(['user', 'add', 'Label@Example.com', '--name', 'Label'], { input: ' first password \n' })
+  await succeed(['user', 'add', 'Label@Example.com', '--name', 'Label'], { input: ' first password \r\n\r\n' })
   assert.equal(await signIn(' first password '), 200)
   await succeed(['user', 'reset-password', 'label@example.com'], { input: 'second password' })
   assert.deepEqual([await signIn(' first password '), await signIn('second password')], [401, 200])

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { privateCookie } from '../http/cookies.js'
 import { RATES } from '../http/limits.js'
 import { publicOrigin } from '../http/origin.js'
 import { notFound, Refusal } from '../http/refusal.js'
@@ -24,12 +25,7 @@ const startQuery = z.object({
   challenge: z.string().regex(/^[\w-]{43}$/).describe('SHA-256 of a random verifier that the app keeps, in base64url')
 })
 
-const cookieOptions = request => ({
-  path: CALLBACK_PATH,
-  httpOnly: true,
-  sameSite: 'lax',
-  secure: publicOrigin(request).startsWith('https:')
-})
+const cookieOptions = request => privateCookie(request, CALLBACK_PATH)
 
 function sendBack (reply, returnTo, name, value) {
   return reply.redirect(`${RETURN_ADDRESSES[returnTo]}?${name}=${encodeURIComponent(value)}`)

@@ -42,7 +42,7 @@ function parseSize (size) {
 }
 
 async function readPassword () {
-  if (!process.stdin.isTTY) return (await text(process.stdin)).replace(/\r?\n$/, '')
+  if (!process.stdin.isTTY) return (await text(process.stdin)).split(/[\r\n]/)[0]
   const { default: prompt } = await import('@inquirer/password')
   const password = await prompt({ message: 'Password:' })
   if (await prompt({ message: 'The same again:' }) !== password) throw new Error('The two passwords differ.')

@@ -1,7 +1,8 @@
 import { z } from 'zod'
 import { time } from '../http/schemas.js'
+import { memberships, projects, versions } from './tables.js'
 
-export const VERDICTS = ['open', 'approved', 'changes_requested']
+const VERDICTS = versions.verdict.enumValues
 
 export const verdictSchema = z.enum(VERDICTS, `A verdict is one of ${VERDICTS.join(', ')}.`)
 
@@ -32,9 +33,9 @@ export const projectSummarySchema = z.object({
   id: z.string(),
   ownerId: z.string(),
   title: z.string(),
-  type: z.enum(['single', 'album']),
+  type: z.enum(projects.type.enumValues),
   updatedAt: time,
-  role: z.enum(['owner', 'collaborator']).describe("The caller's"),
+  role: z.enum(memberships.role.enumValues).describe("The caller's"),
   newCommentCount: z.int().describe("Comments by others, made after the caller's read markers"),
   songCount: z.int(),
   approvedCount: z.int().describe('Songs whose latest version is approved'),

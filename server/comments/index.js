@@ -1,2 +1,2 @@
 export { createComment, deleteComment, editComment, setReaction } from './changes.js'
-export { getComment, listComments } from './queries.js'
+export { listComments } from './queries.js'

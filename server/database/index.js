@@ -10,7 +10,7 @@ const PRIVATE_FOLDER = 0o700
 const migrationsFolder = path.join(import.meta.dirname, 'migrations')
 
 /** Opens a SQLite file, or ':memory:', and brings its tables up to date. */
-export function openDatabase (file) {
+function openDatabase (file) {
   const client = new Database(file)
   client.pragma('journal_mode = WAL')
   // A commit is on the disk before it is acknowledged.

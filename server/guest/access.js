@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto'
 import { linkState } from '../../rules/link.js'
+import { privateCookie } from '../http/cookies.js'
 import { addressOf } from '../http/limits.js'
 import { publicOrigin } from '../http/origin.js'
 import { notFound, Refusal } from '../http/refusal.js'
@@ -29,12 +30,7 @@ export async function refuseOtherSites (request) {
 
 /** A guest's cookies go back to that one link only, and end with the browser's session. */
 function setCookie (request, reply, name, value) {
-  reply.setCookie(name, value, {
-    path: guestPath(request.link.token),
-    httpOnly: true,
-    sameSite: 'lax',
-    secure: publicOrigin(request).startsWith('https:')
-  })
+  reply.setCookie(name, value, privateCookie(request, guestPath(request.link.token)))
 }
 
 export const givePass = (request, reply) => setCookie(request, reply, PASS_COOKIE, reply.signCookie(request.link.id))

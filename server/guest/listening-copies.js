@@ -5,6 +5,7 @@ import path from 'node:path'
 import { playbackArguments } from '../audio/decode.js'
 import { runFfmpeg } from '../audio/ffmpeg.js'
 import { probe } from '../audio/probe.js'
+import { flushFile } from '../storage/flush.js'
 import { createLoose, discardUnlessKept } from '../storage/loose-folders.js'
 import { originalPath, versionDir, versionFolder } from '../storage/paths.js'
 
@@ -16,9 +17,10 @@ const ENCODER = ['-c:a', 'libmp3lame', '-b:a', '320k', '-compression_level', '5'
 async function encode (store, version, file, signal) {
   const folder = path.join(versionFolder(version.id), `guest-${randomUUID()}`)
   try {
-    const source = await probe(originalPath(store, version))
     const unfinished = path.join(await createLoose(store, folder), FILE_NAME)
+    const source = await probe(originalPath(store, version))
     await runFfmpeg([...playbackArguments(source), ...ENCODER, `file:${unfinished}`], { cancelSignal: signal })
+    await flushFile(unfinished)
     await rename(unfinished, file)
   } finally {
     await discardUnlessKept(store, folder)

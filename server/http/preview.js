@@ -10,7 +10,7 @@ export async function previewRoutes (app) {
 
   app.get('/', options, (request, reply) => {
     if (!existsSync(path.join(root, 'index.html'))) {
-      throw notFound('The preview is not built. Run "npm run build:preview".')
+      throw notFound('The preview is not built. Run "npm run setup".')
     }
     return reply.sendFile('index.html', root, { maxAge: 0 })
   })

@@ -48,5 +48,5 @@ test('the page may load only its own scripts, and asks for HTTPS only where the 
 test('a preview that is not built says how to build it', async t => {
   const bare = await startBackend({ previewDir: path.join(previewDir, 'missing') })
   t.after(() => bare.stop())
-  assert.match((await bare.request(null, 'GET', '/')).body.message, /npm run build:preview/)
+  assert.match((await bare.request(null, 'GET', '/')).body.message, /npm run setup/)
 })

@@ -168,3 +168,9 @@ test('a 27th version, or more than the owner has room for, is refused', async ()
   setStorageLimit(store, owner.id, 1000)
   await assert.rejects(run(), /has 1 kB free/)
 })
+
+test('a song folder whose name is not UTF-8 is refused, not left out', { skip: process.platform !== 'linux' }, async () => {
+  const { folder, run } = await deliver({ 'One/a.wav': 1, 'Two/a.wav': 2 })
+  await rename(path.join(folder, 'Two'), Buffer.concat([Buffer.from(`${folder}/`), Buffer.from('Café', 'latin1')]))
+  await assert.rejects(run(), /"Caf.+" is not UTF-8/)
+})

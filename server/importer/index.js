@@ -1,3 +1,2 @@
-export { originalPath } from '../storage/paths.js'
 export { deleteVersion } from './delete-version.js'
 export { importFolder } from './import-folder.js'

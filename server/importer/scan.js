@@ -5,6 +5,7 @@ const SUPPORTED = ['wav', 'wave', 'bwf', 'rf64', 'aif', 'aiff', 'aifc', 'flac', 
 // Passing these over like artwork would silently shift the labels of the other versions.
 const UNSUPPORTED = ['aac', 'ac3', 'ape', 'au', 'caf', 'dff', 'dsf', 'mka', 'mp2', 'sd2', 'w64', 'wma', 'wv']
 const HIDDEN = /^(\.|__MACOSX$)/
+const UNDECODED = '\uFFFD'
 
 const collator = new Intl.Collator('en', { numeric: true })
 
@@ -48,15 +49,19 @@ export async function scanFolder (folder) {
 }
 
 async function list (folder, root) {
-  const names = await readdir(folder).catch(error => {
+  const items = await readdir(folder, { withFileTypes: true }).catch(error => {
     const reasons = { ENOENT: 'does not exist', ENOTDIR: 'is a file, not a folder', EACCES: 'may not be read' }
     throw new Error(`"${folder}" ${reasons[error.code] ?? `cannot be read: ${error.message}`}.`)
   })
   const listing = { files: [], folders: [], others: [] }
-  for (const name of names.filter(name => !HIDDEN.test(name))) {
+  for (const item of items.filter(({ name }) => !HIDDEN.test(name))) {
+    const { name } = item
     const file = path.join(folder, name)
     // A broken link has no details. If it is named like audio, reading it reports the fault.
     const details = await stat(file).catch(() => null)
+    if (!details && name.includes(UNDECODED) && (item.isDirectory() || isAudio(name))) {
+      throw new Error(`The name of "${path.relative(root, file)}" is not UTF-8, as can happen in an archive from Windows. Rename it.`)
+    }
     const entry = { name: name.normalize(), path: file, shownAs: path.relative(root, file), bytes: details?.size }
     if (details?.isDirectory()) listing.folders.push(entry)
     else if (isAudio(name)) listing.files.push(entry)

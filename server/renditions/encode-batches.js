@@ -13,7 +13,7 @@ const LARGEST_BATCH = 10
  * One decoder runs from start to end, so the resampler never restarts and no frame can slip at a
  * join. Its output is dealt in batches to an encoder per core.
  */
-export async function encodeBatches ({ source, version, layout, folder, signal, onFrames }) {
+export async function encodeBatches ({ source, version, layout, folder, signal, onSegment }) {
   const { segmentFrames, marginFrames } = layout
   const batchSize = chooseBatchSize(countSegments(version, layout))
   const batches = windows(decode(source, { signal }), { frames: batchSize * segmentFrames, marginFrames })
@@ -32,9 +32,8 @@ export async function encodeBatches ({ source, version, layout, folder, signal, 
 
   async function encodeUntilEmpty () {
     for (let batch; !failure.signal.aborted && (batch = await takeBatch(batch?.audio));) {
-      const frames = await encodeBatch({ ...batch, layout, folder, signal })
+      const frames = await encodeBatch({ ...batch, layout, folder, signal, onSegment })
       framesDone += frames
-      onFrames(framesDone)
     }
   }
 
@@ -47,7 +46,7 @@ export async function encodeBatches ({ source, version, layout, folder, signal, 
 /** Starting ffmpeg costs as much as a few segments, and the largest batch sets the memory that any length needs. */
 const chooseBatchSize = count => Math.min(Math.max(SMALLEST_BATCH, Math.ceil(count / MAX_JOBS)), LARGEST_BATCH)
 
-async function encodeBatch ({ audio, first, layout, folder, signal }) {
+async function encodeBatch ({ audio, first, layout, folder, signal, onSegment }) {
   const { segmentFrames, marginFrames, extension } = layout
   const frames = audio.length / FRAME_BYTES - 2 * marginFrames
   const offsets = Array.from({ length: countSegments({ frames }, layout) }, (_, offset) => offset)
@@ -63,5 +62,6 @@ async function encodeBatch ({ audio, first, layout, folder, signal }) {
 
   const graph = ['-filter_complex_threads', '1', '-filter_complex', [split, ...trims].join(';')]
   await runFfmpeg([...RAW_FORMAT, '-i', 'pipe:0', ...graph, ...outputs], { input: audio, cancelSignal: signal })
+  for (const offset of offsets) await onSegment(first + offset)
   return frames
 }

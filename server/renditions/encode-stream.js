@@ -1,5 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises'
 import path from 'node:path'
+import { createInterface } from 'node:readline'
 import { PLAYBACK_RATE } from '../../rules/media.js'
 import { damageChecks, playbackArguments } from '../audio/decode.js'
 import { inJobSlot, startFfmpeg } from '../audio/ffmpeg.js'
@@ -17,7 +18,7 @@ const FLAC_STREAM_INFO_END = 42
  * Writes lossless segments with one encoder, whose output is cut into files, and returns the frames that they cover.
  * Setting up a FLAC encoder takes 7 MB, and longer than encoding a segment does.
  */
-export async function encodeStream ({ source, layout, folder, signal, onFrames }) {
+export async function encodeStream ({ source, layout, folder, signal, onSegment }) {
   const isFlac = layout.extension === 'flac'
   const args = [
     ...damageChecks(source), ...playbackArguments(source, WHOLE_BLOCKS), '-map_metadata', '-1',
@@ -28,15 +29,16 @@ export async function encodeStream ({ source, layout, folder, signal, onFrames }
   let frames = 0
 
   await inJobSlot(async () => {
-    const encoder = startFfmpeg(args, { cwd: folder, cancelSignal: signal })
+    const encoder = startFfmpeg(args, { cwd: folder, cancelSignal: signal, reject: false })
     try {
-      for await (const line of encoder) {
+      for await (const line of createInterface(encoder.stdout)) {
         if (frames !== count * layout.segmentFrames) throw new Error(`Segment ${count} starts at frame ${frames}.`)
         const [, , endSeconds] = line.split(',')
         frames = Math.round(endSeconds * PLAYBACK_RATE)
-        count += 1
-        onFrames(frames)
+        await onSegment(count++)
       }
+      const result = await encoder
+      if (result.failed) throw result
     } finally {
       encoder.kill()
     }
@@ -47,5 +49,5 @@ export async function encodeStream ({ source, layout, folder, signal, onFrames }
 
 /** The encoder ends by stating the whole stream's length and checksum in the last file. The first states neither. */
 async function copyStreamInfo (first, last) {
-  await writeFile(last, (await readFile(first)).subarray(0, FLAC_STREAM_INFO_END), { flag: 'r+' })
+  await writeFile(last, (await readFile(first)).subarray(0, FLAC_STREAM_INFO_END), { flag: 'r+', flush: true })
 }

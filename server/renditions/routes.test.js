@@ -4,10 +4,12 @@ import path from 'node:path'
 import { after, test } from 'node:test'
 import { makeDelivery, tone } from '../../test/support/audio-files.js'
 import { startBackend } from '../../test/support/backend.js'
+import { holdEncoders } from '../../test/support/encoders.js'
 import { askFor, prepared, until } from '../../test/support/renditions.js'
-import { inJobSlot, MAX_JOBS } from '../audio/ffmpeg.js'
+import { inJobSlot } from '../audio/ffmpeg.js'
 import { addMember, getVersion } from '../catalog/index.js'
-import { deleteVersion, originalPath } from '../importer/index.js'
+import { deleteVersion } from '../importer/index.js'
+import { originalPath } from '../storage/paths.js'
 import { setStorageLimit } from '../storage/usage.js'
 import { estimateBytes, layoutFor } from './formats.js'
 import { findRendition } from './queries.js'
@@ -23,15 +25,6 @@ async function setUp () {
   const [a, b] = project.songs[0].versions
   const usedBytes = async (user = owner) => (await request(user, 'GET', '/account/storage')).body.usedBytes
   return { owner, project, a, b, usedBytes, originalBytes: await usedBytes(), estimate: estimateBytes(a, layoutFor(a, 'high')) }
-}
-
-/** Takes every job slot, so that renditions stay `preparing` until the returned function is called. */
-function holdEncoders (t) {
-  let release
-  const held = new Promise(resolve => { release = resolve })
-  for (let slot = 0; slot < MAX_JOBS; slot++) inJobSlot(() => held)
-  t.after(release)
-  return release
 }
 
 test('only the profile asked for is prepared, and its segments are private and cacheable for good', async () => {

@@ -23,15 +23,18 @@ export async function createLoose (store, folder) {
 
 /** Call this in the transaction that writes the folder's own row. */
 export function keep (store, folder) {
-  store.db.delete(looseFolders).where(eq(looseFolders.path, folder)).run()
+  // A process in another container cannot see this one's id, and takes its folders for abandoned.
+  if (!unlist(store, folder)) throw new Error('Another process removed the new files. Run commands in the container of the backend.')
 }
+
+const unlist = (store, folder) => store.db.delete(looseFolders).where(eq(looseFolders.path, folder)).run().changes > 0
 
 /** Removes the folder if it is still loose. */
 export async function discardUnlessKept (store, folder) {
   const isLoose = store.db.select().from(looseFolders).where(eq(looseFolders.path, folder)).get()
   if (isLoose) {
     await rm(inDataDir(store, folder), { recursive: true, force: true, maxRetries: 5 })
-    keep(store, folder)
+    unlist(store, folder)
   }
   heldByThisProcess.delete(folder)
 }

@@ -1,13 +1,16 @@
 import assert from 'node:assert/strict'
-import { readdir } from 'node:fs/promises'
+import { rmSync } from 'node:fs'
+import { open, readdir } from 'node:fs/promises'
 import path from 'node:path'
 import { after, test } from 'node:test'
 import { makeDelivery, tone } from '../../test/support/audio-files.js'
 import { makeTempFolder, removeFolder, startBackend } from '../../test/support/backend.js'
-import { askFor, hear, until } from '../../test/support/renditions.js'
+import { askFor, hear, prepared, until } from '../../test/support/renditions.js'
 import { spawnServer } from '../../test/support/serve-process.js'
+import { importFolder } from '../importer/index.js'
 import { findRendition } from '../renditions/queries.js'
 import { versionDir } from './paths.js'
+import { looseFolders } from './tables.js'
 
 const SECONDS = 10
 const folder = await makeDelivery('Song', { 'v1.wav': tone(SECONDS, { rate: 44100 }) })
@@ -64,4 +67,31 @@ test('a rendition whose backend is killed is finished after a restart, unasked, 
   assert.equal(left.length, version.frames)
   assert.equal(await usedBytes(next), originalBytes + rendition.bytes)
   assert.equal((await contents()).length, 2)
+})
+
+test('an import whose files were swept by another process adds no version', async t => {
+  const { dataDir, backend, owner } = await setUp(t)
+  t.after(() => backend.stop())
+  function sweep ({ progress }) {
+    if (progress < 1) return
+    rmSync(path.join(dataDir, 'versions'), { recursive: true })
+    backend.store.db.delete(looseFolders).run()
+  }
+  await assert.rejects(importFolder(backend.store, { folder, ownerEmail: owner.email, onProgress: sweep }), /Another process/)
+  assert.deepEqual((await backend.request(owner, 'GET', '/projects')).body, [])
+})
+
+test('every segment is on the disk before its rendition is ready', async t => {
+  const { backend, owner } = await setUp(t)
+  t.after(() => backend.stop())
+  const { songs: [{ versions: [version] }] } = await backend.importFolder(folder, owner)
+  const handle = await open(import.meta.filename)
+  await handle.close()
+  const { mock } = t.mock.method(Object.getPrototypeOf(handle), 'sync')
+
+  for (const profile of ['standard', 'high']) {
+    mock.resetCalls()
+    const { segments } = await prepared(backend, owner, version, profile)
+    assert.ok(mock.callCount() >= segments.count)
+  }
 })

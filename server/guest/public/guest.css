@@ -21,7 +21,7 @@ header { padding-block: 12px; background: var(--header); }
 h1 { font-size: 1.25rem; }
 h2 { font-size: 1.125rem; }
 h2 .time { margin-inline-end: 8px; font-weight: 400; }
-h3 { font-size: 1rem; font-weight: 500; }
+h3 { font-size: 1rem; font-weight: 600; }
 strong, label { font-size: 0.875rem; font-weight: 600; }
 
 .caption, .badge { color: var(--secondary); font-size: 0.75rem; }
@@ -51,8 +51,8 @@ strong, label { font-size: 0.875rem; font-weight: 600; }
 
 .field { display: grid; gap: 4px; grid-template-columns: minmax(0, 1fr); }
 .stamp-fields { display: flex; flex-wrap: wrap; align-items: start; gap: 4px 12px; }
-.stamp-fields > .field { flex: 1 1 auto; width: min-content; overflow-wrap: normal; }
-.stamp-fields label { white-space: nowrap; }
+.stamp-fields > .field { flex: 1 1 4.5rem; }
+.stamp-fields > .field + .field { flex-basis: 7rem; }
 .stamp-fields > .action { margin-top: calc(1.225rem + 4px); }
 .stamp-fields > .error { flex-basis: 100%; }
 
