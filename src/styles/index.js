@@ -1,3 +1,4 @@
 export { colors } from './colors'
+export { hairline } from './hairline'
 export { sizes, space } from './space'
-export { limitGrowth, type, withTextSize } from './type'
+export { limitGrowth, textScale, type, withTextSize } from './type'

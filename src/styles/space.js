@@ -12,7 +12,5 @@ export const sizes = {
   radius: 3,
   pill: 999,
   column: 430,
-  tallScreen: 700,
-  // How far lettering grows in bars and chips, which would otherwise crowd out the content.
-  barTextScale: 1.5
+  tallScreen: 700
 }

@@ -7,8 +7,14 @@ const rem = points => `${points / POINTS_PER_REM}rem`
 // Phones enlarge lettering by themselves; a browser enlarges only what is measured in rem.
 const lettering = points => isBrowser ? rem(points) : points
 
-/** A length that grows with the user's text size, for room that is kept free for text. */
-export const withTextSize = points => isBrowser ? rem(points) : points * PixelRatio.getFontScale()
+/** How far lettering grows in bars, and in controls that share a line. Either would otherwise crowd out the content. */
+export const textScale = { bar: 1.5, control: 1.25 }
+
+/** A length that grows with the user's text size, up to `largestScale`, for room that is kept free for text. */
+export function withTextSize (points, largestScale = Infinity) {
+  if (!isBrowser) return points * Math.min(PixelRatio.getFontScale(), largestScale)
+  return largestScale === Infinity ? rem(points) : `min(${rem(points)}, ${points * largestScale}px)`
+}
 
 const system = Platform.select({ web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, sans-serif' })
 const monospace = Platform.select({ ios: 'Menlo', android: 'monospace', web: 'ui-monospace, Menlo, monospace' })
@@ -34,6 +40,6 @@ export const type = {
 /** The browser's counterpart of `maxFontSizeMultiplier`, as a style. */
 export function limitGrowth ({ fontSize, lineHeight }, multiplier) {
   if (!isBrowser || !multiplier) return null
-  const limit = length => `min(${length}, ${parseFloat(length) * POINTS_PER_REM * multiplier}px)`
+  const limit = length => withTextSize(parseFloat(length) * POINTS_PER_REM, multiplier)
   return { fontSize: limit(fontSize), lineHeight: limit(lineHeight) }
 }

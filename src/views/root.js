@@ -16,7 +16,8 @@ const KEYBOARD_BEHAVIOR = Platform.select({ android: 'padding' })
 function Content () {
   const status = useSelector(selectAccountStatus)
   if (status === 'starting') return <Notice kind='loading' />
-  return status === 'signedIn' ? <Navigator /> : <SignInPage />
+  if (status === 'signedIn') return <Navigator />
+  return <SafeAreaView edges={['bottom']} style={styles.root}><SignInPage /></SafeAreaView>
 }
 
 /** Only the screens start again: the store, and with it playback and unsent comments, carry on. */

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict'
 import path from 'node:path'
-import { test } from 'node:test'
+import { after, test } from 'node:test'
 import axe from 'axe-core'
 
 import { makeDelivery, tone } from '../support/audio-files.js'
 import { startBackend } from '../support/backend.js'
 import { openPreview, signIn } from '../support/browser.js'
+import { addLink, ALLOW_ALL } from '../support/links.js'
 
 const AXE_OPTIONS = {
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
@@ -19,14 +20,18 @@ const LAYOUTS = [
   { width: 390, height: 844, textSize: '100%' }
 ]
 
-/** Runs in the page: the visible text and controls that reach past a side of the screen, outside a sideways scroller. */
+/**
+ * Runs in the page: the visible text and controls that reach past a side of the screen, outside a sideways scroller,
+ * and the labels that spill out of their place.
+ */
 function findOverflows () {
   const scrollsSideways = element => element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement))
-  return [...document.querySelectorAll('[dir], [role], input, textarea')]
+  return [...document.querySelectorAll('[dir], [role], input, textarea, select, label, button, a, audio')]
     .filter(element => element.checkVisibility({ visibilityProperty: true }) && !scrollsSideways(element))
     .filter(element => {
       const { left, right } = element.getBoundingClientRect()
-      return left < -1 || right > innerWidth + 1
+      const spills = element.matches('label') && element.scrollWidth > element.clientWidth + 1
+      return spills || left < -1 || right > innerWidth + 1
     })
     .map(element => element.textContent)
 }
@@ -47,19 +52,25 @@ async function assertUsable (page, name) {
   assert.deepEqual(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)), [])
 }
 
-test('every screen passes axe and fits narrow phones and large text', async t => {
-  const backend = await startBackend()
-  t.after(backend.stop)
-  const owner = await backend.addUser()
-  const files = ['The Long Way Round the Harbour at Night/v1', 'The Long Way Round the Harbour at Night/v2', 'Undertow/v1']
-  const folder = await makeDelivery('Night Ferry (Deluxe Anniversary Edition)', Object.fromEntries(files.map(file => [`${file}.wav`, tone(8)])))
-  const project = await backend.importFolder(folder, owner)
-  const [song] = project.songs
-  backend.addComments(song, owner, 6)
-  const permissions = { canComment: true, canApprove: true, canDownload: false }
-  const { body: link } = await backend.request(owner, 'POST', `/projects/${project.id}/links`, { label: 'For the label', ...permissions })
-  const { page, close } = await openPreview({ url: backend.url, bypassCSP: true, prepare: page => page.addInitScript(axe.source) })
+const backend = await startBackend()
+const owner = await backend.addUser()
+const files = ['The Long Way Round the Harbour at Night/v1', 'The Long Way Round the Harbour at Night/v2', 'Undertow/v1']
+const folder = await makeDelivery('Night Ferry (Deluxe Anniversary Edition)', Object.fromEntries(files.map(file => [`${file}.wav`, tone(8)])))
+const project = await backend.importFolder(folder, owner)
+const [song] = project.songs
+backend.addComments(song, owner, 6)
+
+after(() => backend.stop())
+
+async function openWithAxe (t, url) {
+  const { page, close } = await openPreview({ url, bypassCSP: true, prepare: page => page.addInitScript(axe.source) })
   t.after(close)
+  return page
+}
+
+test('every screen passes axe and fits narrow phones and large text', async t => {
+  const link = await addLink(backend, owner, project, ALLOW_ALL)
+  const page = await openWithAxe(t, backend.url)
 
   const visible = testID => page.getByTestId(testID).filter({ visible: true })
   const visit = (name, taps, landmark) => t.test(name, async () => {
@@ -80,4 +91,37 @@ test('every screen passes axe and fits narrow phones and large text', async t =>
   await visit('new-link', ['new-link'], 'link-label')
   await visit('link-detail', ['back', `link-${link.id}`], 'revoke-link')
   await visit('menu', ['revoke-link'], 'menu-cancel')
+})
+
+test('so does the guest page, in each of its states', async t => {
+  const link = await addLink(backend, owner, project, { ...ALLOW_ALL, password: 'harbour' })
+  const listenOnly = await addLink(backend, owner, project, { songId: song.id })
+  const page = await openWithAxe(t, link.url)
+  const form = page.getByRole('group', { name: `Comments on ${song.title}` })
+
+  const reach = (name, act, landmark) => t.test(name, async () => {
+    await act()
+    await page.getByText(landmark).first().waitFor()
+    await assertUsable(page, `guest-${name}`)
+  })
+
+  async function givePassword (password) {
+    await page.getByLabel('Password').fill(password)
+    await page.getByRole('button', { name: 'Open' }).click()
+  }
+
+  async function commentPastTheEnd () {
+    await form.getByLabel('Comment', { exact: true }).fill('Wider, please.')
+    await form.getByLabel('Your name').fill('Label')
+    await form.getByLabel('Time').fill('9:00')
+    await form.getByRole('button', { name: 'Send comment' }).click()
+  }
+
+  await reach('password', () => {}, 'Password needed')
+  await reach('wrong-password', () => givePassword('not it'), 'That is not the password.')
+  await reach('songs', () => givePassword('harbour'), 'Note 6')
+  await reach('approval', () => page.getByText('Approve…').first().click(), 'Approve version A')
+  await reach('refused-comment', commentPastTheEnd, 'ends at 0:08')
+  await reach('listen-only', () => page.goto(listenOnly.url), 'Version B')
+  await reach('revoked', () => listenOnly.revoke().then(() => page.reload()), 'Not available')
 })

@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native'
-import { Text } from '@components/text'
-import { colors, sizes, space } from '@styles'
+import { Text, TextLimit } from '@components/text'
+import { colors, sizes, space, textScale } from '@styles'
 
 /** A grey tag such as "Album", or with `kind='accent'` a pill such as "3 new". */
-export function Badge ({ label, kind = 'plain', style, ...props }) {
+export function Badge ({ label, kind = 'plain' }) {
   return (
-    <View style={[styles[kind], style]} {...props}>
-      <Text variant='caption' tone={kind === 'accent' ? 'inverse' : 'secondary'}>{label}</Text>
+    <View style={styles[kind]}>
+      <TextLimit scale={textScale.bar}>
+        <Text variant='caption' tone={kind === 'accent' ? 'inverse' : 'secondary'}>{label}</Text>
+      </TextLimit>
     </View>
   )
 }

@@ -10,9 +10,9 @@ import { Arrivals } from './arrivals'
 import { CommentMenu } from './comment-menu'
 import { CommentRow } from './comment-row'
 import { useSteadyRows } from './use-steady-rows'
+import { useView } from './use-view'
 
 const VIEWABILITY = { minimumViewTime: 50 }
-const NOTHING_IN_VIEW = { keys: [], isAtTop: true }
 const MIDDLE = 0.5
 
 const EMPTY_TEXTS = {
@@ -32,24 +32,6 @@ function NoRows ({ songId, filter }) {
 
   if (hasList) return <Notice icon={mdiCommentOutline} text={EMPTY_TEXTS[filter]} />
   return error ? <Notice kind='error' text={error} action={retry} /> : <Notice kind='loading' text='Loading comments…' />
-}
-
-/** The rows on screen, which playback is told of so that it can decode their moments ahead. */
-function useView () {
-  const dispatch = useDispatch()
-  const [view, setView] = useState(NOTHING_IN_VIEW)
-
-  useEffect(() => {
-    dispatch(commentsActions.rowsShown({ keys: view.keys }))
-  }, [dispatch, view])
-  useEffect(() => () => {
-    dispatch(commentsActions.rowsShown({ keys: [] }))
-  }, [dispatch])
-
-  const noteView = useCallback(({ viewableItems }) => {
-    setView({ keys: viewableItems.map(({ key }) => key), isAtTop: viewableItems[0]?.index === 0 })
-  }, [])
-  return [view, noteView]
 }
 
 export function CommentList ({ songId, filter, versionId }) {

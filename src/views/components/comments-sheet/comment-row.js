@@ -5,14 +5,13 @@ import { shallowEqual, useDispatch } from 'react-redux'
 import { Badge, NewDot } from '@components/badge'
 import { ErrorText } from '@components/error-text'
 import { IconButton } from '@components/icon-button'
-import { Text } from '@components/text'
-import { Touchable } from '@components/touchable'
+import { Text, TextLimit } from '@components/text'
 import { commentsActions } from '@core/comments'
 import { formatAgo } from '@rules/time'
-import { colors, sizes, space } from '@styles'
+import { colors, hairline, space, textScale } from '@styles'
+import { CommentActions } from './comment-actions'
 import { choicesFor } from './comment-choices'
 import { CommentStamp } from './comment-stamp'
-import { ReactionChips } from './reactions'
 import { useIsHeard } from './use-is-heard'
 
 function Highlight ({ comment }) {
@@ -28,39 +27,12 @@ function Byline ({ comment }) {
 
   return (
     <View accessible style={styles.byline}>
-      <Text variant='strong' numberOfLines={1} style={styles.author}>{comment.authorName}</Text>
+      <Text variant='strong' numberOfLines={1} style={styles.shrinking}>{comment.authorName}</Text>
       {comment.isGuest && <Badge label='Guest' />}
-      <Text variant='caption' tone='secondary' style={styles.author}>{notes.filter(Boolean).join(' · ')}</Text>
-      {comment.isNew && <NewDot testID={`new-${comment.id}`} />}
-    </View>
-  )
-}
-
-function Action ({ label, onPress, tone = 'secondary' }) {
-  return (
-    <Touchable onPress={onPress} style={styles.action}>
-      <Text variant='caption' tone={tone}>{label}</Text>
-    </Touchable>
-  )
-}
-
-function Actions ({ comment, choices, isReply }) {
-  if (choices.retry) {
-    return (
-      <View style={styles.actions}>
-        <Action {...choices.retry} label='Not sent – retry' tone='error' />
-        <Action {...choices.edit} />
-        <Action {...choices.discard} />
+      <View style={styles.notes}>
+        <Text variant='caption' tone='secondary' style={styles.shrinking}>{notes.filter(Boolean).join(' · ')}</Text>
+        {comment.isNew && <NewDot testID={`new-${comment.id}`} />}
       </View>
-    )
-  }
-  if (isReply && comment.reactions.length === 0) return null
-
-  return (
-    <View style={styles.actions}>
-      <ReactionChips comment={comment} />
-      {!isReply && <Action {...choices.reply} />}
-      {!isReply && choices.react && <Action {...choices.react} />}
     </View>
   )
 }
@@ -94,7 +66,9 @@ function Row ({ comment, onMenu }) {
     >
       <Highlight comment={comment} />
       <View style={styles.heading}>
-        <Byline comment={comment} />
+        <TextLimit scale={textScale.bar}>
+          <Byline comment={comment} />
+        </TextLimit>
         {(isReply || comment.isMine) && (
           <IconButton icon={mdiDotsHorizontal} label='More actions' onPress={openMenu} style={styles.overlapping} />
         )}
@@ -111,7 +85,9 @@ function Row ({ comment, onMenu }) {
         {isRemoved ? 'Comment removed' : comment.body}
       </Text>
       <ErrorText>{comment.refusal}</ErrorText>
-      <Actions comment={comment} choices={choices} isReply={isReply} />
+      <TextLimit scale={textScale.bar}>
+        <CommentActions comment={comment} choices={choices} isReply={isReply} />
+      </TextLimit>
     </Pressable>
   )
 }
@@ -121,16 +97,24 @@ export const CommentRow = memo(Row, (before, after) => shallowEqual(before.comme
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.xxs, userSelect: 'none' },
-  thread: { paddingTop: space.md, borderTopWidth: sizes.line, borderTopColor: colors.divider },
+  thread: { paddingTop: space.md, ...hairline.above },
   reply: { paddingTop: space.xs, paddingLeft: space.lg + space.xl },
   pressed: { backgroundColor: colors.header },
   highlight: { position: 'absolute', inset: 0, backgroundColor: colors.playing },
   heading: { zIndex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  byline: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  author: { flexShrink: 1 },
+  byline: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    marginRight: space.xs
+  },
+  notes: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  shrinking: { flexShrink: 1 },
   // Targets keep their full height, and reach into the padding and the text around them.
   overlapping: { marginVertical: -space.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', marginVertical: -space.md, marginLeft: -space.xs },
-  action: { paddingHorizontal: space.xs },
   removed: { fontStyle: 'italic' }
 })

@@ -1,36 +1,19 @@
 import { mdiCheck, mdiSend } from '@mdi/js'
 import { useEffect, useRef, useState } from 'react'
-import { Keyboard, Platform, StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Platform, StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { Button } from '@components/button'
 import { Field } from '@components/field'
 import { IconButton } from '@components/icon-button'
-import { Text } from '@components/text'
+import { Text, TextLimit } from '@components/text'
 import { commentsActions, selectDraft, stampOf, textOf } from '@core/comments'
 import { commentBody, commentLength, MAX_COMMENT_LENGTH } from '@rules/comment'
-import { colors, sizes, space } from '@styles'
+import { colors, hairline, space, textScale } from '@styles'
 import { StampControls } from './stamp-controls'
+import { useBottomInset } from './use-bottom-inset'
 
 const TALLEST_INPUT = 120
 const COUNTED_FROM = 0.9 * MAX_COMMENT_LENGTH
-const [KEYBOARD_SHOWN, KEYBOARD_HIDDEN] = Platform.OS === 'ios'
-  ? ['keyboardWillShow', 'keyboardWillHide']
-  : ['keyboardDidShow', 'keyboardDidHide']
-
-/** Room for the home bar, except while the keyboard covers it. */
-function useBottomInset () {
-  const { bottom } = useSafeAreaInsets()
-  const [isCovered, setIsCovered] = useState(false)
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener(KEYBOARD_SHOWN, () => setIsCovered(true)),
-      Keyboard.addListener(KEYBOARD_HIDDEN, () => setIsCovered(false))
-    ]
-    return () => subscriptions.forEach(subscription => subscription.remove())
-  }, [])
-  return isCovered ? 0 : bottom
-}
 
 /** Choosing Reply or Edit brings up the keyboard. Opening the sheet does not, since most visits are to read. */
 function useFocusOn (purpose) {
@@ -62,7 +45,7 @@ export function Composer ({ songId }) {
   const text = textOf(draft)
   const length = commentLength(text)
   const problem = commentBody.safeParse(text).error?.issues[0].message
-  const label = replyTo && !editing ? 'Write a reply' : 'Write a comment'
+  const noun = replyTo && !editing ? 'reply' : 'comment'
 
   function change (text) {
     setWasRefused(false)
@@ -76,18 +59,20 @@ export function Composer ({ songId }) {
 
   return (
     <View style={[styles.composer, { paddingBottom: useBottomInset() + space.md }]}>
-      {editing && <Purpose text='Editing your comment' onCancel={() => dispatch(commentsActions.editCancelled())} />}
-      {replyTo && !editing && (
-        <Purpose text={`Replying to ${replyTo.authorName}`} onCancel={() => dispatch(commentsActions.replyCancelled())} />
-      )}
-      {!editing && <StampControls songId={songId} stamp={stampOf(draft)} />}
+      <TextLimit scale={textScale.control}>
+        {editing && <Purpose text='Editing your comment' onCancel={() => dispatch(commentsActions.editCancelled())} />}
+        {replyTo && !editing && (
+          <Purpose text={`Replying to ${replyTo.authorName}`} onCancel={() => dispatch(commentsActions.replyCancelled())} />
+        )}
+        {!editing && <StampControls songId={songId} stamp={stampOf(draft)} />}
+      </TextLimit>
       <View style={styles.writing}>
         <Field
           ref={input}
           multiline
           hideLabel
-          label={label}
-          placeholder={label}
+          label={`Write a ${noun}`}
+          placeholder={`Your ${noun}`}
           testID='comment-input'
           value={text}
           onChangeText={change}
@@ -106,8 +91,7 @@ const styles = StyleSheet.create({
   composer: {
     paddingLeft: space.lg,
     paddingRight: space.xs,
-    borderTopWidth: sizes.line,
-    borderTopColor: colors.divider,
+    ...hairline.above,
     backgroundColor: colors.header
   },
   purpose: { flexDirection: 'row', alignItems: 'center' },

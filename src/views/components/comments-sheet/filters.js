@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { Tabs } from '@components/tabs'
 import { commentsActions, selectNewCount } from '@core/comments'
-import { colors, sizes, space } from '@styles'
+import { hairline, space } from '@styles'
 
 export function Filters ({ songId, filter, versionLabel }) {
   const dispatch = useDispatch()
@@ -25,5 +25,5 @@ export function Filters ({ songId, filter, versionLabel }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: space.lg, borderBottomWidth: sizes.line, borderBottomColor: colors.divider }
+  filters: { paddingHorizontal: space.lg, ...hairline.below }
 })

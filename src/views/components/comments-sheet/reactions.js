@@ -5,7 +5,7 @@ import { Touchable } from '@components/touchable'
 import { selectUser } from '@core/account'
 import { commentsActions, tallyReactions } from '@core/comments'
 import { REACTIONS } from '@rules/comment'
-import { colors, sizes, space } from '@styles'
+import { colors, sizes, space, textScale } from '@styles'
 
 function useTally (comment) {
   const userId = useSelector(state => selectUser(state)?.id)
@@ -23,7 +23,7 @@ function Reaction ({ comment, emoji, isMine = false, label, variant, onPicked, s
   return (
     <Touchable role='checkbox' aria-checked={isMine} onPress={press} style={styles.target}>
       <View style={[styles.chip, style, isMine && styles.mine]}>
-        <Text variant={variant}>{label}</Text>
+        <Text variant={variant} maxFontSizeMultiplier={textScale.control}>{label}</Text>
       </View>
     </Touchable>
   )
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radius,
     backgroundColor: colors.divider
   },
-  large: { paddingHorizontal: space.sm, paddingVertical: space.sm },
+  large: { minWidth: sizes.touch - space.xs, alignItems: 'center', paddingVertical: space.sm },
   mine: { borderColor: colors.accent, backgroundColor: colors.playing },
   picker: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingHorizontal: space.lg, paddingBottom: space.md }
 })

@@ -4,12 +4,13 @@ import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { Header } from '@components/header'
 import { IconButton } from '@components/icon-button'
+import { TextLimit } from '@components/text'
 import { ToastHost } from '@components/toast-host'
 import { selectIsOffline } from '@core/backend'
 import { selectHasList, selectSheetFilter, selectThreads } from '@core/comments'
 import { selectPlayback } from '@core/playback'
 import { selectSong } from '@core/projects'
-import { colors, sizes } from '@styles'
+import { colors, sizes, textScale } from '@styles'
 import { CommentList } from './comment-list'
 import { Composer } from './composer'
 import { Filters } from './filters'
@@ -46,8 +47,10 @@ export function SheetContent ({ songId, onClose }) {
           subtitle={useSubtitle(songId)}
           actions={<IconButton icon={mdiClose} label='Close comments' testID='close-comments' onPress={onClose} />}
         />
-        <Transport songId={songId} />
-        <Filters songId={songId} filter={filter} versionLabel={version?.label} />
+        <TextLimit scale={textScale.control}>
+          <Transport songId={songId} />
+          <Filters songId={songId} filter={filter} versionLabel={version?.label} />
+        </TextLimit>
         <CommentList key={`${filter} ${versionId}`} songId={songId} filter={filter} versionId={versionId} />
         <ToastHost />
       </View>

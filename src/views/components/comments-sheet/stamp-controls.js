@@ -6,6 +6,7 @@ import { StampChip } from '@components/stamp-chip'
 import { commentsActions } from '@core/comments'
 import { selectPlayback } from '@core/playback'
 import { formatStamp } from '@rules/time'
+import { sizes } from '@styles'
 
 const SECOND_MS = 1000
 
@@ -39,11 +40,14 @@ export function StampControls ({ songId, stamp }) {
         disabled={!isInPlayer}
         testID='use-now'
         onPress={() => dispatch(commentsActions.stampNow())}
+        style={styles.now}
       />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' }
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  // Its words break before it takes a line of its own from the comments.
+  now: { flexGrow: 1, flexBasis: sizes.touch, justifyContent: 'flex-start', paddingRight: 0 }
 })

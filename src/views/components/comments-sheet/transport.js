@@ -2,21 +2,17 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { Button } from '@components/button'
 import { PlayButton } from '@components/play-button'
+import { selectWait } from '@components/playback-wait'
 import { PositionReadout } from '@components/position-readout'
 import { Text } from '@components/text'
 import { VersionButtons } from '@components/version-buttons'
 import { commentsActions } from '@core/comments'
 import { selectCurrentSong, selectPlayback } from '@core/playback'
-import { formatPosition } from '@rules/time'
-import { colors, sizes, space } from '@styles'
+import { colors, hairline, space } from '@styles'
 
 const PREFIX = 'sheet-'
 
-function selectStatus (state) {
-  const { pendingStamp, isBuffering, error } = selectPlayback(state)
-  if (pendingStamp) return `Loading ${pendingStamp.label} at ${formatPosition(pendingStamp.timestampMs)}…`
-  return error ?? (isBuffering ? 'Buffering…' : null)
-}
+const selectStatus = state => selectPlayback(state).error ?? selectWait(state)
 
 /** Lies over the edge of the bar, so that it comes and goes without moving the list. */
 function Status () {
@@ -80,8 +76,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.md,
     paddingVertical: space.sm,
-    borderBottomWidth: sizes.line,
-    borderBottomColor: colors.divider
+    ...hairline.below
   },
   otherSong: { flex: 1 },
   follow: { maxWidth: '40%' },

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { Button } from '@components/button'
-import { PickerField } from '@components/picker-field'
+import { FieldFrame } from '@components/field'
 
 import { DateInput } from './date-input'
 
@@ -17,10 +17,10 @@ export function DateField ({ label, hint, error, clearLabel, ...input }) {
   }
 
   return (
-    <PickerField label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error}>
       <DateInput key={timesCleared} label={label} isInvalid={Boolean(error)} {...input} />
       {Boolean(input.value) && <Button label={clearLabel} kind='link' testID={`${input.testID}-clear`} onPress={clear} style={styles.clear} />}
-    </PickerField>
+    </FieldFrame>
   )
 }
 

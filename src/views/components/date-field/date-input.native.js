@@ -4,7 +4,7 @@ import dayjs from 'dayjs'
 import { useState } from 'react'
 import { Keyboard, Platform } from 'react-native'
 
-import { PickerButton } from '@components/picker-field'
+import { PickerButton } from '@components/field'
 import { formatDate } from '@rules/time'
 import { colors } from '@styles'
 

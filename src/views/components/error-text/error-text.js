@@ -1,11 +1,13 @@
 import { mdiAlertCircleOutline } from '@mdi/js'
 import { StyleSheet, View } from 'react-native'
+import { useAnnouncement } from '@components/announcement'
 import { Icon } from '@components/icon'
 import { Text } from '@components/text'
 import { sizes, space } from '@styles'
 
 /** What went wrong, beside the thing it concerns. Shows nothing without a message. */
 export function ErrorText ({ children, style, ...props }) {
+  useAnnouncement(children)
   if (!children) return null
 
   return (

@@ -1,7 +1,7 @@
-import { StyleSheet, TextInput, View } from 'react-native'
-import { ErrorText } from '@components/error-text'
-import { Text } from '@components/text'
+import { StyleSheet, TextInput } from 'react-native'
 import { colors, sizes, space, type } from '@styles'
+
+import { FieldFrame } from './field-frame'
 
 /** The outline of a field, for controls that stand in a form beside text fields. */
 export const fieldBox = {
@@ -17,8 +17,7 @@ export const fieldBox = {
 /** A labelled text input with its error. Other props, `ref` included, go to the input. */
 export function Field ({ label, hideLabel = false, hint, error, style, inputStyle, ...props }) {
   return (
-    <View style={[styles.field, style]}>
-      {!hideLabel && <Text variant='link' aria-hidden>{label}</Text>}
+    <FieldFrame label={!hideLabel && label} hint={hint} error={error} style={style}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -26,14 +25,11 @@ export function Field ({ label, hideLabel = false, hint, error, style, inputStyl
         style={[styles.input, Boolean(error) && styles.invalid, inputStyle]}
         {...props}
       />
-      {Boolean(hint) && !error && <Text variant='caption' tone='secondary'>{hint}</Text>}
-      <ErrorText>{error}</ErrorText>
-    </View>
+    </FieldFrame>
   )
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs },
   input: { ...fieldBox, ...type.body, color: colors.text },
   invalid: { borderColor: colors.error }
 })

@@ -1,1 +1,3 @@
 export { Field, fieldBox } from './field'
+export { FieldFrame } from './field-frame'
+export { PickerButton } from './picker-button'

@@ -1,11 +1,10 @@
 import { mdiLinkVariant, mdiPlus } from '@mdi/js'
-import { FlashList } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { IconButton } from '@components/icon-button'
-import { Notice } from '@components/notice'
+import { RefreshingList } from '@components/refreshing-list'
 import { selectLinks } from '@core/links'
 import { space } from '@styles'
 
@@ -18,19 +17,18 @@ const EMPTY = { icon: mdiLinkVariant, text: 'No links yet. Tap + to let someone 
 export function LinkList ({ projectId }) {
   const navigate = useNavigate()
   const links = useSelector(state => selectLinks(state, projectId))
-  const { pulling, waiting } = useLinksRefresh(projectId)
+  const refresh = useLinksRefresh(projectId)
   const open = page => navigate(`/projects/${projectId}/links/${page}`)
 
   return (
     <View style={styles.list}>
-      <FlashList
+      <RefreshingList
         testID='links'
         data={links}
-        keyExtractor={link => link.id}
+        empty={EMPTY}
+        refresh={refresh}
         renderItem={({ item }) => <LinkRow link={item} testID={`link-${item.id}`} onPress={() => open(item.id)} />}
-        ListEmptyComponent={<Notice {...links ? EMPTY : waiting} />}
         contentContainerStyle={styles.clearOfAdd}
-        {...pulling}
       />
       <IconButton icon={mdiPlus} label='New link' kind='accent' size={ADD_SIZE} testID='new-link' onPress={() => open('new')} style={styles.add} />
     </View>

@@ -15,7 +15,7 @@ import { describeExpiry, describePermissions, describeScope, describeViews } fro
 const ENDINGS = { revoked: 'Revoked', expired: 'Expired' }
 
 /** All that there is to know about a link, greyed out once it has ended. */
-export function LinkRow ({ link, style, ...props }) {
+export function LinkRow ({ link, ...props }) {
   const song = useSelector(state => selectSong(state, link.songId))
   const ending = ENDINGS[linkState(link)]
   const tags = [...describePermissions(link), link.hasPassword && 'Password'].filter(Boolean)
@@ -26,7 +26,7 @@ export function LinkRow ({ link, style, ...props }) {
       subtitle={`${describeScope(link, song)} · ${describeExpiry(link)}`}
       muted={Boolean(ending)}
       leading={<Icon path={ending ? mdiLinkVariantOff : mdiLinkVariant} tone={ending ? 'outline' : 'graphic'} />}
-      style={[styles.row, Boolean(ending) && styles.ended, style]}
+      style={[styles.row, Boolean(ending) && styles.ended]}
       {...props}
     >
       {ending && <Text variant='tag' tone='secondary'>{ending}</Text>}

@@ -1,9 +1,10 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { useEffect } from 'react'
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@components/icon'
 import { Text } from '@components/text'
 import { Touchable } from '@components/touchable'
-import { colors, sizes, space } from '@styles'
+import { colors, hairline, sizes, space } from '@styles'
 
 function Choice ({ label, icon, danger, ...props }) {
   return (
@@ -18,8 +19,14 @@ function Choice ({ label, icon, danger, ...props }) {
  * A sheet of choices, which also serves to confirm something. Picking a choice closes it.
  * @param {{ choices: { label: string, onPress: Function, icon?: string, danger?: boolean, testID?: string }[] }} props
  */
-export function Menu ({ visible, title, message, choices = [], onClose, children }) {
+export function Menu ({ visible, title, message, choices, onClose, children }) {
   const insets = useSafeAreaInsets()
+
+  // The keyboard would cover the choices, and take the first tap on one to close itself.
+  useEffect(() => {
+    if (visible) Keyboard.dismiss()
+  }, [visible])
+
   if (!visible) return null
 
   function pick (choice) {
@@ -54,8 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     padding: space.lg,
-    borderTopWidth: sizes.line,
-    borderTopColor: colors.divider
+    ...hairline.above
   },
   label: { flex: 1 }
 })

@@ -7,12 +7,12 @@ import { Text } from '@components/text'
 import { sizes, space } from '@styles'
 
 /** Stands in for content that is loading, empty or failed. `action` holds a Button's props. */
-export function Notice ({ kind = 'empty', text, icon, action, style, ...props }) {
+export function Notice ({ kind = 'empty', text, icon, action }) {
   const isError = kind === 'error'
   const picture = isError ? mdiAlertCircleOutline : icon
 
   return (
-    <View role={isError ? 'alert' : 'status'} aria-live='polite' style={[styles.notice, style]} {...props}>
+    <View role={isError ? 'alert' : 'status'} aria-live='polite' style={styles.notice}>
       {kind === 'loading' && <Spinner size='large' label={text ? undefined : 'Loading'} />}
       {picture && <Icon path={picture} size={sizes.touch} tone={isError ? 'error' : 'outline'} />}
       {Boolean(text) && <Text tone='secondary' style={styles.text}>{text}</Text>}

@@ -3,17 +3,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 import { PlayButton } from '@components/play-button'
+import { selectWait } from '@components/playback-wait'
 import { PositionReadout } from '@components/position-readout'
 import { Text } from '@components/text'
 import { Touchable } from '@components/touchable'
 import { placeOf } from '@components/waveform'
 import { selectCurrentSong, selectPlayback, selectPositionMs } from '@core/playback'
 import { selectProject } from '@core/projects'
-import { colors, sizes, space } from '@styles'
+import { colors, sizes, space, textScale } from '@styles'
 
 const PROGRESS_STEPS = 400
 const PROGRESS_HEIGHT = 3
-const lettering = { numberOfLines: 1, maxFontSizeMultiplier: sizes.barTextScale }
+const lettering = { numberOfLines: 1, maxFontSizeMultiplier: textScale.bar }
 
 function selectProgress (state) {
   const axis = { width: PROGRESS_STEPS, durationMs: selectPlayback(state).durationMs }
@@ -32,14 +33,15 @@ function Progress () {
 
 function NowPlaying ({ song }) {
   const navigate = useNavigate()
-  const { mode, versionId, isBuffering, error } = useSelector(selectPlayback)
+  const { mode, versionId, error } = useSelector(selectPlayback)
+  const wait = useSelector(selectWait)
   const projectTitle = useSelector(state => selectProject(state, song.projectId)?.title)
 
   const isSeam = mode === 'transitions'
   const destination = isSeam ? `/projects/${song.projectId}/transitions` : '/player'
   const version = song.versions.find(({ id }) => id === versionId)
-  const source = [isSeam && 'Transitions', version && `Version ${version.label}`, projectTitle].filter(Boolean).join(' · ')
-  const detail = error ?? (isBuffering ? 'Buffering…' : source)
+  const source = [isSeam && 'Transitions', version && `Version ${version.label}`, projectTitle !== song.title && projectTitle]
+  const detail = error ?? wait ?? source.filter(Boolean).join(' · ')
 
   return (
     <View role='region' aria-label='Now playing'>

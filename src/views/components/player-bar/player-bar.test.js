@@ -20,6 +20,17 @@ test('the bar names what is in the player, and plays it without leaving the page
   expect(navigator.push).not.toHaveBeenCalled()
 })
 
+test.each([
+  ['Version A', { project: { title: 'Slow Wake' } }],
+  ['Version A · Night Ferry', { isPreparing: true }],
+  ['Preparing…', { isPreparing: true, playback: { isBuffering: true } }],
+  ['Loading at 2:14…', { playback: { pendingStamp: { label: null, timestampMs: 134_000 } } }]
+])('under the title it says "%s"', (text, state) => {
+  showScreen(<PlayerBar />, state)
+
+  expect(screen.getByText(text)).toBeOnTheScreen()
+})
+
 test('it opens the Player, or Transitions while seams play', async () => {
   expect(await openedBy({})).toBe('/player')
   expect(await openedBy({ playback: { mode: 'transitions' } })).toBe('/projects/project/transitions')

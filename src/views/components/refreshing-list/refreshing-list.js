@@ -1,34 +1,32 @@
 import { FlashList } from '@shopify/flash-list'
-import { useDispatch, useSelector } from 'react-redux'
 
 import { Notice } from '@components/notice'
-import { projectsActions, selectRefresh } from '@core/projects'
 
 const idOf = item => item.id
-
 // A row that moves to the top should come into view, not push the list down unseen.
 const FOLLOW_THE_TOP = { disabled: true }
 
-/**
- * The list of projects, or with `projectId` that project's songs, refreshed by a pull. `data` is missing until it has
- * been fetched or found on the device, and `empty` holds the props of the Notice for a list with no rows.
- */
-export function RefreshingList ({ projectId, data, empty, ...props }) {
-  const dispatch = useDispatch()
-  const { isPulled, error } = useSelector(state => selectRefresh(state, projectId))
-  const refresh = () => dispatch(projectsActions.refresh({ projectId, isPulled: true }))
+function NoRows ({ isListed, empty, refresh: { error, pull } }) {
+  if (isListed) return <Notice {...empty} />
+  return error ? <Notice kind='error' text={error} action={{ label: 'Try again', onPress: pull }} /> : <Notice kind='loading' />
+}
 
-  if (!data && error) return <Notice kind='error' text={error} action={{ label: 'Try again', onPress: refresh }} />
-  if (!data) return <Notice kind='loading' />
+/**
+ * A list that a pull refreshes. `data` is missing until it has been fetched or found on the device, and `empty` holds
+ * the props of the Notice for a list with no rows.
+ * @param {{ refresh: { isPulled: boolean, error?: string, pull: Function } }} props
+ */
+export function RefreshingList ({ data, empty, refresh, ...props }) {
+  const { isPulled, pull } = refresh
 
   return (
     <FlashList
       data={data}
       keyExtractor={idOf}
       refreshing={isPulled}
-      onRefresh={refresh}
+      onRefresh={pull}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
-      ListEmptyComponent={<Notice {...empty} action={{ label: 'Refresh', busy: isPulled, onPress: refresh }} />}
+      ListEmptyComponent={<NoRows isListed={Boolean(data)} empty={empty} refresh={refresh} />}
       {...props}
     />
   )

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { Text } from '@components/text'
 import { Touchable } from '@components/touchable'
-import { colors, sizes, space } from '@styles'
+import { colors, hairline, sizes, space } from '@styles'
 
 /** A line of a list. `children` wrap under the title; `muted` greys the title. */
 export function Row ({ title, subtitle, leading, trailing, highlighted, muted, onPress, style, children, ...props }) {
@@ -11,7 +11,7 @@ export function Row ({ title, subtitle, leading, trailing, highlighted, muted, o
     <Container onPress={onPress} style={[styles.row, highlighted && styles.highlighted, style]} {...props}>
       {Boolean(leading) && <View style={styles.leading}>{leading}</View>}
       <View style={styles.words}>
-        <Text tone={muted ? 'secondary' : 'text'} numberOfLines={2}>{title}</Text>
+        <Text tone={muted ? 'secondary' : 'text'}>{title}</Text>
         {Boolean(subtitle) && <Text variant='caption' tone='secondary'>{subtitle}</Text>}
         {Boolean(children) && <View style={styles.details}>{children}</View>}
       </View>
@@ -28,8 +28,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
-    borderBottomWidth: sizes.line,
-    borderBottomColor: colors.divider
+    ...hairline.below
   },
   highlighted: { backgroundColor: colors.playing },
   leading: { minWidth: sizes.icon },

@@ -4,7 +4,7 @@ import { Icon } from '@components/icon'
 import { Text } from '@components/text'
 import { Touchable } from '@components/touchable'
 import { formatPosition, formatStamp } from '@rules/time'
-import { colors, sizes, space, withTextSize } from '@styles'
+import { colors, sizes, space, textScale, withTextSize } from '@styles'
 
 /** What a screen reader says for a control that goes to a stamp. */
 export function describeStamp (label, timestampMs) {
@@ -21,7 +21,7 @@ export function StampChip ({ label, timestampMs, filled = false, onRemove, remov
     <View style={[styles.chip, style]}>
       <Touchable aria-label={describeStamp(label, timestampMs)} {...props}>
         <View style={[pill, onRemove && styles.start]}>
-          <Text variant='time' tone={tone} numberOfLines={1} maxFontSizeMultiplier={sizes.barTextScale}>{formatStamp(label, timestampMs)}</Text>
+          <Text variant='time' tone={tone} numberOfLines={1} maxFontSizeMultiplier={textScale.control}>{formatStamp(label, timestampMs)}</Text>
         </View>
       </Touchable>
       {onRemove && (
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   chip: { flexDirection: 'row' },
   pill: {
     justifyContent: 'center',
-    minHeight: withTextSize(24),
+    minHeight: withTextSize(24, textScale.control),
     paddingHorizontal: 10,
     borderWidth: sizes.line,
     borderColor: colors.accent,

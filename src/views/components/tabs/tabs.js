@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
-import { Text } from '@components/text'
+import { Text, TextLimit } from '@components/text'
 import { Touchable } from '@components/touchable'
-import { colors, sizes, space } from '@styles'
+import { colors, sizes, space, textScale } from '@styles'
 
 const SEMANTICS = {
   tab: { group: 'tablist', state: 'aria-selected' },
@@ -26,7 +26,9 @@ export function Tabs ({ label, options, value, onChange, role = 'tab', style }) 
             {...{ [state]: isSelected }}
           >
             <View style={[styles.tab, isSelected && styles.selected]}>
-              <Text variant='label' maxFontSizeMultiplier={sizes.barTextScale} tone={isSelected ? 'inverse' : 'text'}>{option.label}</Text>
+              <TextLimit scale={textScale.bar}>
+                <Text variant='label' tone={isSelected ? 'inverse' : 'text'}>{option.label}</Text>
+              </TextLimit>
             </View>
           </Touchable>
         )

@@ -1,1 +1,1 @@
-export { Text } from './text'
+export { Text, TextLimit } from './text'

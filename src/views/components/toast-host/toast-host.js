@@ -1,16 +1,15 @@
-import { useEffect } from 'react'
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
+import { useAnnouncement } from '@components/announcement'
 import { Text } from '@components/text'
 import { Touchable } from '@components/touchable'
 import { selectToast, toastsActions } from '@core/toasts'
-import { colors, sizes, space } from '@styles'
+import { colors, sizes, space, textScale } from '@styles'
 
 const LINES = 3
-const LARGEST_SCALE = 1.3
 const HEADER_BUTTON_ROOM = sizes.touch + space.xs
 
 function Toast ({ text, action }) {
@@ -25,8 +24,8 @@ function Toast ({ text, action }) {
 
   return (
     <Touchable testID='toast' accessibilityHint={action ? undefined : 'Dismisses this message'} onPress={press} style={styles.toast}>
-      <Text variant='caption' tone='inverse' numberOfLines={LINES} maxFontSizeMultiplier={LARGEST_SCALE} style={styles.text}>{text}</Text>
-      {action && <Text variant='strong' tone='inverse' maxFontSizeMultiplier={LARGEST_SCALE}>{action.label}</Text>}
+      <Text variant='caption' tone='inverse' numberOfLines={LINES} maxFontSizeMultiplier={textScale.control} style={styles.text}>{text}</Text>
+      {action && <Text variant='strong' tone='inverse' maxFontSizeMultiplier={textScale.control}>{action.label}</Text>}
     </Touchable>
   )
 }
@@ -35,11 +34,7 @@ function Toast ({ text, action }) {
 export function ToastHost () {
   const toast = useSelector(selectToast)
   const insets = useSafeAreaInsets()
-
-  useEffect(() => {
-    // iOS has no live regions.
-    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text)
-  }, [toast])
+  useAnnouncement(toast?.text, toast)
 
   return (
     <View role='status' aria-live='polite' style={[styles.host, { top: insets.top + space.xs }]}>

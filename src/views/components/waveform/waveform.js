@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 import { Text } from '@components/text'
 import { selectPositionMs } from '@core/playback'
 import { formatPosition } from '@rules/time'
-import { colors, sizes, space } from '@styles'
+import { colors, sizes, space, textScale } from '@styles'
 import { placeOf } from './time-axis'
 import { useAdjustable } from './use-adjustable'
 import { useScrubbing } from './use-scrubbing'
@@ -39,7 +39,7 @@ function VersionEnd ({ version, axis }) {
 
   return (
     <View style={[styles.end, side]}>
-      <Text variant='caption' tone='secondary' numberOfLines={1} maxFontSizeMultiplier={1.25} style={styles.endLabel}>
+      <Text variant='caption' tone='secondary' numberOfLines={1} maxFontSizeMultiplier={textScale.control} style={styles.endLabel}>
         {`${version.label} ends at ${formatPosition(version.durationMs)}`}
       </Text>
     </View>

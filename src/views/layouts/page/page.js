@@ -3,10 +3,10 @@ import { Header } from '@components/header'
 import { colors, space } from '@styles'
 
 /** A screen under its header. With `scroll` the content is a padded column that stays clear of the keyboard. */
-export function Page ({ scroll = false, testID, children, ...header }) {
+export function Page ({ scroll = false, testID, onBack, children, ...header }) {
   return (
-    <View role='main' testID={testID} style={styles.page}>
-      <Header {...header} />
+    <View role='main' testID={testID} onAccessibilityEscape={onBack} style={styles.page}>
+      <Header onBack={onBack} {...header} />
       {scroll
         ? (
           <ScrollView automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps='handled' contentContainerStyle={styles.column}>

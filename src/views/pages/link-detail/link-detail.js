@@ -1,13 +1,12 @@
 import { mdiRefresh } from '@mdi/js'
-import { FlashList } from '@shopify/flash-list'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useNavigate, useParams } from 'react-router-native'
 
 import { IconButton } from '@components/icon-button'
 import { LinkRow, useLinksRefresh } from '@components/link-list'
-import { Notice } from '@components/notice'
 import { OfflineBanner } from '@components/offline-banner'
+import { RefreshingList } from '@components/refreshing-list'
 import { Text } from '@components/text'
 import { selectLink, selectLinkEvents } from '@core/links'
 import { selectProject } from '@core/projects'
@@ -40,7 +39,7 @@ export function LinkDetailPage () {
   const project = useSelector(state => selectProject(state, projectId))
   const link = useSelector(state => selectLink(state, projectId, linkId))
   const events = useSelector(state => selectLinkEvents(state, projectId, linkId))
-  const { refresh, pulling, waiting } = useLinksRefresh(projectId, linkId)
+  const refresh = useLinksRefresh(projectId, linkId)
 
   return (
     <Page
@@ -48,17 +47,16 @@ export function LinkDetailPage () {
       subtitle={project?.title}
       testID='page-link-detail'
       onBack={() => navigate(-1)}
-      actions={<IconButton icon={mdiRefresh} label='Refresh' testID='refresh-link' onPress={refresh} />}
+      actions={<IconButton icon={mdiRefresh} label='Refresh' testID='refresh-link' onPress={() => refresh.pull()} />}
     >
       <OfflineBanner />
-      <FlashList
+      <RefreshingList
         testID='link-events'
         data={events}
-        keyExtractor={event => event.id}
+        empty={EMPTY}
+        refresh={refresh}
         renderItem={renderEvent}
         ListHeaderComponent={link && <Summary link={link} isCutShort={events?.length === MAX_LISTED_EVENTS} />}
-        ListEmptyComponent={<Notice {...events ? EMPTY : waiting} />}
-        {...pulling}
       />
     </Page>
   )

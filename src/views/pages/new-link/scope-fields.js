@@ -1,10 +1,9 @@
 import { mdiChevronDown } from '@mdi/js'
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
-import { Keyboard } from 'react-native'
 
+import { FieldFrame, PickerButton } from '@components/field'
 import { Menu } from '@components/menu'
-import { PickerButton, PickerField } from '@components/picker-field'
 import { Tabs } from '@components/tabs'
 
 const SCOPES = [
@@ -20,13 +19,8 @@ export function ScopeFields ({ control, songs }) {
   const [isChoosing, setIsChoosing] = useState(false)
   const choices = songs.map(song => ({ label: nameOf(song), testID: `choose-${song.id}`, onPress: () => songId.onChange(song.id) }))
 
-  function choose () {
-    Keyboard.dismiss()
-    setIsChoosing(true)
-  }
-
   return (
-    <PickerField label='Scope' error={error?.message}>
+    <FieldFrame label='Scope' error={error?.message}>
       <Tabs role='radio' label='Scope' options={SCOPES} value={scope} onChange={setScope} />
       {scope === 'song' && (
         <PickerButton
@@ -36,10 +30,10 @@ export function ScopeFields ({ control, songs }) {
           icon={mdiChevronDown}
           isInvalid={Boolean(error)}
           testID='link-song'
-          onPress={choose}
+          onPress={() => setIsChoosing(true)}
         />
       )}
       <Menu visible={isChoosing} title='Share one song' choices={choices} onClose={() => setIsChoosing(false)} />
-    </PickerField>
+    </FieldFrame>
   )
 }

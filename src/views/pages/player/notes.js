@@ -5,7 +5,7 @@ import { ErrorText } from '@components/error-text'
 import { PinnedComment } from '@components/pinned-comment'
 import { Text } from '@components/text'
 import { playbackActions, selectPlayback } from '@core/playback'
-import { space, withTextSize } from '@styles'
+import { space, textScale, withTextSize } from '@styles'
 import { useStamps } from './use-stamps'
 
 const LEAST_HEIGHT = 76
@@ -35,7 +35,7 @@ export function Notes ({ songId }) {
         <Problems />
         {pinned && <PinnedComment {...pinned} onPick={goTo} onReplay={() => dispatch(playbackActions.replayStamp())} />}
         {!pinned && threads.length > 0 && (
-          <Text variant='caption' tone='secondary' style={styles.hint}>Tap a marker to go to its comment.</Text>
+          <Text variant='caption' tone='secondary' maxFontSizeMultiplier={textScale.bar} style={styles.hint}>Tap a marker to go to its comment.</Text>
         )}
       </ScrollView>
     </View>
@@ -43,7 +43,7 @@ export function Notes ({ songId }) {
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: withTextSize(LEAST_HEIGHT), marginBottom: space.xs },
+  room: { flexGrow: 1, height: withTextSize(LEAST_HEIGHT, textScale.control) },
   problem: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: space.lg, paddingVertical: space.xs },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: withTextSize(160) },
   hint: { padding: space.lg, textAlign: 'center' }

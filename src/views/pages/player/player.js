@@ -1,13 +1,16 @@
 import { mdiMusicNote } from '@mdi/js'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 import { Notice } from '@components/notice'
+import { TYPE_NAMES } from '@components/project-badges'
+import { TextLimit } from '@components/text'
 import { VersionButtons } from '@components/version-buttons'
 import { selectCurrentSong, selectPlayback } from '@core/playback'
 import { selectProject } from '@core/projects'
 import { Page } from '@layouts/page'
+import { space, textScale } from '@styles'
 import { Notes } from './notes'
 import { ThumbBar } from './thumb-bar'
 import { Timeline } from './timeline'
@@ -15,8 +18,8 @@ import { TopBar } from './top-bar'
 import { Transport } from './transport'
 
 function describePlace (song, project) {
-  if (project?.type !== 'album') return project?.title
-  return `${project.title} · song ${song.position} of ${project.songs.length}`
+  if (project?.type === 'album') return `${project.title} · song ${song.position} of ${project.songs.length}`
+  return project?.title === song.title ? TYPE_NAMES.single : project?.title
 }
 
 function NoSong () {
@@ -26,20 +29,31 @@ function NoSong () {
   return <Notice icon={mdiMusicNote} text='Nothing is playing. Go back and choose a song.' />
 }
 
-/** Each part reads its own share of playback, so a version switch or a tick redraws only what it changes. */
+/**
+ * Each part reads its own share of playback, so a version switch or a tick redraws only what it changes.
+ * When room runs out the upper part scrolls, and the buttons stay under the thumb.
+ */
 function Controls ({ song, isAlbum }) {
   const insets = useSafeAreaInsets()
   if (song.versions.length === 0) return <Notice icon={mdiMusicNote} text='This song has no versions yet.' />
 
   return (
-    <ScrollView bounces={false} contentContainerStyle={[styles.controls, { paddingBottom: insets.bottom }]}>
-      <TopBar />
-      <Timeline key={song.id} song={song} />
-      <Notes songId={song.id} />
-      <VersionButtons />
-      <Transport isAlbum={isAlbum} />
-      <ThumbBar song={song} />
-    </ScrollView>
+    <>
+      <ScrollView bounces={false} contentContainerStyle={styles.upper}>
+        <TextLimit scale={textScale.control}>
+          <TopBar />
+          <Timeline key={song.id} song={song} />
+        </TextLimit>
+        <Notes songId={song.id} />
+      </ScrollView>
+      <View style={{ paddingTop: space.xs, paddingBottom: insets.bottom }}>
+        <TextLimit scale={textScale.control}>
+          <VersionButtons />
+          <Transport isAlbum={isAlbum} />
+          <ThumbBar song={song} />
+        </TextLimit>
+      </View>
+    </>
   )
 }
 
@@ -56,5 +70,5 @@ export function PlayerPage () {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexGrow: 1 }
+  upper: { flexGrow: 1 }
 })

@@ -171,6 +171,13 @@ test('Flip waits for a second version to have been heard, then flips once for ea
   expect(sent(playbackActions.flip)).toHaveLength(1)
 })
 
+test('a single does not repeat its title under itself', () => {
+  showPlayer({ project: { title: 'Slow Wake', type: 'single' } })
+
+  expect(screen.getAllByText('Slow Wake')).toHaveLength(1)
+  expect(screen.getByText('Single')).toBeOnTheScreen()
+})
+
 test('only an album has previous and next song', async () => {
   showPlayer()
   expect(screen.queryByTestId('next-song')).toBeNull()

@@ -5,9 +5,9 @@ import { NewDot } from '@components/badge'
 import { Button } from '@components/button'
 import { commentsActions, selectNewCount } from '@core/comments'
 import { playbackActions, selectPlayback } from '@core/playback'
-import { space, withTextSize } from '@styles'
+import { space, textScale, withTextSize } from '@styles'
 
-const NARROWEST_BUTTON = 132
+const NARROWEST_COMMENTS_BUTTON = 122
 
 function FlipButton ({ versions }) {
   const dispatch = useDispatch()
@@ -38,7 +38,7 @@ function CommentsButton ({ songId }) {
       aria-label={newCount > 0 ? `Comments, ${newCount} new` : 'Comments'}
       testID='open-comments'
       onPress={() => dispatch(commentsActions.sheetOpened({ songId }))}
-      style={styles.button}
+      style={[styles.button, styles.comments]}
     >
       {newCount > 0 && <NewDot testID='comments-new' />}
     </Button>
@@ -56,6 +56,7 @@ export function ThumbBar ({ song }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
-  button: { flexGrow: 1, flexShrink: 1, flexBasis: withTextSize(NARROWEST_BUTTON), gap: space.xs, paddingHorizontal: space.xs }
+  bar: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+  button: { flex: 1, gap: space.xs, paddingHorizontal: space.xxs },
+  comments: { minWidth: withTextSize(NARROWEST_COMMENTS_BUTTON, textScale.control) }
 })

@@ -5,7 +5,7 @@ import { CommentMarkers, mergeMarkers } from '@components/comment-markers'
 import { PositionReadout } from '@components/position-readout'
 import { Waveform } from '@components/waveform'
 import { playbackActions, selectPlayback } from '@core/playback'
-import { space } from '@styles'
+import { sizes, space } from '@styles'
 import { Status } from './status'
 import { useDecodeAhead } from './use-decode-ahead'
 import { useStamps } from './use-stamps'
@@ -45,6 +45,6 @@ export function Timeline ({ song }) {
 }
 
 const styles = StyleSheet.create({
-  waveform: { flexGrow: 1, maxHeight: TALLEST_WAVEFORM, marginHorizontal: space.lg },
+  waveform: { flexGrow: 1, height: sizes.touch, maxHeight: TALLEST_WAVEFORM, marginHorizontal: space.lg },
   readouts: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginHorizontal: space.lg, marginBottom: space.xs }
 })

@@ -1,16 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { Button } from '@components/button'
-import { Tabs } from '@components/tabs'
+import { ProfileTabs } from '@components/profile-tabs'
 import { playbackActions, selectPlayback } from '@core/playback'
 import { formatStamp } from '@rules/time'
-import { sizes, space, withTextSize } from '@styles'
-
-const PROFILES = [
-  { value: 'standard', label: 'Standard', testID: 'profile-standard' },
-  { value: 'high', label: 'High', testID: 'profile-high' }
-]
-const BACK_LINK_WIDTH = 124
+import { sizes, space } from '@styles'
 
 /** The profile picker, and the way back from a jump. */
 export function TopBar () {
@@ -20,10 +14,9 @@ export function TopBar () {
 
   return (
     <View style={styles.bar}>
-      <Tabs
-        role='radio'
+      <ProfileTabs
         label='Profile'
-        options={PROFILES}
+        testIDPrefix='profile-'
         value={pickedProfile}
         onChange={profile => dispatch(playbackActions.chooseProfile({ profile }))}
       />
@@ -42,7 +35,7 @@ export function TopBar () {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: space.lg, paddingRight: space.sm },
+  bar: { flexDirection: 'row', paddingLeft: space.lg, paddingRight: space.sm },
   // The link's room is kept while it is absent, so that its arrival moves nothing.
-  back: { flexGrow: 1, flexBasis: withTextSize(BACK_LINK_WIDTH), height: sizes.touch, alignItems: 'flex-end' }
+  back: { flex: 1, height: sizes.touch, alignItems: 'flex-end', justifyContent: 'center' }
 })

@@ -8,33 +8,26 @@ import { sizes, space } from '@styles'
 
 const LARGE_PLAY_BUTTON = 68
 
-export function Transport ({ isAlbum }) {
+const SKIPS = {
+  previous: { icon: mdiSkipPrevious, label: 'Previous song', isPossible: 'hasPrevious', action: playbackActions.previousSong },
+  next: { icon: mdiSkipNext, label: 'Next song', isPossible: 'hasNext', action: playbackActions.nextSong }
+}
+
+function SkipButton ({ to }) {
   const dispatch = useDispatch()
-  const hasPrevious = useSelector(state => selectPlayback(state).hasPrevious)
-  const hasNext = useSelector(state => selectPlayback(state).hasNext)
+  const { icon, label, isPossible, action } = SKIPS[to]
+  const disabled = useSelector(state => !selectPlayback(state)[isPossible])
+  return <IconButton icon={icon} label={label} testID={`${to}-song`} disabled={disabled} onPress={() => dispatch(action())} />
+}
+
+export function Transport ({ isAlbum }) {
   const isTall = useWindowDimensions().height >= sizes.tallScreen
 
   return (
     <View style={[styles.transport, isTall && styles.roomy]}>
-      {isAlbum && (
-        <IconButton
-          icon={mdiSkipPrevious}
-          label='Previous song'
-          testID='previous-song'
-          disabled={!hasPrevious}
-          onPress={() => dispatch(playbackActions.previousSong())}
-        />
-      )}
+      {isAlbum && <SkipButton to='previous' />}
       <PlayButton size={isTall ? LARGE_PLAY_BUTTON : sizes.touch} />
-      {isAlbum && (
-        <IconButton
-          icon={mdiSkipNext}
-          label='Next song'
-          testID='next-song'
-          disabled={!hasNext}
-          onPress={() => dispatch(playbackActions.nextSong())}
-        />
-      )}
+      {isAlbum && <SkipButton to='next' />}
     </View>
   )
 }

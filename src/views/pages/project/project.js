@@ -8,14 +8,13 @@ import { LinkList } from '@components/link-list'
 import { OfflineBanner } from '@components/offline-banner'
 import { describeApprovals, TYPE_NAMES } from '@components/project-badges'
 import { Tabs } from '@components/tabs'
-import { Text } from '@components/text'
+import { Text, TextLimit } from '@components/text'
 import { projectsActions, selectProject } from '@core/projects'
 import { Page } from '@layouts/page'
-import { space } from '@styles'
+import { space, textScale } from '@styles'
 
 import { SongList } from './song-list'
 
-const LARGEST_SCALE = 1.3
 const TABS = [
   { value: 'songs', label: 'Songs', testID: 'tab-songs' },
   { value: 'links', label: 'Links', testID: 'tab-links' }
@@ -23,19 +22,19 @@ const TABS = [
 
 function Summary ({ project }) {
   const counts = [
-    `${describeApprovals(project)} ·`,
-    `${project.openCount} open ·`,
-    `${project.changesRequestedCount} changes requested`
-  ]
+    describeApprovals(project),
+    project.openCount > 0 && `${project.openCount} open`,
+    project.changesRequestedCount > 0 && `${project.changesRequestedCount} changes requested`
+  ].filter(Boolean)
 
   // Each count is a piece of its own, so a narrow header breaks between them.
   return (
-    <>
+    <TextLimit scale={textScale.control}>
       <Badge label={TYPE_NAMES[project.type]} />
       {counts.map(count => (
-        <Text key={count} variant='caption' tone='secondary' maxFontSizeMultiplier={LARGEST_SCALE} style={styles.count}>{count}</Text>
+        <Text key={count} variant='caption' tone='secondary' style={styles.count}>{count === counts.at(-1) ? count : `${count} ·`}</Text>
       ))}
-    </>
+    </TextLimit>
   )
 }
 

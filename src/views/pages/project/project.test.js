@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
 import { selectPlayback } from '@core/playback'
 
@@ -48,9 +48,11 @@ test('a collaborator has no Links tab', async () => {
   expect(screen.getByText('Transitions')).toBeOnTheScreen()
 })
 
-test('a single has Play and no Transitions', async () => {
+test('a single has Play and no Transitions, and no count of nothing', async () => {
   await open(single)
 
+  expect(screen.getByText('1 open')).toBeOnTheScreen()
+  expect(screen.queryByText(/changes requested/)).toBeNull()
   expect(screen.getByTestId('play-album')).toHaveTextContent('Play')
   expect(screen.queryByText('Transitions')).toBeNull()
 })
@@ -66,6 +68,14 @@ test('a song opens paused in the Player, and its row is marked on the way back',
   await tap('back')
   expect(within(screen.getByTestId(row)).getByLabelText('paused')).toBeOnTheScreen()
   expect(screen.getByTestId('player-bar')).toBeOnTheScreen()
+})
+
+test("VoiceOver's escape gesture goes back", async () => {
+  await open(single)
+
+  fireEvent(screen.getByTestId('page-project'), 'accessibilityEscape')
+
+  expect(await screen.findByTestId('page-projects')).toBeOnTheScreen()
 })
 
 test('Play album starts at the first song', async () => {

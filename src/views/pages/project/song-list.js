@@ -4,9 +4,9 @@ import { useDispatch } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { Button } from '@components/button'
-import { RefreshingList } from '@components/refreshing-list'
+import { CatalogList } from '@components/catalog-list'
 import { playbackActions } from '@core/playback'
-import { colors, sizes, space, withTextSize } from '@styles'
+import { hairline, space, withTextSize } from '@styles'
 
 import { SongRow } from './song-row'
 
@@ -54,7 +54,7 @@ export function SongList ({ projectId, project }) {
   const songs = project?.songs
 
   return (
-    <RefreshingList
+    <CatalogList
       testID='songs'
       projectId={projectId}
       data={songs}
@@ -73,8 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingTop: space.xs,
     paddingBottom: space.md,
-    borderBottomWidth: sizes.line,
-    borderBottomColor: colors.divider
+    ...hairline.below
   },
   buttonsFirst: { paddingTop: space.md },
   button: { flexGrow: 1 }

@@ -12,6 +12,8 @@ import { Verdict } from '@components/verdict'
 import { playbackActions, selectPlayback } from '@core/playback'
 import { sizes } from '@styles'
 
+import { listVerdicts } from './list-verdicts'
+
 const MARKS = { playing: mdiVolumeHigh, paused: mdiPause }
 
 /** 'playing' or 'paused' for the song in the player, and otherwise null. */
@@ -45,7 +47,7 @@ export const SongRow = memo(function SongRow ({ song }) {
       trailing={<NewBadge count={song.newCommentCount} />}
       onPress={isEmpty ? undefined : open}
     >
-      {!isEmpty && song.versions.map(({ label, verdict }) => <Verdict key={label} label={label} verdict={verdict} />)}
+      {!isEmpty && listVerdicts(song.versions).map(({ label, verdict }) => <Verdict key={label} label={label} verdict={verdict} />)}
     </Row>
   )
 })

@@ -2,9 +2,9 @@ import { mdiCogOutline, mdiFolderMusicOutline } from '@mdi/js'
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
+import { CatalogList } from '@components/catalog-list'
 import { IconButton } from '@components/icon-button'
 import { OfflineBanner } from '@components/offline-banner'
-import { RefreshingList } from '@components/refreshing-list'
 import { selectProjects, selectProjectsStatus } from '@core/projects'
 import { Page } from '@layouts/page'
 
@@ -29,7 +29,7 @@ export function ProjectsPage () {
       actions={<IconButton icon={mdiCogOutline} label='Settings' testID='open-settings' onPress={() => navigate('/settings')} />}
     >
       <OfflineBanner />
-      <RefreshingList testID='projects' data={isListed ? projects : null} empty={EMPTY} renderItem={renderProject} />
+      <CatalogList testID='projects' data={isListed ? projects : null} empty={EMPTY} renderItem={renderProject} />
     </Page>
   )
 }

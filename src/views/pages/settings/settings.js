@@ -2,20 +2,15 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
-import { Tabs } from '@components/tabs'
+import { ProfileTabs } from '@components/profile-tabs'
 import { Text } from '@components/text'
 import { Toggle } from '@components/toggle'
 import { selectUser } from '@core/account'
 import { selectDefaultProfile, selectNotificationsOn, settingsActions } from '@core/settings'
 import { Page } from '@layouts/page'
-import { colors, sizes, space } from '@styles'
+import { hairline, space } from '@styles'
 
 import { SignOutButton } from './sign-out-button'
-
-const PROFILES = [
-  { value: 'standard', label: 'Standard', testID: 'default-standard' },
-  { value: 'high', label: 'High', testID: 'default-high' }
-]
 
 function Section ({ title, children }) {
   return (
@@ -41,7 +36,7 @@ export function SettingsPage () {
         <Text variant='label' tone='secondary'>{user.email}</Text>
       </Section>
       <Section title='Default profile'>
-        <Tabs role='radio' label='Default profile' options={PROFILES} value={defaultProfile} onChange={change('defaultProfile')} />
+        <ProfileTabs label='Default profile' testIDPrefix='default-' value={defaultProfile} onChange={change('defaultProfile')} />
         <Text variant='caption' tone='secondary'>
           Standard uses less data. High is lossless, and takes more of the project owner's storage.
         </Text>
@@ -61,5 +56,5 @@ export function SettingsPage () {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: space.xs, paddingBottom: space.lg, borderBottomWidth: sizes.line, borderBottomColor: colors.divider }
+  section: { gap: space.xs, paddingBottom: space.lg, ...hairline.below }
 })

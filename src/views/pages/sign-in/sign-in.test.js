@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { startApp } from '../../../../test/support/app'
 import { showApp, tap } from '../../../../test/support/app-screens'
@@ -19,13 +21,21 @@ async function submit ({ email, password }) {
 
 const startLocked = async () => (await startApp({ backend, user, hasBiometrics: true })).restart()
 
-test('a mistyped email is pointed out without asking the backend', async () => {
+test('a mistyped email is pointed out, to VoiceOver too, without asking the backend', async () => {
   const app = await startApp({ backend })
   showApp(app)
   await submit({ ...user, email: 'owner' })
 
   expect(await screen.findByText('Enter an email such as name@example.com.')).toBeOnTheScreen()
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibilityWithOptions)
+    .toHaveBeenCalledWith('Enter an email such as name@example.com.', { queue: true }))
   expect(app.network.count('/auth/login')).toBe(0)
+})
+
+test('the form keeps clear of the home bar', async () => {
+  showApp(await startApp({ backend }))
+
+  expect(screen.UNSAFE_getAllByType(SafeAreaView).flatMap(area => area.props.edges)).toContain('bottom')
 })
 
 test('a wrong password shows inline and keeps the form, and the right one leads to Projects', async () => {

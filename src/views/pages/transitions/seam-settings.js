@@ -5,7 +5,7 @@ import { IconButton } from '@components/icon-button'
 import { Text } from '@components/text'
 import { Toggle } from '@components/toggle'
 import { SEAM_SECONDS, selectTransitionSettings, transitionsActions } from '@core/transitions'
-import { colors, sizes, space, withTextSize } from '@styles'
+import { hairline, sizes, space, withTextSize } from '@styles'
 
 function Seconds ({ label, hint, value, onChange }) {
   const name = label.toLowerCase()
@@ -54,7 +54,7 @@ export function SeamSettings () {
 }
 
 const styles = StyleSheet.create({
-  settings: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.md, borderBottomWidth: sizes.line, borderBottomColor: colors.divider },
+  settings: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.md, ...hairline.below },
   seconds: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   words: { flexGrow: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center' },

@@ -1,0 +1,1 @@
+export { CatalogList } from './catalog-list'

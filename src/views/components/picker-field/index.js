@@ -1,1 +1,0 @@
-export { PickerButton, PickerField } from './picker-field'

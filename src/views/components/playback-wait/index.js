@@ -1,0 +1,1 @@
+export { selectPreparation, selectWait } from './select-wait'

@@ -1,0 +1,1 @@
+export { ProfileTabs } from './profile-tabs'
