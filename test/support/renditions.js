@@ -7,11 +7,11 @@ import { makeFolder } from './audio-files.js'
 const POLL_MS = 20
 
 /** Resolves to the first truthy result of `check`. */
-export async function until (check) {
+export async function until (check, pollMs = POLL_MS) {
   for (;;) {
     const result = await check()
     if (result) return result
-    await pause(POLL_MS)
+    await pause(pollMs)
   }
 }
 
@@ -22,11 +22,11 @@ export async function askFor (backend, user, version, profile) {
 }
 
 /** Polls as the app does, until the rendition is no longer being prepared. */
-export function prepared (backend, user, version, profile) {
+export function prepared (backend, user, version, profile, pollMs) {
   return until(async () => {
     const rendition = await askFor(backend, user, version, profile)
     return rendition.state !== 'preparing' && rendition
-  })
+  }, pollMs)
 }
 
 /** Decodes a stereo file at its own rate, as `{ left, right }`. */
