@@ -9,7 +9,8 @@ const untranspiled = [
   '@reduxjs/toolkit',
   'react-redux',
   'immer',
-  'nanoid'
+  'nanoid',
+  'pretty-bytes'
 ]
 
 const shared = {

@@ -8,6 +8,7 @@ import { playbackReducer } from './playback'
 import { projectsReducer } from './projects'
 import { renditionsReducer } from './renditions'
 import { settingsReducer } from './settings'
+import { storageUseReducer } from './storage-use'
 import { toastsReducer } from './toasts'
 import { transitionsReducer } from './transitions'
 
@@ -20,6 +21,7 @@ const combined = combineReducers({
   projects: projectsReducer,
   renditions: renditionsReducer,
   settings: settingsReducer,
+  storageUse: storageUseReducer,
   toasts: toastsReducer,
   transitions: transitionsReducer
 })

@@ -11,6 +11,7 @@ import { projectsSaga } from './projects'
 import { pushSaga } from './push'
 import { realtimeSaga } from './realtime'
 import { settingsSaga } from './settings'
+import { storageUseSaga } from './storage-use'
 import { toastsSaga } from './toasts'
 import { transitionsSaga } from './transitions'
 
@@ -18,6 +19,7 @@ const WHILE_SIGNED_IN = [
   backendSaga,
   toastsSaga,
   settingsSaga,
+  storageUseSaga,
   projectsSaga,
   playbackSaga,
   transitionsSaga,

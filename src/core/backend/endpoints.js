@@ -21,6 +21,7 @@ export const endpoints = {
   startProviderLogin: fields => get('/auth/provider/start' + query(fields), withoutToken),
   exchangeProviderCode: fields => post('/auth/provider/exchange', fields, withoutToken),
   getMe: () => get('/me'),
+  getStorage: () => get('/account/storage'),
 
   listProjects: () => get('/projects'),
   getProject: projectId => get(path`/projects/${projectId}`, { projectId }),

@@ -11,6 +11,7 @@ import { Page } from '@layouts/page'
 import { hairline, space } from '@styles'
 
 import { SignOutButton } from './sign-out-button'
+import { StorageUse } from './storage-use'
 
 function Section ({ title, children }) {
   return (
@@ -34,6 +35,7 @@ export function SettingsPage () {
       <Section title='Account'>
         <Text>{user.displayName}</Text>
         <Text variant='label' tone='secondary'>{user.email}</Text>
+        <StorageUse />
       </Section>
       <Section title='Default profile'>
         <ProfileTabs label='Default profile' testIDPrefix='default-' value={defaultProfile} onChange={change('defaultProfile')} />

@@ -27,6 +27,16 @@ test('shows the account, and changes the default profile and notifications', asy
   expect([app.select(selectDefaultProfile), app.select(selectNotificationsOn)]).toEqual(['high', false])
 })
 
+test("shows the account's storage as the backend counts it", async () => {
+  const { setStorageLimit } = await global.importNative('server/storage/usage.js')
+  const owner = await backend.addUser()
+  setStorageLimit(backend.store, owner.id, 1.5e9)
+  showApp(await startApp({ backend, user: owner }))
+  await tap('open-settings')
+
+  expect(await screen.findByText('Storage: 0 B of 1.5 GB used')).toBeOnTheScreen()
+})
+
 test('signing out warns about unsent comments, and Cancel keeps them', async () => {
   const [song] = backend.addProject(user).songs
   const app = await startApp({ backend, user })

@@ -1,0 +1,3 @@
+export { storageUseSaga } from './sagas'
+export { selectStorageUse } from './selectors'
+export { storageUseActions, storageUseReducer } from './slice'
