@@ -9,19 +9,21 @@ import { cutSegments } from './cut-segments.js'
 import { nextInQueue, updateRendition } from './queries.js'
 
 /**
- * Works through the queued renditions one at a time, so that the one a listener
- * waits for is ready soonest. The queue is in the database and outlives a restart.
+ * Works through the queued renditions one at a time, so that the one a listener waits for is ready soonest. Apps poll
+ * while they wait, so the song asked about last goes ahead of songs that have been left.
+ * The queue is in the database and outlives a restart.
  */
 export function createPreparer (store, log) {
   const stopping = new AbortController()
   const { signal } = stopping
   let working = Promise.resolve()
   let isDue = false
+  let awaitedSongId = null
 
   async function drain () {
     isDue = false
     await sweepAbandoned(store)
-    for (let job; !signal.aborted && (job = nextInQueue(store));) {
+    for (let job; !signal.aborted && (job = nextInQueue(store, awaitedSongId));) {
       await prepare(store, job, signal).catch(error => signal.aborted || fail(job, error))
     }
   }
@@ -33,7 +35,8 @@ export function createPreparer (store, log) {
   }
 
   return {
-    wake () {
+    wake (songId = null) {
+      awaitedSongId = songId
       if (isDue || signal.aborted) return
       isDue = true
       working = working.then(drain).catch(error => log.error(error, 'Could not work through the rendition queue'))

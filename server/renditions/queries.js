@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm'
+import { and, desc, eq } from 'drizzle-orm'
 import { projects, songs, versions } from '../catalog/tables.js'
 import { transact } from '../database/index.js'
 import { freeBytes } from '../storage/usage.js'
@@ -34,12 +34,12 @@ export function requestRendition (store, version, profile) {
   })
 }
 
-/** The oldest request that is not finished, as `{ rendition, version }`. */
-export function nextInQueue (store) {
+/** The oldest unfinished request, as `{ rendition, version }`. Those of `firstSongId` go ahead of the rest. */
+export function nextInQueue (store, firstSongId) {
   return store.db.select({ rendition: renditions, version: versions }).from(renditions)
     .innerJoin(versions, eq(versions.id, renditions.versionId))
     .where(eq(renditions.state, 'preparing'))
-    .orderBy(renditions.id)
+    .orderBy(desc(eq(versions.songId, firstSongId)), renditions.id)
     .limit(1)
     .get()
 }

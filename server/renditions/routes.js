@@ -59,7 +59,7 @@ export async function renditionRoutes (app) {
   }, async request => {
     const version = requireVersion(store, request.userId, request.params.id)
     const rendition = requestRendition(store, version, request.body.profile)
-    if (rendition.state === 'preparing') preparer.wake()
+    if (rendition.state === 'preparing') preparer.wake(version.songId)
     return present(version, rendition)
   })
 

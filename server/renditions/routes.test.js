@@ -93,17 +93,34 @@ test('a failure is reported to a poll and releases its space, and the next reque
   assert.equal((await prepared(backend, owner, a, 'high')).state, 'ready')
 })
 
-test('renditions are prepared in the order asked for', async t => {
+function assertPreparedInOrder (order) {
+  return until(() => {
+    const isReady = order.map(([version, profile]) => findRendition(store, version.id, profile).state === 'ready')
+    assert.deepEqual(isReady, isReady.toSorted().reverse())
+    return isReady.every(Boolean)
+  })
+}
+
+test("a song's renditions are prepared in the order asked for", async t => {
   const { owner, a, b } = await setUp()
   const release = holdEncoders(t)
   const order = [[b, 'standard'], [a, 'high'], [a, 'standard']]
   for (const [version, profile] of order) await askFor(backend, owner, version, profile)
   release()
-  await until(() => {
-    const isReady = order.map(([version, profile]) => findRendition(store, version.id, profile).state === 'ready')
-    assert.deepEqual(isReady, isReady.toSorted().reverse())
-    return isReady.every(Boolean)
-  })
+  await assertPreparedInOrder(order)
+})
+
+test('the song that somebody waits for goes ahead of the rest of one that they left', async t => {
+  const owner = await backend.addUser()
+  const album = await makeDelivery('Album', { '1/a.wav': tone(3), '1/b.wav': tone(2), '2/a.wav': tone(3), '2/b.wav': tone(2) })
+  const { songs } = await backend.importFolder(album, owner)
+  const [begun, left, ...awaited] = songs.flatMap(song => song.versions)
+  const release = holdEncoders(t)
+  await askFor(backend, owner, begun, 'high')
+  await until(() => inJobSlot.pendingCount > 0)
+  for (const version of [left, ...awaited]) await askFor(backend, owner, version, 'high')
+  release()
+  await assertPreparedInOrder([begun, ...awaited, left].map(version => [version, 'high']))
 })
 
 test('a version deleted while it is being prepared leaves nothing behind, and the queue goes on', async t => {

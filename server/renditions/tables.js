@@ -4,7 +4,7 @@ import { versions } from '../catalog/tables.js'
 import { flag, owner } from '../database/columns.js'
 
 /**
- * The rows in the `preparing` state are the work queue, in the order of their ids.
+ * The rows in the `preparing` state are the work queue; their ids give the order asked for.
  * `bytes` is what the owner is charged: the estimate while preparing, then the real size.
  * A row keeps the layout it was cut with, so it still plays if a later release cuts differently.
  */

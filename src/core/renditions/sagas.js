@@ -28,7 +28,7 @@ function * ask (wanted) {
 
 /**
  * Has the backend prepare one profile of some versions, and returns when each is ready or has failed.
- * The backend works in the order asked, so the first goes ahead alone and only the one in turn is polled.
+ * The backend takes a song's versions in the order asked, so the first goes ahead alone and only the one in turn is polled.
  */
 export function * prepareRenditions ({ projectId, versionIds, profile }) {
   const known = yield select(selectRenditions, profile)
