@@ -51,6 +51,7 @@ export function * openClock () {
   const clock = createSharedClock({
     output,
     fetchSegment: segmentFetcher(yield getContext('runTask')),
+    readTimeMs: () => performance.now(),
     onStatus: statuses.put,
     onPosition: ms => actions.put(playbackActions.positionChanged(ms)),
     onError: () => actions.put(playbackActions.outputFailed())

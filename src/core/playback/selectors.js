@@ -74,6 +74,7 @@ export const selectPlayback = createSelector(
       durationMs: Math.max(0, ...versions.map(version => version.durationMs)),
       isPlaying: player.isPlaying,
       isBuffering: player.isBuffering && !hasFailed,
+      isRationed: player.isRationed,
       error: hasFailed ? `Version ${labelOf(awaitedId)} could not be loaded.` : outputError,
       hasPrevious: mode === 'album' && songs.indexOf(song) > 0,
       hasNext: mode === 'album' && songs.indexOf(song) < songs.length - 1,

@@ -15,6 +15,7 @@ const NOTHING_OPEN = {
   heardProfile: null,
   isPlaying: false,
   isBuffering: false,
+  isRationed: false,
   jump: null,
   versionStates: {},
   pinned: null,
@@ -23,8 +24,9 @@ const NOTHING_OPEN = {
 }
 
 /** A wait shows once it has lasted (`isSlow`) and then stays, so that a quick seek makes nothing flicker. */
-function showWaits (state, { isSlow, isBuffering, jump, versionStates }) {
+function showWaits (state, { isSlow, isBuffering, isRationed, jump, versionStates }) {
   state.isBuffering = isBuffering && (isSlow || state.isBuffering)
+  state.isRationed = isRationed && (isSlow || state.isRationed)
   state.jump = isSlow || state.jump ? jump : null
 
   const shown = Object.entries(versionStates).map(([id, latest]) =>

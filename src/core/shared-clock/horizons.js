@@ -8,6 +8,9 @@ export const STALL = toFrames(250)
 /** The clock starts once this much of the audible version is decoded. */
 export const START = toFrames(500)
 
+/** What is missing of this much of the audible version has the link to itself. It leaves a whole segment's time to fetch it. */
+export const RESERVE = toFrames(2500)
+
 export const SCHEDULE_MUTED = toFrames(2000)
 
 /** Also the longest that the JavaScript thread can be away without a dropout. */

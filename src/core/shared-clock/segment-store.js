@@ -1,65 +1,28 @@
 import { decodeSegment } from './decode-segment.js'
+import { createDownloads } from './downloads.js'
 import { decodedBytes } from './frames.js'
 import { isOfVersion } from './segments.js'
-import { AHEAD, FETCHED_BUDGET_BYTES, NEAR, URGENT } from './wishlist.js'
+import { AHEAD, FETCHED_BUDGET_BYTES, NEAR, URGENT, VITAL } from './wishlist.js'
 
-/** A download starts only while fewer than this many are under way, so the line is never full of what can wait. */
-const DOWNLOADS = { [URGENT]: Infinity, [NEAR]: 4, [AHEAD]: 2 }
-const DECODES = { [URGENT]: Infinity, [NEAR]: 2, [AHEAD]: 1 }
-const FIRST_REST_MS = 500
-const LONGEST_REST_MS = 4000
+/** A decode starts only while fewer than this many are under way. */
+const DECODES = { [URGENT]: Infinity, [VITAL]: Infinity, [NEAR]: 2, [AHEAD]: 1 }
 
 /**
  * Fetches, decodes and forgets segments to match a wishlist.
  *
- * @param {function} options.fetchSegment `(segment, {signal, fresh})` gives an ArrayBuffer. An error marked
- *   `isTransient` is tried again by itself; any other fails the segment until `retry`.
+ * @param {function} options.fetchSegment See downloads.js. A segment that it refuses stays failed until `retry`.
  * @param {function} options.onChange Called when a segment has arrived or failed, to ask for a new wishlist.
  */
-export function createSegmentStore ({ context, fetchSegment, onChange }) {
-  const downloads = new Map()
+export function createSegmentStore ({ context, fetchSegment, readTimeMs, onChange }) {
   const fetched = new Map()
   const decodes = new Set()
   const decoded = new Map()
   const failures = new Set()
-  // Versions of which the HTTP cache may hold a bad copy.
-  const suspects = new Set()
-  let rest = { ms: 0, until: 0 }
-
-  function restAfterOutage () {
-    if (Date.now() < rest.until) return
-    const ms = Math.min(rest.ms * 2 || FIRST_REST_MS, LONGEST_REST_MS)
-    clearTimeout(rest.timer)
-    rest = { ms, until: Date.now() + ms, timer: setTimeout(() => { rest.until = 0; onChange() }, ms) }
-  }
-
-  function endRest () {
-    clearTimeout(rest.timer)
-    rest = { ms: 0, until: 0 }
-  }
+  const downloads = createDownloads({ fetchSegment, readTimeMs, onChange, onBytes: ({ key }, bytes) => fetched.set(key, bytes), onRefusal: fail })
 
   function fail ({ key }) {
     fetched.delete(key)
     failures.add(key)
-  }
-
-  async function download (segment) {
-    const controller = new AbortController()
-    const { signal } = controller
-    downloads.set(segment.key, controller)
-
-    try {
-      const bytes = await fetchSegment(segment, { signal, fresh: suspects.has(segment.versionId) })
-      if (signal.aborted) return
-      fetched.set(segment.key, bytes)
-      endRest()
-    } catch (error) {
-      if (signal.aborted) return
-      if (error.isTransient) restAfterOutage()
-      else fail(segment)
-    }
-    downloads.delete(segment.key)
-    onChange()
   }
 
   async function decode (segment) {
@@ -73,17 +36,8 @@ export function createSegmentStore ({ context, fetchSegment, onChange }) {
     onChange()
   }
 
-  function abortDownloads (isUnwanted) {
-    for (const [key, controller] of downloads) {
-      if (!isUnwanted(key)) continue
-      controller.abort()
-      downloads.delete(key)
-    }
-  }
-
   /** What has been fetched stays, oldest out first, until the budget is needed: people go back to what they just heard. */
   function forgetUnwanted (wishes) {
-    abortDownloads(key => !wishes.has(key))
     for (const key of decoded.keys()) {
       if ((wishes.get(key)?.need ?? 'fetch') === 'fetch') decoded.delete(key)
     }
@@ -100,44 +54,38 @@ export function createSegmentStore ({ context, fetchSegment, onChange }) {
 
   function want (wishes) {
     forgetUnwanted(wishes)
-    const isResting = Date.now() < rest.until
-    let isUserWaiting = false
+    const missing = []
 
-    for (const [key, { segment, urgency, need }] of wishes) {
+    for (const [key, wish] of wishes) {
+      const { segment, urgency, need } = wish
       if (need === 'keep' || decoded.has(key) || decodes.has(key) || failures.has(key)) continue
 
-      if (fetched.has(key)) {
-        if (need === 'decode' && decodes.size < DECODES[urgency]) decode(segment)
-        continue
-      }
-
-      const hasTurn = urgency === URGENT || !isUserWaiting
-      if (hasTurn && !isResting && !downloads.has(key) && downloads.size < DOWNLOADS[urgency]) download(segment)
-      if (urgency === URGENT) isUserWaiting = true
+      if (!fetched.has(key)) missing.push(wish)
+      else if (need === 'decode' && decodes.size < DECODES[urgency]) decode(segment)
     }
+    downloads.want(missing)
   }
 
   /** What was fetched ahead of a bad segment may be bad as well, so the whole version is fetched afresh. */
   function retry (versionId) {
-    suspects.add(versionId)
-    abortDownloads(key => isOfVersion(key, versionId))
+    downloads.distrust(versionId)
     for (const held of [failures, fetched]) {
       for (const key of held.keys()) if (isOfVersion(key, versionId)) held.delete(key)
     }
-    endRest()
   }
 
   function close () {
     want(new Map())
     fetched.clear()
-    endRest()
+    downloads.endRest()
   }
 
   return {
     want,
     retry,
-    endRest,
     close,
+    endRest: downloads.endRest,
+    bytesPerSecond: downloads.bytesPerSecond,
     bufferOf: segment => decoded.get(segment.key),
     hasFailed: versionId => [...failures].some(key => isOfVersion(key, versionId)),
     heldBytes: () => [...decoded.values()].reduce((sum, buffer) => sum + decodedBytes(buffer.length), 0)

@@ -1,6 +1,7 @@
 import { createDeck } from './deck.js'
 import { SAMPLE_RATE, toMs } from './frames.js'
 import { segmentsAt } from './moments.js'
+import { rationLanes } from './rationing.js'
 import { createSegmentStore } from './segment-store.js'
 import { IDLE, readStatus } from './status.js'
 import { createTransport } from './transport.js'
@@ -23,18 +24,20 @@ import { listWishes } from './wishlist.js'
  * moves at once, and `jump(moment)`, which plays on until the moment is loaded.
  *
  * @param {Output} options.output
- * @param {function} options.fetchSegment See segment-store.js.
+ * @param {function} options.fetchSegment See downloads.js.
+ * @param {function(): number} options.readTimeMs A steady clock that, unlike the audio clock, also runs while paused.
  * @param {function(import('./status.js').Status)} options.onStatus Called when the status has changed.
  * @param {function(number)} options.onPosition Called when the position, in milliseconds of the song, has changed.
  * @param {function(Error)} options.onError Called when the output would not start; the clock is then paused.
  */
-export function createSharedClock ({ output, fetchSegment, onStatus, onPosition, onError }) {
+export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus, onPosition, onError }) {
   const { context } = output
   if (context.sampleRate !== SAMPLE_RATE) throw new Error(`The audio context runs at ${context.sampleRate} Hz, not ${SAMPLE_RATE}`)
 
-  const store = createSegmentStore({ context, fetchSegment, onChange: refill })
+  const store = createSegmentStore({ context, fetchSegment, readTimeMs, onChange: refill })
   const deck = createDeck({ output, store, onPulse: refill, onError: giveUp })
   const transport = createTransport({ context, deck })
+  const heard = new Set()
   let expected = { shown: [], listed: [] }
   let listedCache = {}
   let reported = { status: JSON.stringify(IDLE), ms: null }
@@ -47,15 +50,24 @@ export function createSharedClock ({ output, fetchSegment, onStatus, onPosition,
     return listedCache.segments
   }
 
+  /** While paused there is time to load every version. */
+  function ration (span) {
+    const bytesPerSecond = transport.isPlaying() ? store.bytesPerSecond() : Infinity
+    return rationLanes(span, { choice: transport.playhead().choice, heard, bytesPerSecond })
+  }
+
   function currentWishes () {
     const playhead = transport.playhead()
     if (!playhead) return new Map()
 
+    heard.delete(playhead.choice.versionId)
+    heard.add(playhead.choice.versionId)
     return listWishes({
       playhead,
       awaited: transport.awaited(),
       shown: segmentsAt(transport.spans(), expected.shown, playhead.choice),
       listed: listedSegments(transport.spans(), playhead.choice),
+      ration,
       isScheduled: segment => deck.run?.holds(segment),
       sourceBytes: deck.heldBytes()
     })
@@ -68,7 +80,7 @@ export function createSharedClock ({ output, fetchSegment, onStatus, onPosition,
   }
 
   function report () {
-    const status = readStatus({ transport, deck, store })
+    const status = readStatus({ transport, deck, store, ration })
     const previous = reported
     const current = { status: JSON.stringify(status), ms: now()?.ms ?? 0 }
     reported = current

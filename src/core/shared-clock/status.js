@@ -9,16 +9,25 @@ import { audibleLane, findSpan } from './timeline.js'
  * @property {?string} profile The audible version's profile.
  * @property {boolean} isPlaying True from play to pause or the end, also while buffering.
  * @property {boolean} isBuffering
+ * @property {boolean} isRationed A version is not loaded because the link is too slow for it.
  * @property {?{versionId: string, ms: number}} jump A move that waits for its audio.
  * @property {Object<string, 'ready'|'loading'|'preparing'|'failed'>} versionStates
  */
 
 export const IDLE = {
-  spanId: null, versionId: null, chosenLabel: null, profile: null, isPlaying: false, isBuffering: false, jump: null, versionStates: {}
+  spanId: null,
+  versionId: null,
+  chosenLabel: null,
+  profile: null,
+  isPlaying: false,
+  isBuffering: false,
+  isRationed: false,
+  jump: null,
+  versionStates: {}
 }
 
 /** @returns {Status} */
-export function readStatus ({ transport, deck, store }) {
+export function readStatus ({ transport, deck, store, ration }) {
   const playhead = transport.playhead()
   if (!playhead) return IDLE
 
@@ -42,6 +51,7 @@ export function readStatus ({ transport, deck, store }) {
     profile: audible?.rendition?.profile ?? null,
     isPlaying: transport.isPlaying(),
     isBuffering: transport.isPlaying() && !deck.run,
+    isRationed: ration(span).others.some(lane => stateOf(lane) === 'loading'),
     jump: move && { versionId: move.choice.versionId, ms: toMs(move.place.frame) },
     versionStates: Object.fromEntries(span.lanes.map(lane => [lane.versionId, stateOf(lane)]))
   }

@@ -1,5 +1,5 @@
 import { decodedBytes } from './frames.js'
-import { FETCH_AUDIBLE, FETCH_MUTED, SCHEDULE_AUDIBLE, SCHEDULE_MUTED, START } from './horizons.js'
+import { FETCH_AUDIBLE, FETCH_MUTED, RESERVE, SCHEDULE_AUDIBLE, SCHEDULE_MUTED, START } from './horizons.js'
 import { decodedFrames, isWholeFile, segmentsBetween } from './segments.js'
 import { audibleLane, stretchesFrom } from './timeline.js'
 
@@ -8,10 +8,11 @@ const DECODED_BUDGET_BYTES = 52_000_000
 
 export const FETCHED_BUDGET_BYTES = 24_000_000
 
-/** The user is waiting for it; it is about to play; it may be needed. */
+/** The user is waiting for it; the sound will stop without it; a switch would need it; it may be needed. */
 export const URGENT = 0
-export const NEAR = 1
-export const AHEAD = 2
+export const VITAL = 1
+export const NEAR = 2
+export const AHEAD = 3
 
 /**
  * @typedef {{spans: import('./timeline.js').Span[], place: import('./timeline.js').Place, choice: import('./timeline.js').Choice}} Cue
@@ -26,9 +27,16 @@ export function audibleSegments ({ spans, place, choice }, length) {
     span.lanes.length ? segmentsBetween(audibleLane(span, choice), from, to) : [])
 }
 
-function allSegments ({ spans, place }, length) {
+/** Moment by moment, so that the versions become ready together. */
+function carriedSegments ({ spans, place }, length, ration) {
   return stretchesFrom(spans, place, length).flatMap(({ span, from, to }) =>
-    span.lanes.flatMap(lane => segmentsBetween(lane, from, to)).sort((a, b) => a.start - b.start))
+    ration(span).carried.flatMap(lane => segmentsBetween(lane, from, to)).sort((a, b) => a.start - b.start))
+}
+
+/** Version by version, so that what the link has left goes to one at a time. */
+function otherSegments ({ spans, place }, length, ration) {
+  return stretchesFrom(spans, place, length).flatMap(({ span, from, to }) =>
+    ration(span).others.flatMap(lane => segmentsBetween(lane, from, to)))
 }
 
 /**
@@ -38,11 +46,12 @@ function allSegments ({ spans, place }, length) {
  * @param {Cue[]} options.awaited Moves and switches that wait for their audio.
  * @param {import('./segments.js').Segment[]} options.shown Moments one tap away.
  * @param {import('./segments.js').Segment[]} options.listed All other commented moments.
+ * @param {function} options.ration Splits a span's lanes as `rationLanes` does.
  * @param {function} options.isScheduled Whether a source already holds a segment.
  * @param {number} options.sourceBytes What the sources hold.
  * @returns {Map<string, Wish>}
  */
-export function listWishes ({ playhead, awaited, shown, listed, isScheduled, sourceBytes }) {
+export function listWishes ({ playhead, awaited, shown, listed, ration, isScheduled, sourceBytes }) {
   const wishes = new Map()
   let decodedRoom = DECODED_BUDGET_BYTES - sourceBytes
   let fetchedRoom = FETCHED_BUDGET_BYTES
@@ -57,6 +66,7 @@ export function listWishes ({ playhead, awaited, shown, listed, isScheduled, sou
   }
 
   const wishIfRoom = (segment, need) => wish(segment, AHEAD, sizeDecoded(segment) <= decodedRoom ? need : 'fetch')
+  const fetchIfRoom = segment => segment.expectedBytes <= fetchedRoom && wish(segment, AHEAD, 'fetch')
   // A whole file is too slow to decode again at each move.
   const isDue = segment => !isScheduled(segment) || isWholeFile(segment)
 
@@ -64,19 +74,24 @@ export function listWishes ({ playhead, awaited, shown, listed, isScheduled, sou
     ...awaited.flatMap(cue => audibleSegments(cue, START)),
     ...audibleSegments(playhead, START).filter(isDue)
   ]
-  const near = [
-    ...audibleSegments(playhead, SCHEDULE_MUTED),
-    ...allSegments(playhead, START),
-    ...audibleSegments(playhead, SCHEDULE_AUDIBLE),
-    ...allSegments(playhead, SCHEDULE_MUTED)
-  ]
-  const ahead = [...audibleSegments(playhead, FETCH_AUDIBLE), ...allSegments(playhead, FETCH_MUTED), ...listed]
+  const near = [...audibleSegments(playhead, SCHEDULE_AUDIBLE), ...carriedSegments(playhead, SCHEDULE_MUTED, ration)]
+  const ahead = [...carriedSegments(playhead, FETCH_MUTED, ration), ...audibleSegments(playhead, FETCH_AUDIBLE)]
+  const others = otherSegments(playhead, FETCH_MUTED, ration).filter(isDue)
+  const othersNear = new Set(otherSegments(playhead, SCHEDULE_MUTED, ration).map(segment => segment.key))
+  // They come last for the link, but not for memory.
+  for (const segment of others) if (othersNear.has(segment.key)) decodedRoom -= sizeDecoded(segment)
 
   for (const segment of urgent) wish(segment, URGENT, 'decode')
+  for (const segment of audibleSegments(playhead, RESERVE).filter(isDue)) wish(segment, VITAL, 'decode')
   for (const segment of near.filter(isDue)) wish(segment, NEAR, 'decode')
   for (const segment of shown) wishIfRoom(segment, 'decode')
   for (const segment of near) wishIfRoom(segment, 'keep')
-  for (const segment of ahead) if (segment.expectedBytes <= fetchedRoom) wish(segment, AHEAD, 'fetch')
+  ahead.forEach(fetchIfRoom)
+  for (const segment of others) {
+    if (othersNear.has(segment.key)) wish(segment, AHEAD, 'decode')
+    else fetchIfRoom(segment)
+  }
+  listed.forEach(fetchIfRoom)
 
   return wishes
 }

@@ -2,9 +2,9 @@ import { describe } from 'node:test'
 import { setImmediate as nextTurn } from 'node:timers/promises'
 
 import { createSharedClock } from '../../../src/core/shared-clock/index.js'
-import { toFrames } from '../../support/recording-samples.js'
+import { RATE, toFrames } from '../../support/recording-samples.js'
 import { BLOCK, ENGINES } from './engines.js'
-import { cutSegment } from './songs.js'
+import { createNetwork } from './network.js'
 
 export function onBothEngines (name, define) {
   for (const engine of ENGINES) describe(`${name}, on ${engine.name}`, () => define(engine))
@@ -17,35 +17,6 @@ function watch (object, method, onCall) {
     onCall(result, args)
     return result
   }
-}
-
-/** Answers each request once `delay(segment)` seconds of the rig's time have passed. A test may replace both functions. */
-function createNetwork (device, lanes) {
-  let waiting = []
-
-  const network = {
-    requests: [],
-    delay: () => 0,
-    answer: segment => cutSegment(lanes.get(`${segment.versionId}/${segment.profile}`), segment),
-
-    fetchSegment: (segment, options) => new Promise(resolve => {
-      const request = { segment, ...options, since: device.frame(), resolve }
-      network.requests.push({ segment, ...options })
-      waiting.push(request)
-    }),
-
-    deliver () {
-      const isDue = ({ segment, since }) => device.frame() - since >= toFrames(network.delay(segment))
-      const due = waiting.filter(request => !request.signal.aborted && isDue(request))
-      waiting = waiting.filter(request => !request.signal.aborted && !due.includes(request))
-      return due.map(({ segment, resolve }) => {
-        const answer = network.answer(segment)
-        resolve(answer)
-        return answer
-      })
-    }
-  }
-  return network
 }
 
 /**
@@ -70,6 +41,7 @@ export async function openRig (engine, { seconds, stepBlocks = 1, frameBias, ...
   const clock = createSharedClock({
     output,
     fetchSegment: network.fetchSegment,
+    readTimeMs: () => 1000 * device.frame() / RATE,
     onStatus: status => rig.statuses.push(rig.status = status),
     onPosition: () => {},
     onError: error => { throw error }

@@ -2,11 +2,14 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { selectPreparation, selectWait } from '@components/playback-wait'
 import { Text } from '@components/text'
+import { selectPlayback } from '@core/playback'
 import { formatPosition } from '@rules/time'
+
+const selectRationing = state => selectPlayback(state).isRationed ? 'Slow connection. Pause to load every version.' : null
 
 /** What the player is waiting for, in the place of the song's length. */
 export function Status ({ durationMs }) {
-  const status = useSelector(state => selectWait(state) ?? selectPreparation(state))
+  const status = useSelector(state => selectWait(state) ?? selectPreparation(state) ?? selectRationing(state))
 
   return (
     <View style={styles.status}>

@@ -1,0 +1,93 @@
+import { createLinkMeter } from './link-meter.js'
+import { isOfVersion } from './segments.js'
+import { AHEAD, NEAR, URGENT, VITAL } from './wishlist.js'
+
+/** A download starts only while fewer than this many are under way, so the link is never full of what can wait. */
+const AT_ONCE = { [NEAR]: 4, [AHEAD]: 2 }
+/** Nor does one start while those under way take this long: on a slow link, more would only make all of them late. */
+const BUSY_SECONDS = 0.7
+const FIRST_REST_MS = 500
+const LONGEST_REST_MS = 4000
+
+/**
+ * Decides which of the missing segments have the link, and downloads them.
+ *
+ * @param {function} options.fetchSegment `(segment, {signal, fresh})` gives an ArrayBuffer, for `onBytes`. An error
+ *   marked `isTransient` is tried again by itself; any other goes to `onRefusal`.
+ * @param {function} options.onChange Called when the link has room, to ask what is missing now.
+ */
+export function createDownloads ({ fetchSegment, readTimeMs, onBytes, onRefusal, onChange }) {
+  const meter = createLinkMeter(readTimeMs)
+  const underWay = new Map()
+  // Versions of which the HTTP cache may hold a bad copy.
+  const suspects = new Set()
+  let rest = { ms: 0, until: 0 }
+
+  function restAfterOutage () {
+    if (Date.now() < rest.until) return
+    const ms = Math.min(rest.ms * 2 || FIRST_REST_MS, LONGEST_REST_MS)
+    clearTimeout(rest.timer)
+    rest = { ms, until: Date.now() + ms, timer: setTimeout(() => { rest.until = 0; onChange() }, ms) }
+  }
+
+  function endRest () {
+    clearTimeout(rest.timer)
+    rest = { ms: 0, until: 0 }
+  }
+
+  async function download (segment) {
+    const controller = new AbortController()
+    const { signal } = controller
+    const stopMeter = meter.begin()
+    underWay.set(segment.key, { controller, stopMeter })
+
+    try {
+      const bytes = await fetchSegment(segment, { signal, fresh: suspects.has(segment.versionId) })
+      if (signal.aborted) return
+      stopMeter(segment.expectedBytes)
+      onBytes(segment, bytes)
+      endRest()
+    } catch (error) {
+      if (signal.aborted) return
+      stopMeter()
+      if (error.isTransient) restAfterOutage()
+      else onRefusal(segment)
+    }
+    underWay.delete(segment.key)
+    onChange()
+  }
+
+  function abort (isUnwanted) {
+    for (const [key, { controller, stopMeter }] of underWay) {
+      if (!isUnwanted(key)) continue
+      controller.abort()
+      stopMeter()
+      underWay.delete(key)
+    }
+  }
+
+  /** What the sound depends on has the link to itself. Of that, what is not needed at once comes one by one. */
+  function want (missing) {
+    const pressing = missing.filter(({ urgency }) => urgency <= VITAL)
+    const allowed = pressing.length ? pressing : missing
+    const keys = new Set(allowed.map(({ segment }) => segment.key))
+    abort(key => !keys.has(key))
+    if (Date.now() < rest.until) return
+
+    function hasTurn (wish) {
+      if (wish.urgency === URGENT) return true
+      if (wish.urgency === VITAL) return wish === pressing.find(({ segment }) => segment.versionId === wish.segment.versionId)
+      return underWay.size < AT_ONCE[wish.urgency] && underWay.size * wish.segment.expectedBytes < meter.bytesPerSecond() * BUSY_SECONDS
+    }
+    for (const wish of allowed) if (!underWay.has(wish.segment.key) && hasTurn(wish)) download(wish.segment)
+  }
+
+  /** From now on the version is fetched past the HTTP cache. */
+  function distrust (versionId) {
+    suspects.add(versionId)
+    abort(key => isOfVersion(key, versionId))
+    endRest()
+  }
+
+  return { want, distrust, endRest, bytesPerSecond: meter.bytesPerSecond }
+}

@@ -1,0 +1,74 @@
+// Downloads share one link, so every version that is fetched slows the others.
+
+import assert from 'node:assert/strict'
+import { it } from 'node:test'
+import fc from 'fast-check'
+
+import { RATE } from '../support/recording-samples.js'
+import { assertHeard, shiftOf } from './support/assertions.js'
+import { onBothEngines, openRig } from './support/rig.js'
+import { moment, rendition, rulers } from './support/songs.js'
+
+const VERSION_BYTES_PER_SECOND = rendition('high', RATE).bytes
+const LABELS = 'ABCDEFGHIJKL'
+
+const readyIn = ({ versionStates }) => Object.keys(versionStates).filter(id => versionStates[id] === 'ready').map(id => id.at(-1)).join('')
+
+/** Plays version A over a link with room for `carries` versions. */
+async function playOver (engine, { carries, roundTripMs = 40, versionCount = 6 }) {
+  const rig = await openRig(engine, { seconds: 30, stepBlocks: 16 })
+  Object.assign(rig.network, { bytesPerSecond: carries * VERSION_BYTES_PER_SECOND, delay: () => roundTripMs / 1000 })
+  await rig.play([rulers(LABELS.slice(0, versionCount), { seconds: 300 })], moment(0, 'A'))
+  return rig
+}
+
+onBothEngines('a link too slow for every version', engine => {
+  it('never stalls the audible one, on any link that could carry it alone', async () => {
+    const link = fc.record({
+      carries: fc.integer({ min: 13, max: 60 }).map(tenths => tenths / 10),
+      roundTripMs: fc.integer({ min: 20, max: 250 }),
+      versionCount: fc.integer({ min: 2, max: LABELS.length })
+    })
+    await fc.assert(fc.asyncProperty(link, async options => {
+      const rig = await playOver(engine, options)
+      await rig.wait(14)
+
+      const sound = await rig.finish()
+      const [run] = assertHeard(sound, 'A')
+      assert.equal(run.at + run.frames, sound.left.length)
+    }), { seed: 1, numRuns: 8, unbiased: true, endOnFailure: true })
+  })
+
+  it('does not stall it when a fast link suddenly slows', async () => {
+    const rig = await playOver(engine, { carries: 50 })
+    await rig.wait(0.4)
+    rig.network.bytesPerSecond = 1.3 * VERSION_BYTES_PER_SECOND
+    await rig.wait(20)
+
+    assert.equal(readyIn(rig.status), 'A')
+    assertHeard(await rig.finish(), 'A')
+  })
+
+  it('loads every version during a pause, and then keeps the last two heard ready to flip between', async () => {
+    const rig = await playOver(engine, { carries: 2.8 })
+    await rig.wait(8)
+    assert.deepEqual([readyIn(rig.status), rig.status.isRationed], ['AF', true])
+
+    rig.clock.pause()
+    await rig.wait(7)
+    assert.deepEqual([readyIn(rig.status), rig.status.isRationed], ['ABCDEF', false])
+
+    rig.clock.select('songC')
+    rig.clock.play()
+    const resumed = { frame: rig.frame(), status: rig.statuses.length }
+    for (const label of 'ACAC') {
+      await rig.wait(3)
+      rig.clock.select(`song${label}`)
+    }
+    await rig.wait(0.1)
+
+    for (const status of rig.statuses.slice(resumed.status)) assert.match(readyIn(status), /A.*C/)
+    const runs = assertHeard((await rig.finish()).between(resumed.frame), 'CACAC')
+    assert.equal(new Set(runs.map(shiftOf)).size, 1)
+  })
+})
