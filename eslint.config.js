@@ -42,7 +42,7 @@ export default [
   },
   forbid(['src/core/**'], noViews),
   forbid(['src/core/backend/**'], noViews, { group: ['@core', '../*'], message: 'The backend client imports no domain.' }),
-  forbid(['src/core/shared-clock/**'], noViews, { group: ['@core', '../*', 'react*', 'redux*', '@reduxjs'], message: 'The shared clock knows no Redux and no React.' }),
+  forbid(['src/core/shared-clock/**'], noViews, { regex: '^(@core|react|redux|@reduxjs|\\.\\./(?!.*/rules/))', message: 'The shared clock knows no domain, no Redux and no React.' }),
   forbid(['src/views/**'], { group: ['@core/*/*', '@core/shared-clock'], message: 'Views talk to core through domain indexes.' }),
   forbid(['server/**', 'rules/**'], { group: ['**/src', '@core', ...views], message: 'The backend and the shared rules never import the app.' })
 ]

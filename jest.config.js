@@ -10,7 +10,9 @@ const untranspiled = [
   'react-redux',
   'immer',
   'nanoid',
-  'pretty-bytes'
+  'p-limit',
+  'pretty-bytes',
+  'yocto-queue'
 ]
 
 const shared = {

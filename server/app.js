@@ -20,6 +20,7 @@ import { noContent } from './http/schemas.js'
 import { linkRoutes } from './links/routes.js'
 import { socketRoutes, websocketOptions } from './realtime/routes.js'
 import { renditionRoutes } from './renditions/routes.js'
+import { storageRoutes } from './storage/routes.js'
 
 /** Only these are compressed: audio gains nothing, and the other answers are small or hold secrets. */
 async function compressedRoutes (app) {
@@ -47,6 +48,7 @@ async function appRoutes (app) {
   app.register(compressedRoutes)
   app.register(socketRoutes)
   app.register(renditionRoutes)
+  app.register(storageRoutes)
   app.register(linkRoutes)
 }
 

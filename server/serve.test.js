@@ -2,12 +2,12 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import { setTimeout as sleep } from 'node:timers/promises'
+import { CLOSE } from '../rules/socket.js'
 import { makeTempFolder, removeFolder, startBackend } from '../test/support/backend.js'
 import { spawnServer } from '../test/support/serve-process.js'
 import { joinProject } from '../test/support/socket.js'
 import { projects } from './catalog/tables.js'
 import { closeStore, openStore } from './database/index.js'
-import { CLOSE } from './realtime/protocol.js'
 
 /** A new data folder, and a way to serve it; all is stopped and removed after the test. */
 async function setUp (t) {

@@ -1,4 +1,5 @@
-import { CLOSE, SOCKET_LIMITS } from '../../server/realtime/protocol.js'
+import { CLOSE } from '../../rules/socket.js'
+import { SOCKET_LIMITS } from '../../server/realtime/protocol.js'
 import { table } from './schema-text.js'
 
 const seconds = ms => `${ms / 1000} s`

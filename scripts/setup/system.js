@@ -1,15 +1,14 @@
 import fs from 'node:fs'
 
+import { FFMPEG_LIBRARIES, missingLibraries } from '../../server/audio/libraries.js'
 import { outputOf, run, say, stop, succeeds } from './run.js'
 
 const MAC_BROWSERS = ['/Applications/Chromium.app', '/Applications/Google Chrome.app']
-const FFMPEG_LIBRARIES = ['libsoxr', 'libvorbis', 'libmp3lame']
 
 const answers = program => succeeds(program, '--version')
 
 function hasFullFfmpeg () {
-  const build = outputOf('ffmpeg', '-version')
-  return FFMPEG_LIBRARIES.every(library => build.includes(`--enable-${library}`)) && succeeds('sh', '-c', 'command -v ffprobe')
+  return missingLibraries(outputOf('ffmpeg', '-version')).length === 0 && succeeds('sh', '-c', 'command -v ffprobe')
 }
 
 /**

@@ -1,6 +1,7 @@
 import { formatPosition } from '../../rules/time.js'
+import { counted } from '../../rules/words.js'
 import { importFolder } from '../importer/index.js'
-import { counted, say } from './output.js'
+import { say } from './output.js'
 
 export async function importMixes (store, folder, { owner }) {
   const { projectId, title, type, added, unchangedCount, passedOver } =

@@ -3,8 +3,6 @@ const plain = text => String(text).replace(/\p{Cc}+/gu, ' ')
 
 export const say = line => console.log(plain(line))
 
-export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`
-
 /** Prints objects as aligned columns under their keys, or else the text for an empty list. */
 export function printTable (rows, whenEmpty) {
   if (rows.length === 0) return say(whenEmpty)

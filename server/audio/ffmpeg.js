@@ -1,12 +1,12 @@
 import os from 'node:os'
 import { execa } from 'execa'
 import pLimit from 'p-limit'
+import { missingLibraries } from './libraries.js'
 
 const MOST_JOBS = 8
 const NICENESS = 5
 const QUIET = ['-hide_banner', '-loglevel', 'error']
 const CONTAINERS = 'wav,aiff,flac,mp3,mov,ogg'
-const REQUIRED_LIBRARIES = ['libsoxr', 'libvorbis', 'libmp3lame']
 const INSTALL_HINT = 'Install it with `apt-get install ffmpeg`, or with `brew install ffmpeg-full` and put its bin folder first in PATH.'
 
 export const MAX_JOBS = Math.min(os.availableParallelism(), MOST_JOBS)
@@ -46,7 +46,7 @@ export async function runFfprobe (args) {
 export async function checkFfmpeg () {
   const { stdout, failed } = await execa('ffmpeg', ['-version'], { reject: false })
   if (failed) throw new Error(`ffmpeg is not installed, or does not start. ${INSTALL_HINT}`)
-  const missing = REQUIRED_LIBRARIES.filter(library => !stdout.includes(`--enable-${library}`))
+  const missing = missingLibraries(stdout)
   if (missing.length > 0) {
     throw new Error(`This ffmpeg was built without ${missing.join(' and ')}, and Mix Review needs a full build. ${INSTALL_HINT}`)
   }

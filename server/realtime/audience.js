@@ -1,6 +1,6 @@
+import { CLOSE } from '../../rules/socket.js'
 import { isSignedIn } from '../accounts/sign-ins.js'
 import { isMember } from '../catalog/access.js'
-import { CLOSE } from './protocol.js'
 
 /** The sockets that have been let in, and who is behind each. */
 export class Audience {

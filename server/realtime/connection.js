@@ -1,4 +1,5 @@
-import { CLOSE, readMessage } from './protocol.js'
+import { CLOSE } from '../../rules/socket.js'
+import { readMessage } from './protocol.js'
 
 /** Drops a socket that misses a ping, and closes one that sends too much between two pings. */
 function keepWatch (socket, limits) {

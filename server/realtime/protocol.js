@@ -1,14 +1,5 @@
 import { z } from 'zod'
 
-export const CLOSE = {
-  goingAway: 1001,
-  badMessage: 4400,
-  notSignedIn: 4401,
-  notAMember: 4403,
-  tooSlow: 4408,
-  tooMany: 4429
-}
-
 export const SOCKET_LIMITS = {
   messageBytes: 4096,
   messagesPerHeartbeat: 100,

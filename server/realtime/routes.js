@@ -1,8 +1,9 @@
+import { CLOSE } from '../../rules/socket.js'
 import { idParams } from '../http/schemas.js'
 import { Audience } from './audience.js'
 import { attend } from './connection.js'
 import { ACCESS_CHANGED, followEvents } from './events.js'
-import { CLOSE, SOCKET_LIMITS } from './protocol.js'
+import { SOCKET_LIMITS } from './protocol.js'
 
 const CLOSE_TIMEOUT_MS = 2000
 

@@ -9,7 +9,8 @@ import { resetPassword } from '../accounts/index.js'
 import { removeMember, setVerdict, touchProject } from '../catalog/index.js'
 import { createComment, deleteComment } from '../comments/index.js'
 import { transact } from '../database/index.js'
-import { CLOSE, SOCKET_LIMITS } from './protocol.js'
+import { CLOSE } from '../../rules/socket.js'
+import { SOCKET_LIMITS } from './protocol.js'
 
 const ABNORMAL_CLOSE = 1006
 const MESSAGE_TOO_BIG = 1009

@@ -5,7 +5,6 @@ import { requireVersion } from '../catalog/access.js'
 import { notFound, Refusal } from '../http/refusal.js'
 import { idParams } from '../http/schemas.js'
 import { originalPath, versionDir } from '../storage/paths.js'
-import { readStorage } from '../storage/usage.js'
 import { countSegments, segmentName } from './formats.js'
 import { createPreparer } from './preparer.js'
 import { findRendition, requestRendition } from './queries.js'
@@ -26,8 +25,6 @@ const renditionShape = z.object({
   segments: z.object({ count: z.int(), frames: z.int(), marginFrames: z.int() }).nullable()
     .describe('Each decodes to stereo at 48 kHz: a margin, `frames` frames (fewer in the last), and a margin')
 }).meta({ title: 'Rendition' })
-
-const storageShape = z.object({ userId: z.string(), usedBytes: z.int(), limitBytes: z.int() })
 
 function present (version, rendition) {
   const { versionId, profile, state, progress, bytes, segmentFrames, marginFrames } = rendition
@@ -81,8 +78,4 @@ export async function renditionRoutes (app) {
     if (index >= countSegments(version, rendition)) throw notFound('This version has no such segment.')
     return sendAudio(reply, path.join(versionDir(store, version.id), rendition.folder, segmentName(rendition, index)))
   })
-
-  app.get('/account/storage', {
-    schema: { summary: 'The space that your own projects use, and your limit', response: { 200: storageShape } }
-  }, async request => readStorage(store, request.userId))
 }

@@ -5,7 +5,7 @@ import { after, test } from 'node:test'
 import { makeTempFolder, removeFolder } from '../../test/support/backend.js'
 import { spawnServer } from '../../test/support/serve-process.js'
 import { joinProject } from '../../test/support/socket.js'
-import { CLOSE } from '../realtime/protocol.js'
+import { CLOSE } from '../../rules/socket.js'
 
 const folder = await makeTempFolder()
 const server = spawnServer({ HOST: 'not-read.invalid', DATA_DIR: path.join(folder, 'data'), TMPDIR: folder }, ['server/stand-in/index.js'])

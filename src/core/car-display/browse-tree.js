@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import { selectAccountStatus } from '@core/account'
 import { selectLostProjects, selectProject, selectProjects, selectProjectsStatus, selectRefresh } from '@core/projects'
+import { counted, TYPE_NAMES } from '@rules/words'
 
 /**
  * @typedef {object} CarItem
@@ -41,7 +42,7 @@ function listProjects (status, projects) {
   return projects.map(({ id, title, type }) => ({
     id: idOf(id),
     title,
-    subtitle: type === 'album' ? 'Album' : 'Single',
+    subtitle: TYPE_NAMES[type],
     isPlayable: false
   }))
 }
@@ -56,7 +57,7 @@ function listSongs (project, isLost, error) {
   return songs.map(({ id, title, versions }) => ({
     id: idOf(project.id, id),
     title,
-    subtitle: versions.length === 1 ? '1 version' : `${versions.length} versions`,
+    subtitle: counted(versions.length, 'version'),
     isPlayable: true
   }))
 }

@@ -1,5 +1,5 @@
 import { call, getContext, put, select, takeEvery } from 'redux-saga/effects'
-import { playbackActions, readMoment } from '@core/playback'
+import { durationOf, playbackActions, readMoment } from '@core/playback'
 import { selectSong } from '@core/projects'
 import { commentBody } from '@rules/comment'
 import { stampOf, textOf } from './draft-reducers'
@@ -34,7 +34,7 @@ function * nudgeStamp ({ payload: { byMs } }) {
   const stamp = stampOf(draft)
   if (!stamp) return
   const song = yield select(selectSong, draft.songId)
-  const endMs = Math.max(stamp.timestampMs, ...song.versions.map(version => version.durationMs))
+  const endMs = Math.max(stamp.timestampMs, durationOf(song))
   const timestampMs = Math.min(Math.max(stamp.timestampMs + byMs, 0), endMs)
   yield put(commentsActions.stampSet({ stamp: { ...stamp, timestampMs } }))
 }

@@ -39,7 +39,7 @@ function * keepCaches () {
 
 function * tryToStore ({ outbox, drafts }) {
   try {
-    yield call(writeStored, UNSENT, { outbox, drafts }, { unsent: true })
+    yield call(writeStored, UNSENT, { outbox, drafts }, { lasting: true })
     return true
   } catch {
     return false

@@ -1,7 +1,6 @@
+import pLimit from 'p-limit'
 import { AudioContext, GainNode } from 'react-native-audio-api'
-import { SAMPLE_RATE, toFrames } from '@core/shared-clock'
-
-import { createTurns } from './turns'
+import { PLAYBACK_RATE, toFrames } from '@core/shared-clock'
 
 const PULSE_FRAMES = toFrames(100)
 
@@ -11,7 +10,7 @@ const PULSE_FRAMES = toFrames(100)
  */
 function startPulse (context, onPulse) {
   const loop = context.createBufferSource()
-  loop.buffer = context.createBuffer(2, PULSE_FRAMES, SAMPLE_RATE)
+  loop.buffer = context.createBuffer(2, PULSE_FRAMES, PLAYBACK_RATE)
   loop.loop = true
   loop.onLoopEnded = onPulse
   loop.connect(context.destination)
@@ -21,11 +20,11 @@ function startPulse (context, onPulse) {
 
 /** The phone's audio device, as the shared clock's Output. It is suspended whenever nothing plays. */
 export function openAudioOutput () {
-  const context = new AudioContext({ sampleRate: SAMPLE_RATE })
+  const context = new AudioContext({ sampleRate: PLAYBACK_RATE })
   let loop = null
   let listener = null
   // The library runs resume and suspend on a thread pool, where they could overtake each other.
-  const inTurn = createTurns()
+  const inTurn = pLimit(1)
 
   async function start (pulse) {
     await inTurn(() => context.resume())

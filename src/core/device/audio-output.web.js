@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '@core/shared-clock'
+import { PLAYBACK_RATE } from '@core/shared-clock'
 
 const PULSE_MS = 100
 const LEAST_LEAD_FRAMES = 256
@@ -6,7 +6,7 @@ const LEAST_LEAD_FRAMES = 256
 /** The browser's audio device, as the shared clock's Output. Browsers keep the timers of an audible tab running. */
 export function openAudioOutput () {
   // The smallest buffer on offer: the clock moves a buffer at a time, and nothing is heard before the next one.
-  const context = new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: 0 })
+  const context = new AudioContext({ sampleRate: PLAYBACK_RATE, latencyHint: 0 })
   let timer
 
   const stop = () => clearInterval(timer)
@@ -24,7 +24,7 @@ export function openAudioOutput () {
 
   return {
     context,
-    leadFrames: Math.max(LEAST_LEAD_FRAMES, Math.round(context.baseLatency * SAMPLE_RATE)),
+    leadFrames: Math.max(LEAST_LEAD_FRAMES, Math.round(context.baseLatency * PLAYBACK_RATE)),
     frameBias: 0,
     createGain: options => new GainNode(context, options),
     start,

@@ -1,7 +1,6 @@
+import pLimit from 'p-limit'
 import { Platform } from 'react-native'
 import * as Keychain from 'react-native-keychain'
-
-import { createTurns } from './turns'
 
 const { ACCESS_CONTROL, ACCESSIBLE, STORAGE_TYPE } = Keychain
 
@@ -50,7 +49,7 @@ async function clear () {
 }
 
 // A change is several native calls, and a sign-out must not land between those of a save.
-const inTurn = createTurns()
+const inTurn = pLimit(1)
 
 /** The only place where the refresh token is kept. */
 export const keychain = {

@@ -1,10 +1,9 @@
+import pLimit from 'p-limit'
 import { Platform } from 'react-native'
 import { AudioManager } from 'react-native-audio-api'
 import TrackPlayer, { IOSCategory, RepeatMode } from 'react-native-track-player'
 
-import { createTurns } from './turns'
-
-const inTurn = createTurns()
+const inTurn = pLimit(1)
 
 /** Runs calls to track-player after its set-up and after all earlier ones. */
 export function withMediaSession (task) {

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { selectProject } from '@core/projects'
 import { isFailed, isReady, selectRenditions } from '@core/renditions'
 
-import { excerptSpans, playableSongs, songSpans } from './spans'
+import { durationOf, excerptSpans, playableSongs, songSpans } from './spans'
 
 const NO_SONGS = []
 
@@ -59,7 +59,6 @@ export const selectPlayback = createSelector(
   [selectPlayer, selectSongs, selectCurrentSong, selectVersionStates, selectBackTo],
   (player, songs, song, versionStates, backTo) => {
     const { mode, jump } = player
-    const versions = song?.versions ?? []
     const labelOf = versionId => labelIn(song, versionId)
     const awaitedId = jump?.versionId ?? player.versionId
     const hasFailed = versionStates[awaitedId] === 'failed'
@@ -71,7 +70,7 @@ export const selectPlayback = createSelector(
       songId: player.songId,
       versionId: player.versionId,
       flipVersionId: labelOf(player.flipVersionId) ? player.flipVersionId : null,
-      durationMs: Math.max(0, ...versions.map(version => version.durationMs)),
+      durationMs: song ? durationOf(song) : 0,
       isPlaying: player.isPlaying,
       isBuffering: player.isBuffering && !hasFailed,
       isRationed: player.isRationed,

@@ -3,6 +3,9 @@ import { toFrames } from '../shared-clock/index.js'
 /** A backend with only the spec's fields gives no `frames`. */
 export const framesOf = version => version.frames ?? toFrames(version.durationMs)
 
+/** A song lasts as long as its longest version. */
+export const durationOf = song => Math.max(0, ...song.versions.map(version => version.durationMs))
+
 const laneOf = (version, renditionOf) =>
   ({ versionId: version.id, label: version.label, frames: framesOf(version), rendition: renditionOf(version.id) })
 

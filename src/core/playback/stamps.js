@@ -6,6 +6,7 @@ import { toastsActions } from '@core/toasts'
 import { findProject, isCurrentSong, loadSongs, NO_VERSIONS } from './opening'
 import { selectPlayer } from './selectors'
 import { playbackActions } from './slice'
+import { durationOf } from './spans'
 
 const REPLAY_LEAD_IN_MS = 3000
 
@@ -49,7 +50,7 @@ export function * replayStamp (clock) {
   if (!pinned) return
 
   const song = yield select(selectSong, pinned.songId)
-  const timestampMs = Math.min(pinned.timestampMs, Math.max(...song.versions.map(version => version.durationMs)))
+  const timestampMs = Math.min(pinned.timestampMs, durationOf(song))
   clock.jump(leadInOf({ ...pinned, timestampMs }))
   clock.play()
 }

@@ -6,10 +6,9 @@ import { commentKey, commentsActions } from '@core/comments'
 import { selectPlayback } from '@core/playback'
 import { projectsActions, selectLostProjects, selectOpenProjectId } from '@core/projects'
 import { waitForChange, waitUntil } from '@core/watch-state'
+import { CLOSE } from '@rules/socket'
 import { awaitAnswer, connect, nextMessage } from './connection'
 
-const TOKEN_REFUSED = 4401
-const NOT_A_MEMBER = 4403
 const COMMENT_EVENTS = ['comment.created', 'comment.updated', 'comment.deleted', 'reaction.changed']
 
 const selectWatchedProjectIds = createSelector(
@@ -54,8 +53,8 @@ function * connectOnce (projectId) {
     wasAccepted = answer.type === 'ready'
     const code = wasAccepted ? yield call(listen, projectId, connection) : answer.code
 
-    if (code === NOT_A_MEMBER) yield put(backendActions.accessLost({ projectId }))
-    if (code === TOKEN_REFUSED) yield call(refreshAccess, accessToken)
+    if (code === CLOSE.notAMember) yield put(backendActions.accessLost({ projectId }))
+    if (code === CLOSE.notSignedIn) yield call(refreshAccess, accessToken)
   } catch (error) {
     if (!(error instanceof BackendError)) throw error
   } finally {

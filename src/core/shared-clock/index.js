@@ -1,3 +1,3 @@
-export { SAMPLE_RATE, toFrames } from './frames.js'
+export { PLAYBACK_RATE, toFrames } from './frames.js'
 export { createSharedClock } from './shared-clock.js'
 export { audibleLane } from './timeline.js'

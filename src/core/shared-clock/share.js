@@ -1,4 +1,4 @@
-import { RAMP_FRAMES, SAMPLE_RATE, toSeconds } from './frames.js'
+import { RAMP_FRAMES, PLAYBACK_RATE, toSeconds } from './frames.js'
 import { releaseSource } from './release-source.js'
 
 const HOLD_FRAMES = 1024
@@ -6,7 +6,7 @@ const HOLD_FRAMES = 1024
 /** A straight line from 0 to 1, and then a stretch of 1 to loop. */
 export function createRampBuffer (context) {
   const samples = Float32Array.from({ length: RAMP_FRAMES + HOLD_FRAMES }, (_, frame) => Math.min(frame / RAMP_FRAMES, 1))
-  const buffer = context.createBuffer(1, samples.length, SAMPLE_RATE)
+  const buffer = context.createBuffer(1, samples.length, PLAYBACK_RATE)
   buffer.getChannelData(0).set(samples)
   return buffer
 }

@@ -1,5 +1,5 @@
 import { createDeck } from './deck.js'
-import { SAMPLE_RATE, toMs } from './frames.js'
+import { PLAYBACK_RATE, toMs } from './frames.js'
 import { segmentsAt } from './moments.js'
 import { rationLanes } from './rationing.js'
 import { createSegmentStore } from './segment-store.js'
@@ -32,7 +32,7 @@ import { listWishes } from './wishlist.js'
  */
 export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus, onPosition, onError }) {
   const { context } = output
-  if (context.sampleRate !== SAMPLE_RATE) throw new Error(`The audio context runs at ${context.sampleRate} Hz, not ${SAMPLE_RATE}`)
+  if (context.sampleRate !== PLAYBACK_RATE) throw new Error(`The audio context runs at ${context.sampleRate} Hz, not ${PLAYBACK_RATE}`)
 
   const store = createSegmentStore({ context, fetchSegment, readTimeMs, onChange: refill })
   const deck = createDeck({ output, store, onPulse: refill, onError: giveUp })

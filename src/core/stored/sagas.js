@@ -7,10 +7,10 @@ export function * readStored (name) {
 }
 
 /**
- * Keeps a value as a cache, which never throws. What is `unsent` or otherwise `lasting` outlives an expired sign-in,
- * and throws if the device cannot keep it.
+ * Keeps a value as a cache, which never throws. What is `lasting` outlives an expired sign-in, and throws if the device
+ * cannot keep it.
  */
-export function * writeStored (name, value, { unsent = false, lasting = unsent } = {}) {
+export function * writeStored (name, value, { lasting = false } = {}) {
   const shelf = yield getContext('shelf')
   yield call(lasting ? shelf.writeLasting : shelf.writeCache, name, value)
 }

@@ -1,4 +1,4 @@
-import { createTurns } from '@core/device/turns'
+import pLimit from 'p-limit'
 
 import { readValue, toEntries, wholeKey } from './entries'
 
@@ -19,7 +19,7 @@ function describe (key) {
  */
 export function createShelf (storage) {
   let currentUserId = null
-  const inTurn = createTurns()
+  const inTurn = pLimit(1)
 
   function enqueue (operation) {
     const userId = currentUserId

@@ -10,6 +10,7 @@ import { selectIsOffline } from '@core/backend'
 import { selectHasList, selectSheetFilter, selectThreads } from '@core/comments'
 import { selectPlayback } from '@core/playback'
 import { selectSong } from '@core/projects'
+import { counted } from '@rules/words'
 import { colors, sizes, textScale } from '@styles'
 import { CommentList } from './comment-list'
 import { Composer } from './composer'
@@ -29,7 +30,7 @@ function useSubtitle (songId) {
   const title = useSelector(state => selectSong(state, songId)?.title)
   const count = useSelector(state => selectHasList(state, songId) ? selectThreads(state, songId).length : null)
   const isOffline = useSelector(selectIsOffline)
-  const threads = count !== null && `${count} ${count === 1 ? 'thread' : 'threads'}`
+  const threads = count !== null && counted(count, 'thread')
   return [isOffline && 'Offline', title, threads].filter(Boolean).join(' · ')
 }
 

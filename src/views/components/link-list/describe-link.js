@@ -1,5 +1,6 @@
 import { linkState } from '@rules/link'
 import { formatAgo, formatDate } from '@rules/time'
+import { counted } from '@rules/words'
 
 const PERMISSIONS = { canComment: 'Comment', canApprove: 'Approve', canDownload: 'Download' }
 
@@ -20,5 +21,5 @@ export function describeExpiry ({ expiresAt }) {
 
 export function describeViews ({ viewCount, lastViewedAt }) {
   if (viewCount === 0) return 'No views yet'
-  return `${viewCount} ${viewCount === 1 ? 'view' : 'views'}, last ${formatAgo(lastViewedAt)}`
+  return `${counted(viewCount, 'view')}, last ${formatAgo(lastViewedAt)}`
 }

@@ -70,7 +70,7 @@ export function PlayerBar () {
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {song?.versions.length > 0 && <NowPlaying song={song} />}
+      {song && <NowPlaying song={song} />}
     </View>
   )
 }

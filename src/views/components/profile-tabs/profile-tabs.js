@@ -1,8 +1,7 @@
 import { Tabs } from '@components/tabs'
-
-const NAMES = { standard: 'Standard', high: 'High' }
+import { PROFILE_NAMES } from '@rules/words'
 
 export function ProfileTabs ({ testIDPrefix, ...props }) {
-  const options = Object.entries(NAMES).map(([value, label]) => ({ value, label, testID: testIDPrefix + value }))
+  const options = Object.entries(PROFILE_NAMES).map(([value, label]) => ({ value, label, testID: testIDPrefix + value }))
   return <Tabs role='radio' options={options} {...props} />
 }

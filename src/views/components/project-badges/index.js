@@ -1,1 +1,1 @@
-export { describeApprovals, NewBadge, TYPE_NAMES } from './project-badges'
+export { describeApprovals, NewBadge } from './project-badges'

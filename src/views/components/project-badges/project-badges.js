@@ -1,7 +1,5 @@
 import { Badge } from '@components/badge'
 
-export const TYPE_NAMES = { album: 'Album', single: 'Single' }
-
 export const describeApprovals = project => `${project.approvedCount}/${project.songCount} approved`
 
 export function NewBadge ({ count }) {

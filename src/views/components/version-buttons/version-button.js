@@ -7,10 +7,10 @@ import { Text } from '@components/text'
 import { Touchable } from '@components/touchable'
 import { Verdict, VERDICTS } from '@components/verdict'
 import { playbackActions, selectPlayback } from '@core/playback'
-import { colors, sizes, space } from '@styles'
+import { colors, sizes, space, textScale } from '@styles'
 
 // The buttons keep their size and place at every text size, so their lettering grows only so far.
-const lettering = { maxFontSizeMultiplier: 1.25, numberOfLines: 1 }
+const lettering = { maxFontSizeMultiplier: textScale.control, numberOfLines: 1 }
 
 const SPOKEN_STATES = { loading: 'loading', preparing: 'preparing', failed: 'failed to load, retry' }
 

@@ -6,7 +6,7 @@ import { VersionStrip } from './version-strip'
 /** A button for each version of the song in the player. `compact` keeps them to one line, without verdicts. */
 export function VersionButtons ({ compact = false, testIDPrefix = '' }) {
   const versions = useSelector(state => selectCurrentSong(state)?.versions)
-  if (!versions?.length) return null
+  if (!versions) return null
 
   const Layout = compact ? VersionStrip : VersionGrid
   return <Layout versions={versions} testIDPrefix={testIDPrefix} />

@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 import { Notice } from '@components/notice'
-import { TYPE_NAMES } from '@components/project-badges'
 import { TextLimit } from '@components/text'
 import { VersionButtons } from '@components/version-buttons'
 import { selectCurrentSong, selectPlayback } from '@core/playback'
 import { selectProject } from '@core/projects'
 import { Page } from '@layouts/page'
+import { TYPE_NAMES } from '@rules/words'
 import { space, textScale } from '@styles'
 import { Notes } from './notes'
 import { ThumbBar } from './thumb-bar'
@@ -35,7 +35,6 @@ function NoSong () {
  */
 function Controls ({ song, isAlbum }) {
   const insets = useSafeAreaInsets()
-  if (song.versions.length === 0) return <Notice icon={mdiMusicNote} text='This song has no versions yet.' />
 
   return (
     <>

@@ -154,7 +154,6 @@ test.each([
   ['Back to A · 0:30', { playback: { backTo: { label: 'A', positionMs: 30_000 } } }],
   ['No room.', { playback: { profileNotice: 'No room.' } }],
   ['No sound.', { playback: { error: 'No sound.' } }],
-  ['This song has no versions yet.', { versions: [] }],
   ['Nothing is playing. Go back and choose a song.', { song: null, playback: { songId: null } }]
 ])('the Player says "%s"', (text, state) => {
   showPlayer(state)

@@ -3,10 +3,11 @@ import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { Badge } from '@components/badge'
-import { describeApprovals, NewBadge, TYPE_NAMES } from '@components/project-badges'
+import { describeApprovals, NewBadge } from '@components/project-badges'
 import { Row } from '@components/row'
 import { Text } from '@components/text'
 import { selectPlayback } from '@core/playback'
+import { TYPE_NAMES } from '@rules/words'
 
 export const ProjectRow = memo(function ProjectRow ({ project }) {
   const navigate = useNavigate()
