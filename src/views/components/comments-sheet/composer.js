@@ -14,6 +14,8 @@ import { useBottomInset } from './use-bottom-inset'
 
 const TALLEST_INPUT = 120
 const COUNTED_FROM = 0.9 * MAX_COMMENT_LENGTH
+// One word, since a second line would take room from the comments at large text sizes.
+const PLACEHOLDERS = { comment: 'Comment…', reply: 'Reply…' }
 
 /** Choosing Reply or Edit brings up the keyboard. Opening the sheet does not, since most visits are to read. */
 function useFocusOn (purpose) {
@@ -72,7 +74,7 @@ export function Composer ({ songId }) {
           multiline
           hideLabel
           label={`Write a ${noun}`}
-          placeholder={`Your ${noun}`}
+          placeholder={PLACEHOLDERS[noun]}
           testID='comment-input'
           value={text}
           onChangeText={change}

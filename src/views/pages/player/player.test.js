@@ -150,7 +150,7 @@ test.each([
   ['Loading B at 2:14…', { playback: { pendingStamp: { label: 'B', timestampMs: 134_000 }, isBuffering: true } }],
   ['Buffering…', { playback: { isBuffering: true } }],
   ['Preparing…', { isPreparing: true }],
-  ['Slow connection. Pause to load every version.', { playback: { isRationed: true } }],
+  ['Slow network. Pause to load all.', { playback: { isRationed: true } }],
   ['Back to A · 0:30', { playback: { backTo: { label: 'A', positionMs: 30_000 } } }],
   ['No room.', { playback: { profileNotice: 'No room.' } }],
   ['No sound.', { playback: { error: 'No sound.' } }],

@@ -5,7 +5,7 @@ import { Text } from '@components/text'
 import { selectPlayback } from '@core/playback'
 import { formatPosition } from '@rules/time'
 
-const selectRationing = state => selectPlayback(state).isRationed ? 'Slow connection. Pause to load every version.' : null
+const selectRationing = state => selectPlayback(state).isRationed ? 'Slow network. Pause to load all.' : null
 
 /** What the player is waiting for, in the place of the song's length. */
 export function Status ({ durationMs }) {
