@@ -31,12 +31,12 @@ export function versionInScope (store, link, versionId) {
 
 const momentOf = comment => comment.timestampMs ?? Number.MAX_SAFE_INTEGER
 
-/** Threads in song order, with general comments last. */
-function threadsOf (songComments) {
+/** Threads in song order, with general comments last, and each followed by its replies. */
+function inReadingOrder (songComments) {
   const repliesTo = groupBy(songComments, 'parentId')
   return repliesTo(null)
-    .map(comment => ({ ...comment, replies: repliesTo(comment.id) }))
     .sort((first, second) => momentOf(first) - momentOf(second))
+    .flatMap(comment => [comment, ...repliesTo(comment.id)])
 }
 
 /** The project's title and the songs in scope. Only a link that may comment shows the conversation. */
@@ -51,6 +51,6 @@ export function readScope (store, link) {
   return {
     title: db.select().from(projects).where(eq(projects.id, link.projectId)).get().title,
     songs: db.select().from(songs).where(inScope(link)).orderBy(songs.position).all()
-      .map(song => ({ ...song, versions: versionsOf(song.id), threads: threadsOf(commentsOf(song.id)) }))
+      .map(song => ({ ...song, versions: versionsOf(song.id), comments: inReadingOrder(commentsOf(song.id)) }))
   }
 }
