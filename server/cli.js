@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { createRequire } from 'node:module'
 import { Command } from 'commander'
+import { sayError } from './admin/output.js'
 
 const { version } = createRequire(import.meta.url)('../package.json')
 
@@ -81,6 +82,6 @@ program.command('storage').description('set storage limits')
 try {
   await program.parseAsync()
 } catch (error) {
-  console.error(`error: ${error.message}`)
+  sayError(error)
   process.exitCode = 1
 }

@@ -47,6 +47,12 @@ test('a folder named relative to where npm was called is imported while the back
   assert.ok((await request(owner, 'GET', '/projects')).body.some(project => project.title === 'Hot Mix'))
 })
 
+test("a refused file's name cannot steer the terminal", async () => {
+  const folder = await makeFolder('Odd names')
+  await writeFile(path.join(folder, 'mix\u001b[2J.wav'), '')
+  await fail(['import', folder, '--owner', owner.email], /because:\n {2}"mix \[2J.wav" is empty/)
+})
+
 test('verdicts, members and deletions use the listed ids, and reach connected apps', async () => {
   const project = backend.addProject(owner, { title: 'Album' })
   const [{ id: songId, versions: [a, b] }] = project.songs

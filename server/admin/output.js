@@ -3,6 +3,8 @@ const plain = text => String(text).replace(/\p{Cc}+/gu, ' ')
 
 export const say = line => console.log(plain(line))
 
+export const sayError = ({ message }) => console.error(`error: ${message.split('\n').map(plain).join('\n')}`)
+
 /** Prints objects as aligned columns under their keys, or else the text for an empty list. */
 export function printTable (rows, whenEmpty) {
   if (rows.length === 0) return say(whenEmpty)
