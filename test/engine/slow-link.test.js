@@ -49,6 +49,16 @@ onBothEngines('a link too slow for every version', engine => {
     assertHeard(await rig.finish(), 'A')
   })
 
+  it('starts after a scrub only with enough to last until the next segment comes', async () => {
+    const rig = await playOver(engine, { carries: 1.5 })
+    for (const seconds of [101.4, 201, 250.6]) {
+      rig.clock.seek(moment(seconds))
+      await rig.wait(7)
+    }
+
+    assertHeard(await rig.finish(), 'AAA')
+  })
+
   it('loads every version during a pause, and then keeps the last two heard ready to flip between', async () => {
     const rig = await playOver(engine, { carries: 2.8 })
     await rig.wait(8)

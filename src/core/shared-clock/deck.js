@@ -1,5 +1,6 @@
 import { createCrossfader } from './crossfader.js'
-import { START } from './horizons.js'
+import { toFrames } from './frames.js'
+import { RESERVE, START } from './horizons.js'
 import { createRun } from './run.js'
 import { segmentsBetween } from './segments.js'
 import { audibleLane, stretchesFrom } from './timeline.js'
@@ -8,7 +9,7 @@ import { audibleLane, stretchesFrom } from './timeline.js'
 const START_TRIES = 3
 
 /** Keeps the output running while there is sound, and hands over from one run to the next with a crossfade. */
-export function createDeck ({ output, store, onPulse, onError }) {
+export function createDeck ({ output, store, meter, onPulse, onError }) {
   const crossfader = createCrossfader(output)
   let run = null
   let fading = []
@@ -53,13 +54,16 @@ export function createDeck ({ output, store, onPulse, onError }) {
   }
 
   /** Whether enough of the chosen version is decoded to start at a cue. */
-  function isLoaded ({ spans, place, choice }) {
-    return stretchesFrom(spans, place, START).every(({ span, from, to }) => {
+  function isLoaded ({ spans, place, choice }, length = START) {
+    return stretchesFrom(spans, place, length).every(({ span, from, to }) => {
       const lane = audibleLane(span, choice)
       if (!lane || from >= lane.frames) return true
       return lane.rendition && segmentsBetween(lane, from, to).every(store.bufferOf)
     })
   }
+
+  /** Whether that would also last until the next segment has come. On a slow link, a start with less only stutters. */
+  const wouldLast = cue => isLoaded(cue, Math.min(START + toFrames(meter.lastDownloadMs()), RESERVE))
 
   function replaceRun (next) {
     if (run) fading.push(run)
@@ -102,6 +106,7 @@ export function createDeck ({ output, store, onPulse, onError }) {
     powerOn,
     powerOffIfSilent,
     isLoaded,
+    wouldLast,
     start,
     stop,
     close,

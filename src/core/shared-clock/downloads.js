@@ -1,4 +1,3 @@
-import { createLinkMeter } from './link-meter.js'
 import { isOfVersion } from './segments.js'
 import { AHEAD, NEAR, URGENT, VITAL } from './wishlist.js'
 
@@ -16,8 +15,7 @@ const LONGEST_REST_MS = 4000
  *   marked `isTransient` is tried again by itself; any other goes to `onRefusal`.
  * @param {function} options.onChange Called when the link has room, to ask what is missing now.
  */
-export function createDownloads ({ fetchSegment, readTimeMs, onBytes, onRefusal, onChange }) {
-  const meter = createLinkMeter(readTimeMs)
+export function createDownloads ({ fetchSegment, meter, onBytes, onRefusal, onChange }) {
   const underWay = new Map()
   // Versions of which the HTTP cache may hold a bad copy.
   const suspects = new Set()
@@ -89,5 +87,5 @@ export function createDownloads ({ fetchSegment, readTimeMs, onBytes, onRefusal,
     endRest()
   }
 
-  return { want, distrust, endRest, bytesPerSecond: meter.bytesPerSecond }
+  return { want, distrust, endRest }
 }

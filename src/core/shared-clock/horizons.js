@@ -5,7 +5,7 @@ import { toFrames } from './frames.js'
 /** The clock stops, with a fade, when less than this of the audible version is scheduled. It must outlast two pulses. */
 export const STALL = toFrames(250)
 
-/** The clock starts once this much of the audible version is decoded. */
+/** The least of the audible version that must be decoded for the clock to start. */
 export const START = toFrames(500)
 
 /** What is missing of this much of the audible version has the link to itself. It leaves a whole segment's time to fetch it. */

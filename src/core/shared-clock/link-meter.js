@@ -4,15 +4,15 @@ const MEMORY = 0.85
 /** Measures the link's speed from downloads that overlap: each is charged its share of the time, round trip included. */
 export function createLinkMeter (readTimeMs) {
   let underWay = 0
-  let lastMs = 0
+  let countedAtMs = 0
   /** What a download would have been charged had it always been under way. */
   let chargedMs = 0
-  let recent = { bytes: 0, ms: 0 }
+  let recent = { bytes: 0, ms: 0, lastMs: 0 }
 
   function count (change) {
     const timeMs = readTimeMs()
-    if (underWay > 0) chargedMs += (timeMs - lastMs) / underWay
-    lastMs = timeMs
+    if (underWay > 0) chargedMs += (timeMs - countedAtMs) / underWay
+    countedAtMs = timeMs
     underWay += change
     return chargedMs
   }
@@ -22,9 +22,13 @@ export function createLinkMeter (readTimeMs) {
     const fromMs = count(1)
     return bytes => {
       const ms = count(-1) - fromMs
-      if (bytes) recent = { bytes: recent.bytes * MEMORY + bytes, ms: recent.ms * MEMORY + ms }
+      if (bytes) recent = { bytes: recent.bytes * MEMORY + bytes, ms: recent.ms * MEMORY + ms, lastMs: ms }
     }
   }
 
-  return { begin, bytesPerSecond: () => recent.ms > 0 ? 1000 * recent.bytes / recent.ms : Infinity }
+  return {
+    begin,
+    bytesPerSecond: () => recent.ms > 0 ? 1000 * recent.bytes / recent.ms : Infinity,
+    lastDownloadMs: () => recent.lastMs
+  }
 }

@@ -13,12 +13,12 @@ const DECODES = { [URGENT]: Infinity, [VITAL]: Infinity, [NEAR]: 2, [AHEAD]: 1 }
  * @param {function} options.fetchSegment See downloads.js. A segment that it refuses stays failed until `retry`.
  * @param {function} options.onChange Called when a segment has arrived or failed, to ask for a new wishlist.
  */
-export function createSegmentStore ({ context, fetchSegment, readTimeMs, onChange }) {
+export function createSegmentStore ({ context, fetchSegment, meter, onChange }) {
   const fetched = new Map()
   const decodes = new Set()
   const decoded = new Map()
   const failures = new Set()
-  const downloads = createDownloads({ fetchSegment, readTimeMs, onChange, onBytes: ({ key }, bytes) => fetched.set(key, bytes), onRefusal: fail })
+  const downloads = createDownloads({ fetchSegment, meter, onChange, onBytes: ({ key }, bytes) => fetched.set(key, bytes), onRefusal: fail })
 
   function fail ({ key }) {
     fetched.delete(key)
@@ -85,7 +85,6 @@ export function createSegmentStore ({ context, fetchSegment, readTimeMs, onChang
     retry,
     close,
     endRest: downloads.endRest,
-    bytesPerSecond: downloads.bytesPerSecond,
     bufferOf: segment => decoded.get(segment.key),
     hasFailed: versionId => [...failures].some(key => isOfVersion(key, versionId)),
     heldBytes: () => [...decoded.values()].reduce((sum, buffer) => sum + decodedBytes(buffer.length), 0)

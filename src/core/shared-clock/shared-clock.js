@@ -1,5 +1,6 @@
 import { createDeck } from './deck.js'
 import { PLAYBACK_RATE, toMs } from './frames.js'
+import { createLinkMeter } from './link-meter.js'
 import { segmentsAt } from './moments.js'
 import { rationLanes } from './rationing.js'
 import { createSegmentStore } from './segment-store.js'
@@ -34,8 +35,9 @@ export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus,
   const { context } = output
   if (context.sampleRate !== PLAYBACK_RATE) throw new Error(`The audio context runs at ${context.sampleRate} Hz, not ${PLAYBACK_RATE}`)
 
-  const store = createSegmentStore({ context, fetchSegment, readTimeMs, onChange: refill })
-  const deck = createDeck({ output, store, onPulse: refill, onError: giveUp })
+  const meter = createLinkMeter(readTimeMs)
+  const store = createSegmentStore({ context, fetchSegment, meter, onChange: refill })
+  const deck = createDeck({ output, store, meter, onPulse: refill, onError: giveUp })
   const transport = createTransport({ context, deck })
   const heard = new Set()
   let expected = { shown: [], listed: [] }
@@ -52,7 +54,7 @@ export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus,
 
   /** While paused there is time to load every version. */
   function ration (span) {
-    const bytesPerSecond = transport.isPlaying() ? store.bytesPerSecond() : Infinity
+    const bytesPerSecond = transport.isPlaying() ? meter.bytesPerSecond() : Infinity
     return rationLanes(span, { choice: transport.playhead().choice, heard, bytesPerSecond })
   }
 

@@ -132,7 +132,7 @@ export function createTransport ({ context, deck }) {
     if (!deck.run) {
       takeNextChoice()
       if (move) arrive(move)
-      if (isPlaying) startAt(playhead())
+      if (isPlaying && deck.wouldLast(playhead())) startAt(playhead())
     } else if (isStale() && !move) {
       startAt(freshCue(), deck.run.placeAt)
     }
