@@ -6,22 +6,22 @@ import { createLink } from '../server/links/queries.js'
 import { requestRendition } from '../server/renditions/queries.js'
 import { startBackend } from '../test/support/backend.js'
 
-async function fill ({ store, addUser, addProject, request }) {
+async function fill ({ data, addUser, addProject, request }) {
   const owner = await addUser({ email: 'owner@example.com' })
   const artist = await addUser({ email: 'artist@example.com', name: 'Artist' })
   const { id: projectId, songs: [song] } = addProject(owner, { title: 'Album', songCount: 2, members: [artist] })
-  const post = (clientId, fields) => createComment(store, { clientId, songId: song.id, body: 'A note', ...fields })
+  const post = (clientId, fields) => createComment(data, { clientId, songId: song.id, body: 'A note', ...fields })
 
   const { id, createdAt } = post('stamped', { authorId: artist.id, versionId: song.versions[1].id, timestampMs: 134_000 })
-  editComment(store, { id, userId: artist.id, body: "The vocal's too low 🎧" })
-  setReaction(store, { id, userId: owner.id, emoji: '👍', on: true })
+  editComment(data, { id, userId: artist.id, body: "The vocal's too low 🎧" })
+  setReaction(data, { id, userId: owner.id, emoji: '👍', on: true })
   post('reply', { guestName: 'Label', parentId: id })
-  deleteComment(store, post('removed', { authorId: owner.id }).id)
-  advanceReadMarker(store, { userId: owner.id, songId: song.id, lastSeenAt: createdAt })
+  deleteComment(data, post('removed', { authorId: owner.id }).id)
+  advanceReadMarker(data, { userId: owner.id, songId: song.id, lastSeenAt: createdAt })
 
-  const { token } = await createLink(store, projectId, { label: 'For the label', canComment: true })
+  const { token } = await createLink(data, projectId, { label: 'For the label', canComment: true })
   await request(null, 'GET', `/l/${token}`)
-  requestRendition(store, song.versions[1], 'standard')
+  requestRendition(data, song.versions[1], 'standard')
 }
 
 function dump (client) {
@@ -38,7 +38,7 @@ const { version } = JSON.parse(readFileSync(new URL('../package.json', import.me
 const backend = await startBackend({ inMemory: true })
 try {
   await fill(backend)
-  const sql = `PRAGMA foreign_keys = OFF;\n${dump(backend.store.db.$client)}\n`
+  const sql = `PRAGMA foreign_keys = OFF;\n${dump(backend.data.db.$client)}\n`
   writeFileSync(new URL(`../test/server/fixtures/database-${version}.sql`, import.meta.url), sql)
 } finally {
   await backend.stop()

@@ -53,7 +53,7 @@ async function appRoutes (app) {
 }
 
 /** The whole backend, not yet listening. Its plugins load on `ready`, `listen` or `await`. */
-export function buildApp ({ store, settings }) {
+export function buildApp ({ data, settings }) {
   const app = Fastify({
     logger: loggerOptions(settings),
     trustProxy: settings.trustProxy,
@@ -61,9 +61,9 @@ export function buildApp ({ store, settings }) {
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: answerError
   })
-  app.decorate('store', store)
+  app.decorate('data', data)
   app.decorate('settings', settings)
-  app.decorate('signingKey', loadSigningKey(store))
+  app.decorate('signingKey', loadSigningKey(data))
   app.setValidatorCompiler(validatorCompiler)
   app.setSerializerCompiler(serializerCompiler)
   app.setErrorHandler(answerError)

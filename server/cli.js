@@ -8,10 +8,10 @@ const { version } = createRequire(import.meta.url)('../package.json')
 // npm runs scripts in the package's folder, but paths were typed for the folder that it was called from.
 if (process.env.INIT_CWD && process.env.npm_lifecycle_event === 'admin') process.chdir(process.env.INIT_CWD)
 
-/** An action that loads its module and opens the store only when it is run. */
+/** An action that loads its module and opens the data only when it is run. */
 const admin = (moduleName, functionName) => async (...args) => {
-  const [{ withStore }, commands] = await Promise.all([import('./admin/with-store.js'), import(`./admin/${moduleName}.js`)])
-  await withStore(store => commands[functionName](store, ...args))
+  const [{ withData }, commands] = await Promise.all([import('./admin/with-data.js'), import(`./admin/${moduleName}.js`)])
+  await withData(data => commands[functionName](data, ...args))
 }
 
 const PASSWORD_HELP = '\nThe password comes from a prompt, or from the first line of standard input when that is not a terminal.'

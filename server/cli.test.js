@@ -13,7 +13,7 @@ const { request } = backend
 const owner = await backend.addUser()
 
 function admin (args, { env, input = '' } = {}) {
-  const options = { env: { DATA_DIR: backend.store.dataDir, ...env }, input, reject: false }
+  const options = { env: { DATA_DIR: backend.data.dataDir, ...env }, input, reject: false }
   return execa(process.execPath, [path.join(import.meta.dirname, 'cli.js'), ...args], options)
 }
 

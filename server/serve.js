@@ -1,14 +1,14 @@
 import { beginDemo, finishDemo, needsDemo } from './accounts/demo-account.js'
 import { buildApp } from './app.js'
-import { closeStore, openStore } from './database/index.js'
+import { closeData, openData } from './database/index.js'
 import { lockForServing } from './database/serving-lock.js'
 import { seedDemo } from './demo/index.js'
 import { checkAddress, listenUntilStopped } from './http/listen.js'
 
-async function makeDemo (store) {
+async function makeDemo (data) {
   console.log('The data folder is empty. Making the demo projects, which happens only once…')
-  const account = await beginDemo(store)
-  await seedDemo(store, { ownerId: account.id })
+  const account = await beginDemo(data)
+  await seedDemo(data, { ownerId: account.id })
   return account
 }
 
@@ -21,14 +21,14 @@ function greeting ({ url, dataDir, demo }) {
 /** Runs the backend and the preview until the process is told to stop. */
 export async function serve (settings) {
   await checkAddress(settings)
-  const store = openStore(settings)
-  const unlock = lockForServing(store)
-  const demo = needsDemo(store) ? await makeDemo(store) : null
+  const data = openData(settings)
+  const unlock = lockForServing(data)
+  const demo = needsDemo(data) ? await makeDemo(data) : null
 
-  const url = await listenUntilStopped(buildApp({ store, settings }), () => {
-    closeStore(store)
+  const url = await listenUntilStopped(buildApp({ data, settings }), () => {
+    closeData(data)
     unlock()
   })
-  console.log(greeting({ url, dataDir: store.dataDir, demo }))
-  if (demo) finishDemo(store)
+  console.log(greeting({ url, dataDir: data.dataDir, demo }))
+  if (demo) finishDemo(data)
 }

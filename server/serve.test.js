@@ -7,7 +7,7 @@ import { makeTempFolder, removeFolder, startBackend } from '../test/support/back
 import { spawnServer } from '../test/support/serve-process.js'
 import { joinProject } from '../test/support/socket.js'
 import { projects } from './catalog/tables.js'
-import { closeStore, openStore } from './database/index.js'
+import { closeData, openData } from './database/index.js'
 
 /** A new data folder, and a way to serve it; all is stopped and removed after the test. */
 async function setUp (t) {
@@ -35,9 +35,9 @@ async function setUpWithProject (t) {
 }
 
 async function untilAProjectExists (dataDir) {
-  const store = openStore({ dataDir })
-  while (!store.db.select().from(projects).get()) await sleep(20)
-  closeStore(store)
+  const data = openData({ dataDir })
+  while (!data.db.select().from(projects).get()) await sleep(20)
+  closeData(data)
 }
 
 test('an empty data folder gets the demo and its password once, even if the first run is killed', { timeout: 300_000 }, async t => {

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { z } from 'zod'
 import { buildApp } from '../../server/app.js'
-import { closeStore, openStore } from '../../server/database/index.js'
+import { closeData, openData } from '../../server/database/index.js'
 import { readSettings } from '../../server/settings.js'
 import { INTRODUCTION, SOCKET } from './prose.js'
 import { SchemaText } from './schema-text.js'
@@ -25,15 +25,15 @@ const topicOf = route => TOPICS.find(([, pattern]) => pattern.test(route.url))[0
 
 async function collectRoutes () {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'mix-review-docs-'))
-  const store = openStore({ dataDir, inMemory: true })
-  const app = buildApp({ store, settings: readSettings({ DATA_DIR: dataDir }) })
+  const data = openData({ dataDir, inMemory: true })
+  const app = buildApp({ data, settings: readSettings({ DATA_DIR: dataDir }) })
   const routes = []
   app.addHook('onRoute', route => routes.push(route))
   try {
     await app.ready()
   } finally {
     await app.close()
-    closeStore(store)
+    closeData(data)
     await rm(dataDir, { recursive: true })
   }
   return routes.filter(route => route.method !== 'HEAD' && !route.schema?.hide)

@@ -28,7 +28,7 @@ function createAccessTokens (app) {
     /** @returns {{ userId: string, signInId: string, expiresAtMs: number } | null} */
     verify (token) {
       const claims = readClaims(token)
-      if (claims?.aud !== AUDIENCE || !isSignedIn(app.store, claims.sid)) return null
+      if (claims?.aud !== AUDIENCE || !isSignedIn(app.data, claims.sid)) return null
       return { userId: claims.sub, signInId: claims.sid, expiresAtMs: claims.exp * MS_PER_SECOND }
     }
   }
@@ -39,7 +39,7 @@ export function tokensFor (app, grant) {
   return {
     accessToken: app.accessTokens.issue(grant),
     refreshToken: grant.refreshToken,
-    user: findUser(app.store, grant.userId)
+    user: findUser(app.data, grant.userId)
   }
 }
 

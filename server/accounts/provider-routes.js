@@ -32,7 +32,7 @@ function sendBack (reply, returnTo, name, value) {
 }
 
 export async function providerRoutes (app) {
-  const { store, settings } = app
+  const { data, settings } = app
   const name = settings.provider?.name ?? null
   const provider = settings.provider && createProvider(settings.provider)
 
@@ -46,9 +46,9 @@ export async function providerRoutes (app) {
 
     const email = await provider.finish(new URL(request.url, publicOrigin(request)), login.checks)
     if (!email) throw new Refusal(403, `${name} has not verified your email.`)
-    const user = findUserByEmail(store, email)
+    const user = findUserByEmail(data, email)
     if (!user) throw new Refusal(403, `No account has the email that you use with ${name}.`)
-    return issueCode(store, { userId: user.id, challenge: login.challenge })
+    return issueCode(data, { userId: user.id, challenge: login.challenge })
   }
 
   app.get('/auth/provider', {
@@ -101,8 +101,8 @@ export async function providerRoutes (app) {
       response: { 200: tokensSchema }
     }
   }, async request => {
-    const userId = redeemCode(store, request.body)
+    const userId = redeemCode(data, request.body)
     if (!userId) throw new Refusal(401, UNFINISHED, { code: 'wrong_credentials' })
-    return tokensFor(app, beginSignIn(store, userId))
+    return tokensFor(app, beginSignIn(data, userId))
   })
 }

@@ -72,7 +72,7 @@ test('an email that the provider has not verified does not sign in', async () =>
 test('a provider login makes no account', async () => {
   identity.account.email = 'stranger@example.com'
   assert.equal((await logIn()).error, 'No account has the email that you use with Studio ID.')
-  assert.equal(findUserByEmail(backend.store, 'stranger@example.com'), null)
+  assert.equal(findUserByEmail(backend.data, 'stranger@example.com'), null)
 })
 
 test('a login that is cancelled, has another state or comes from another browser returns with a message', async () => {

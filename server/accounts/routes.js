@@ -21,16 +21,16 @@ const config = { public: true, rateLimit: RATES.signIns }
 const refreshBody = z.object({ refreshToken: secret })
 
 export async function accountRoutes (app) {
-  const { store } = app
+  const { data } = app
   const guess = limitGuesses(app, Object.values(WRONG_PASSWORDS))
 
   app.post('/auth/login', {
     config,
     schema: { summary: 'Sign in with a password', body: credentials, response: { 200: tokensSchema } }
   }, async (request, reply) => {
-    const user = await guess(request, reply, () => checkCredentials(store, request.body))
+    const user = await guess(request, reply, () => checkCredentials(data, request.body))
     if (!user) throw new Refusal(401, 'Wrong email or password.', { code: 'wrong_credentials' })
-    return tokensFor(app, beginSignIn(store, user.id))
+    return tokensFor(app, beginSignIn(data, user.id))
   })
 
   app.post('/auth/refresh', {
@@ -42,7 +42,7 @@ export async function accountRoutes (app) {
       response: { 200: tokensSchema }
     }
   }, async request => {
-    const grant = renewSignIn(store, request.body.refreshToken)
+    const grant = renewSignIn(data, request.body.refreshToken)
     if (!grant) throw signInEnded()
     return tokensFor(app, grant)
   })
@@ -56,11 +56,11 @@ export async function accountRoutes (app) {
       response: noContent
     }
   }, async (request, reply) => {
-    endSignIn(store, request.body.refreshToken)
+    endSignIn(data, request.body.refreshToken)
     return reply.code(204).send()
   })
 
   app.get('/me', {
     schema: { summary: 'The signed-in user', response: { 200: userSchema } }
-  }, async request => findUser(store, request.userId))
+  }, async request => findUser(data, request.userId))
 }

@@ -11,7 +11,7 @@ const DAY_MS = 24 * 60 * 60 * 1000
 
 const backend = await startBackend()
 after(() => backend.stop())
-const { request, store } = backend
+const { request, data } = backend
 
 const login = ({ email, password }) => request(null, 'POST', '/auth/login', { email, password })
 const refresh = ({ refreshToken }) => request(null, 'POST', '/auth/refresh', { refreshToken })
@@ -56,17 +56,17 @@ test('missing credentials are named field by field', async () => {
 
 test('a second user with the same email, or with a short password, is refused', async () => {
   const user = await backend.addUser()
-  await assert.rejects(addUser(store, { ...user, email: user.email.toUpperCase() }), /already exists/)
-  await assert.rejects(addUser(store, { ...user, email: 'new@example.com', password: 'short' }), /at least 8 characters/)
+  await assert.rejects(addUser(data, { ...user, email: user.email.toUpperCase() }), /already exists/)
+  await assert.rejects(addUser(data, { ...user, email: 'new@example.com', password: 'short' }), /at least 8 characters/)
 })
 
 test('passwords and refresh tokens are stored only as hashes, in files that others cannot read', async () => {
   const user = await backend.addUser()
-  assert.match(findUser(store, user.id).passwordHash, /^\$argon2id\$/)
-  assert.ok(!JSON.stringify(store.db.select().from(refreshTokens).all()).includes(user.refreshToken))
+  assert.match(findUser(data, user.id).passwordHash, /^\$argon2id\$/)
+  assert.ok(!JSON.stringify(data.db.select().from(refreshTokens).all()).includes(user.refreshToken))
 
   for (const file of ['signing.key', 'mix-review.sqlite', 'mix-review.sqlite-wal']) {
-    assert.equal(statSync(path.join(store.dataDir, file)).mode & 0o777, 0o600, file)
+    assert.equal(statSync(path.join(data.dataDir, file)).mode & 0o777, 0o600, file)
   }
 })
 
@@ -74,7 +74,7 @@ test('each data folder has its own signing key', async t => {
   const other = await startBackend()
   t.after(() => other.stop())
   const keyOf = ({ dataDir }) => readFileSync(path.join(dataDir, 'signing.key'), 'utf8')
-  assert.notEqual(keyOf(other.store), keyOf(store))
+  assert.notEqual(keyOf(other.data), keyOf(data))
 })
 
 test('an access token that was altered, unsigned or made for another purpose is refused', async () => {
@@ -144,7 +144,7 @@ test('signing out ends the tokens of that device at once, and may be repeated', 
 
 test('resetting a password signs the user out everywhere', async () => {
   const user = await backend.addUser()
-  await resetPassword(store, { email: user.email, password: 'a new password' })
+  await resetPassword(data, { email: user.email, password: 'a new password' })
 
   assert.equal(await statusOfMe(user), 401)
   assert.equal((await refresh(user)).status, 401)

@@ -10,15 +10,15 @@ export const REFRESH_TOKEN_DAYS = 90
 
 /** @typedef {{ signInId: string, userId: string, refreshToken: string }} Grant */
 
-function grant (store, signIn, parentHash) {
+function grant (data, signIn, parentHash) {
   const refreshToken = randomSecret()
   const expiresAt = dayjs().add(REFRESH_TOKEN_DAYS, 'day').toISOString()
-  store.db.insert(refreshTokens).values({ hash: hashSecret(refreshToken), signInId: signIn.id, parentHash, expiresAt }).run()
+  data.db.insert(refreshTokens).values({ hash: hashSecret(refreshToken), signInId: signIn.id, parentHash, expiresAt }).run()
   return { signInId: signIn.id, userId: signIn.userId, refreshToken }
 }
 
-function findToken (store, refreshToken) {
-  return store.db.select({ token: refreshTokens, signIn: signIns })
+function findToken (data, refreshToken) {
+  return data.db.select({ token: refreshTokens, signIn: signIns })
     .from(refreshTokens)
     .innerJoin(signIns, eq(signIns.id, refreshTokens.signInId))
     .where(and(eq(refreshTokens.hash, hashSecret(refreshToken)), gt(refreshTokens.expiresAt, now())))
@@ -30,16 +30,16 @@ function forgetExpired ({ db }) {
   db.delete(signIns).where(notInArray(signIns.id, db.select({ id: refreshTokens.signInId }).from(refreshTokens))).run()
 }
 
-function end (store, signIn) {
-  store.db.delete(signIns).where(eq(signIns.id, signIn.id)).run()
-  publishAccessChange(store, signIn.userId)
+function end (data, signIn) {
+  data.db.delete(signIns).where(eq(signIns.id, signIn.id)).run()
+  publishAccessChange(data, signIn.userId)
 }
 
 /** @returns {Grant} */
-export function beginSignIn (store, userId) {
-  return transact(store, () => {
-    forgetExpired(store)
-    return grant(store, store.db.insert(signIns).values({ userId }).returning().get(), null)
+export function beginSignIn (data, userId) {
+  return transact(data, () => {
+    forgetExpired(data)
+    return grant(data, data.db.insert(signIns).values({ userId }).returning().get(), null)
   })
 }
 
@@ -49,38 +49,38 @@ export function beginSignIn (store, userId) {
  *
  * @returns {Grant | null}
  */
-export function renewSignIn (store, refreshToken) {
-  return transact(store, () => {
-    const found = findToken(store, refreshToken)
+export function renewSignIn (data, refreshToken) {
+  return transact(data, () => {
+    const found = findToken(data, refreshToken)
     if (!found) return null
 
     const { token, signIn } = found
     const isRetry = token.hash === signIn.lastUsedHash
     const isNext = token.parentHash === signIn.lastUsedHash
     if (!isRetry && !isNext) {
-      end(store, signIn)
+      end(data, signIn)
       return null
     }
-    store.db.update(signIns).set({ lastUsedHash: token.hash }).where(eq(signIns.id, signIn.id)).run()
-    return grant(store, signIn, token.hash)
+    data.db.update(signIns).set({ lastUsedHash: token.hash }).where(eq(signIns.id, signIn.id)).run()
+    return grant(data, signIn, token.hash)
   })
 }
 
-export function endSignIn (store, refreshToken) {
-  transact(store, () => {
-    const found = findToken(store, refreshToken)
-    if (found) end(store, found.signIn)
+export function endSignIn (data, refreshToken) {
+  transact(data, () => {
+    const found = findToken(data, refreshToken)
+    if (found) end(data, found.signIn)
   })
 }
 
-export function endAllSignIns (store, userId) {
-  transact(store, () => {
-    store.db.delete(signIns).where(eq(signIns.userId, userId)).run()
-    store.db.delete(signInCodes).where(eq(signInCodes.userId, userId)).run()
-    publishAccessChange(store, userId)
+export function endAllSignIns (data, userId) {
+  transact(data, () => {
+    data.db.delete(signIns).where(eq(signIns.userId, userId)).run()
+    data.db.delete(signInCodes).where(eq(signInCodes.userId, userId)).run()
+    publishAccessChange(data, userId)
   })
 }
 
-export function isSignedIn (store, signInId) {
-  return Boolean(store.db.select({ id: signIns.id }).from(signIns).where(eq(signIns.id, signInId)).get())
+export function isSignedIn (data, signInId) {
+  return Boolean(data.db.select({ id: signIns.id }).from(signIns).where(eq(signIns.id, signInId)).get())
 }

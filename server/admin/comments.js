@@ -3,8 +3,8 @@ import { getSong } from '../catalog/index.js'
 import { deleteComment, listComments } from '../comments/index.js'
 import { printTable, say } from './output.js'
 
-export function list (store, songId) {
-  const comments = listComments(store, getSong(store, songId).id).filter(comment => !comment.deleted)
+export function list (data, songId) {
+  const comments = listComments(data, getSong(data, songId).id).filter(comment => !comment.deleted)
   printTable(comments.map(({ id, authorName, versionLabel, timestampMs, body }) => ({
     id,
     author: authorName,
@@ -13,6 +13,6 @@ export function list (store, songId) {
   })), 'No comments.')
 }
 
-export function remove (store, commentId) {
-  say(`Deleted the comment by ${deleteComment(store, commentId).authorName}.`)
+export function remove (data, commentId) {
+  say(`Deleted the comment by ${deleteComment(data, commentId).authorName}.`)
 }

@@ -3,9 +3,9 @@ import { counted } from '../../rules/words.js'
 import { importFolder } from '../importer/index.js'
 import { say } from './output.js'
 
-export async function importMixes (store, folder, { owner }) {
+export async function importMixes (data, folder, { owner }) {
   const { projectId, title, type, added, unchangedCount, passedOver } =
-    await importFolder(store, { folder, ownerEmail: owner, onProgress: showProgress() }).finally(clearProgress)
+    await importFolder(data, { folder, ownerEmail: owner, onProgress: showProgress() }).finally(clearProgress)
 
   for (const name of passedOver) say(`Passed over "${name}".`)
   for (const { label, durationMs, file, notices } of added) {

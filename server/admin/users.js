@@ -7,30 +7,30 @@ import { printTable, say } from './output.js'
 
 const UNIT_BYTES = { '': 1, b: 1, kb: 1e3, mb: 1e6, gb: 1e9, tb: 1e12 }
 
-export async function add (store, email, { name }) {
-  const user = await addUser(store, { email, displayName: name, password: await readPassword() })
+export async function add (data, email, { name }) {
+  const user = await addUser(data, { email, displayName: name, password: await readPassword() })
   say(`Added ${user.displayName} <${user.email}>.`)
 }
 
-export async function changePassword (store, email) {
-  const user = requireUserByEmail(store, email)
-  await resetPassword(store, { email, password: await readPassword() })
+export async function changePassword (data, email) {
+  const user = requireUserByEmail(data, email)
+  await resetPassword(data, { email, password: await readPassword() })
   say(`Changed the password of ${user.email}, who is now signed out everywhere.`)
 }
 
-export function list (store) {
-  const rows = store.db.select().from(users).orderBy(users.email).all()
-  printTable(rows.map(user => ({ email: user.email, name: user.displayName, storage: describeStorage(store, user) })), 'No users yet.')
+export function list (data) {
+  const rows = data.db.select().from(users).orderBy(users.email).all()
+  printTable(rows.map(user => ({ email: user.email, name: user.displayName, storage: describeStorage(data, user) })), 'No users yet.')
 }
 
-export function limitStorage (store, email, size) {
-  const user = requireUserByEmail(store, email)
-  setStorageLimit(store, user.id, parseSize(size))
-  say(`${user.email} uses ${describeStorage(store, user)}.`)
+export function limitStorage (data, email, size) {
+  const user = requireUserByEmail(data, email)
+  setStorageLimit(data, user.id, parseSize(size))
+  say(`${user.email} uses ${describeStorage(data, user)}.`)
 }
 
-function describeStorage (store, user) {
-  const { usedBytes, limitBytes } = readStorage(store, user.id)
+function describeStorage (data, user) {
+  const { usedBytes, limitBytes } = readStorage(data, user.id)
   return `${prettyBytes(usedBytes)} of ${prettyBytes(limitBytes)}`
 }
 

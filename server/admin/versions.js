@@ -2,17 +2,17 @@ import { getSong, getVersion, setVerdict } from '../catalog/index.js'
 import { deleteVersion } from '../importer/delete-version.js'
 import { say } from './output.js'
 
-export function judge (store, versionId, verdict) {
-  setVerdict(store, versionId, verdict)
-  say(`The verdict on ${nameOf(store, versionId)} is ${verdict}.`)
+export function judge (data, versionId, verdict) {
+  setVerdict(data, versionId, verdict)
+  say(`The verdict on ${nameOf(data, versionId)} is ${verdict}.`)
 }
 
-export async function remove (store, versionId) {
-  await deleteVersion(store, versionId)
-  say(`Deleted ${nameOf(store, versionId)}.`)
+export async function remove (data, versionId) {
+  await deleteVersion(data, versionId)
+  say(`Deleted ${nameOf(data, versionId)}.`)
 }
 
-function nameOf (store, versionId) {
-  const { label, songId } = getVersion(store, versionId)
-  return `version ${label} of "${getSong(store, songId).title}"`
+function nameOf (data, versionId) {
+  const { label, songId } = getVersion(data, versionId)
+  return `version ${label} of "${getSong(data, songId).title}"`
 }

@@ -8,41 +8,41 @@ import { verdictSchema } from './schemas.js'
 import { memberships, projects, versions } from './tables.js'
 
 /** Marks a project as changed, and tells its sockets. */
-export function touchProject (store, projectId) {
-  transact(store, () => {
-    const { changes } = store.db.update(projects).set({ updatedAt: now() }).where(eq(projects.id, projectId)).run()
+export function touchProject (data, projectId) {
+  transact(data, () => {
+    const { changes } = data.db.update(projects).set({ updatedAt: now() }).where(eq(projects.id, projectId)).run()
     if (changes === 0) throw notFound('This project does not exist.')
-    publish(store, projectId, { type: 'project.changed' })
+    publish(data, projectId, { type: 'project.changed' })
   })
 }
 
 /** Makes a user a collaborator. One who is already a member keeps their role. */
-export function addMember (store, projectId, userId) {
-  transact(store, () => {
-    touchProject(store, projectId)
-    store.db.insert(memberships).values({ projectId, userId, role: 'collaborator' }).onConflictDoNothing().run()
+export function addMember (data, projectId, userId) {
+  transact(data, () => {
+    touchProject(data, projectId)
+    data.db.insert(memberships).values({ projectId, userId, role: 'collaborator' }).onConflictDoNothing().run()
   })
 }
 
-export function removeMember (store, projectId, userId) {
-  transact(store, () => {
-    const removed = store.db.delete(memberships).where(membershipOf(userId, projectId)).returning().get()
+export function removeMember (data, projectId, userId) {
+  transact(data, () => {
+    const removed = data.db.delete(memberships).where(membershipOf(userId, projectId)).returning().get()
     if (!removed) throw notFound('This user is not a member of the project.')
     if (removed.role === 'owner') throw new Refusal(409, 'The owner cannot be removed from their project.')
-    publishAccessChange(store, userId)
-    touchProject(store, projectId)
+    publishAccessChange(data, userId)
+    touchProject(data, projectId)
   })
 }
 
-export function setVerdict (store, versionId, verdict) {
+export function setVerdict (data, versionId, verdict) {
   parseOrRefuse(verdictSchema, verdict)
-  transact(store, () => {
-    const version = getVersion(store, versionId)
+  transact(data, () => {
+    const version = getVersion(data, versionId)
     refuseIfDeleted(version)
     if (version.verdict === verdict) return
 
     const verdictAt = verdict === 'open' ? null : now()
-    store.db.update(versions).set({ verdict, verdictAt }).where(eq(versions.id, versionId)).run()
-    touchProject(store, version.projectId)
+    data.db.update(versions).set({ verdict, verdictAt }).where(eq(versions.id, versionId)).run()
+    touchProject(data, version.projectId)
   })
 }

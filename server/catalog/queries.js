@@ -25,9 +25,9 @@ function newCommentCount ({ db }, userId) {
 }
 
 /** The songs that a user may see, in order, each with what the counts are made from. */
-function selectSongs (store, userId, filter) {
-  return store.db
-    .select({ ...getTableColumns(songs), verdict: latestVerdict(store), newCommentCount: newCommentCount(store, userId) })
+function selectSongs (data, userId, filter) {
+  return data.db
+    .select({ ...getTableColumns(songs), verdict: latestVerdict(data), newCommentCount: newCommentCount(data, userId) })
     .from(memberships)
     .innerJoin(songs, eq(songs.projectId, memberships.projectId))
     .leftJoin(readMarkers, and(eq(readMarkers.songId, songs.id), eq(readMarkers.userId, userId)))
@@ -36,8 +36,8 @@ function selectSongs (store, userId, filter) {
     .all()
 }
 
-function selectVersions (store, projectId) {
-  return store.db.select(getTableColumns(versions))
+function selectVersions (data, projectId) {
+  return data.db.select(getTableColumns(versions))
     .from(versions)
     .innerJoin(songs, eq(songs.id, versions.songId))
     .where(and(eq(songs.projectId, projectId), isNull(versions.deletedAt)))
@@ -58,9 +58,9 @@ function summarize (project, projectSongs) {
 }
 
 /** A user's projects, the most recently changed first. */
-export function listProjects (store, userId) {
-  const songsOf = groupBy(selectSongs(store, userId), 'projectId')
-  return store.db.select({ ...getTableColumns(projects), role: memberships.role })
+export function listProjects (data, userId) {
+  const songsOf = groupBy(selectSongs(data, userId), 'projectId')
+  return data.db.select({ ...getTableColumns(projects), role: memberships.role })
     .from(memberships)
     .innerJoin(projects, eq(projects.id, memberships.projectId))
     .where(eq(memberships.userId, userId))
@@ -70,9 +70,9 @@ export function listProjects (store, userId) {
 }
 
 /** Adds the counts, songs and versions to a project that `requireProject` gave. */
-export function describeProject (store, userId, project) {
-  const projectSongs = selectSongs(store, userId, eq(memberships.projectId, project.id))
-  const versionsOf = groupBy(selectVersions(store, project.id), 'songId')
+export function describeProject (data, userId, project) {
+  const projectSongs = selectSongs(data, userId, eq(memberships.projectId, project.id))
+  const versionsOf = groupBy(selectVersions(data, project.id), 'songId')
   return {
     ...summarize(project, projectSongs),
     songs: projectSongs.map(song => ({ ...song, versions: versionsOf(song.id) }))

@@ -5,13 +5,13 @@ import { describeProject, listProjects } from './queries.js'
 import { projectSchema, projectSummarySchema } from './schemas.js'
 
 export async function catalogRoutes (app) {
-  const { store } = app
+  const { data } = app
 
   app.get('/projects', {
     schema: { summary: 'Your projects, the most recently changed first', response: { 200: z.array(projectSummarySchema) } }
-  }, async ({ userId }) => listProjects(store, userId))
+  }, async ({ userId }) => listProjects(data, userId))
 
   app.get('/projects/:id', {
     schema: { summary: 'A project with its songs and their versions', params: idParams, response: { 200: projectSchema } }
-  }, async ({ userId, params }) => describeProject(store, userId, requireProject(store, userId, params.id)))
+  }, async ({ userId, params }) => describeProject(data, userId, requireProject(data, userId, params.id)))
 }

@@ -8,10 +8,10 @@ import { versions } from './tables.js'
 
 const backend = await startBackend()
 after(() => backend.stop())
-const { store } = backend
+const { data } = backend
 
 const get = async (user, route) => (await backend.request(user, 'GET', route)).body
-const markDeleted = ({ id }) => store.db.update(versions).set({ deletedAt: now() }).where(eq(versions.id, id)).run()
+const markDeleted = ({ id }) => data.db.update(versions).set({ deletedAt: now() }).where(eq(versions.id, id)).run()
 
 test('a fresh account has no projects', async () => {
   backend.addProject(await backend.addUser())
@@ -21,10 +21,10 @@ test('a fresh account has no projects', async () => {
 test("a project's counts go by each song's latest version that is not deleted", async () => {
   const owner = await backend.addUser()
   const { id, songs: [first, second, third, fourth] } = backend.addProject(owner, { songCount: 4 })
-  setVerdict(store, first.versions[0].id, 'approved')
-  setVerdict(store, second.versions[0].id, 'approved')
+  setVerdict(data, first.versions[0].id, 'approved')
+  setVerdict(data, second.versions[0].id, 'approved')
   markDeleted(second.versions[1])
-  setVerdict(store, third.versions[1].id, 'changes_requested')
+  setVerdict(data, third.versions[1].id, 'changes_requested')
   fourth.versions.forEach(markDeleted)
 
   const { songs, ...summary } = await get(owner, `/projects/${id}`)
@@ -61,22 +61,22 @@ test('a verdict has a time while it stands, and moves its project to the top', a
   const readBack = async () => (await get(owner, `/projects/${older.id}`)).songs[0].versions[0]
   t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 1000 })
 
-  setVerdict(store, version.id, 'approved')
+  setVerdict(data, version.id, 'approved')
   assert.deepEqual(await readBack(), { ...version, verdict: 'approved', verdictAt: now() })
   assert.equal((await get(owner, '/projects'))[0].id, older.id)
 
-  setVerdict(store, version.id, 'open')
+  setVerdict(data, version.id, 'open')
   assert.deepEqual(await readBack(), version)
-  assert.throws(() => setVerdict(store, version.id, 'great'), /one of open, approved, changes_requested/)
+  assert.throws(() => setVerdict(data, version.id, 'great'), /one of open, approved, changes_requested/)
 })
 
 test('a removed member loses the project, and is refused as for one that does not exist', async () => {
   const [owner, artist] = [await backend.addUser(), await backend.addUser()]
   const { id } = backend.addProject(owner)
-  addMember(store, id, artist.id)
+  addMember(data, id, artist.id)
   assert.equal((await get(artist, `/projects/${id}`)).role, 'collaborator')
 
-  removeMember(store, id, artist.id)
+  removeMember(data, id, artist.id)
   assert.deepEqual(await get(artist, '/projects'), [])
   assert.equal((await get(artist, `/projects/${id}`)).code, 'not_a_member')
   assert.deepEqual(await get(artist, '/projects/missing'), await get(artist, `/projects/${id}`))
@@ -86,7 +86,7 @@ test('the owner can be neither removed nor made a collaborator', async () => {
   const owner = await backend.addUser()
   const { id } = backend.addProject(owner)
 
-  assert.throws(() => removeMember(store, id, owner.id), /owner cannot be removed/)
-  addMember(store, id, owner.id)
+  assert.throws(() => removeMember(data, id, owner.id), /owner cannot be removed/)
+  addMember(data, id, owner.id)
   assert.equal((await get(owner, `/projects/${id}`)).role, 'owner')
 })

@@ -32,20 +32,20 @@ export function selectComments ({ db }, filter) {
 }
 
 /** A song's comments, oldest first. With `since`, only those created or changed at or after that time. */
-export function listComments (store, songId, since) {
-  return selectComments(store, and(eq(comments.songId, songId), since ? gte(comments.updatedAt, since) : undefined))
+export function listComments (data, songId, since) {
+  return selectComments(data, and(eq(comments.songId, songId), since ? gte(comments.updatedAt, since) : undefined))
 }
 
-export function findComment (store, id) {
-  return selectComments(store, eq(comments.id, id))[0] ?? null
+export function findComment (data, id) {
+  return selectComments(data, eq(comments.id, id))[0] ?? null
 }
 
-export function getComment (store, id) {
-  const comment = findComment(store, id)
+export function getComment (data, id) {
+  const comment = findComment(data, id)
   if (!comment) throw notFound('This comment does not exist.')
   return comment
 }
 
-export function findByClientId (store, songId, clientId) {
-  return selectComments(store, and(eq(comments.songId, songId), eq(comments.clientId, clientId)))[0] ?? null
+export function findByClientId (data, songId, clientId) {
+  return selectComments(data, and(eq(comments.songId, songId), eq(comments.clientId, clientId)))[0] ?? null
 }

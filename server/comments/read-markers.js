@@ -1,15 +1,15 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm'
 import { songs } from '../catalog/tables.js'
 import { transact } from '../database/index.js'
-import { nextSongTime } from './song-time.js'
+import { nextChangeTime } from './change-time.js'
 import { readMarkers } from './tables.js'
 
 /** Moves a marker forward only, and never past the server's time, whatever a phone's clock says. */
-export function advanceReadMarker (store, { userId, songId, lastSeenAt }) {
-  return transact(store, () => {
-    const seenMs = Math.min(Date.parse(lastSeenAt), Date.parse(nextSongTime(store, songId)))
+export function advanceReadMarker (data, { userId, songId, lastSeenAt }) {
+  return transact(data, () => {
+    const seenMs = Math.min(Date.parse(lastSeenAt), Date.parse(nextChangeTime(data, songId)))
     const seenAt = new Date(seenMs).toISOString()
-    return store.db.insert(readMarkers)
+    return data.db.insert(readMarkers)
       .values({ userId, songId, lastSeenAt: seenAt })
       .onConflictDoUpdate({
         target: [readMarkers.userId, readMarkers.songId],
@@ -20,8 +20,8 @@ export function advanceReadMarker (store, { userId, songId, lastSeenAt }) {
   })
 }
 
-export function listReadMarkers (store, userId, projectId) {
-  return store.db.select(getTableColumns(readMarkers))
+export function listReadMarkers (data, userId, projectId) {
+  return data.db.select(getTableColumns(readMarkers))
     .from(readMarkers)
     .innerJoin(songs, eq(songs.id, readMarkers.songId))
     .where(and(eq(readMarkers.userId, userId), eq(songs.projectId, projectId)))

@@ -11,10 +11,10 @@ const config = { rateLimit: RATES.writes }
 const response = { 200: commentSchema }
 
 export async function commentRoutes (app) {
-  const { store } = app
+  const { data } = app
 
   async function membersOnly ({ userId, params }) {
-    requireProject(store, userId, getComment(store, params.id).projectId)
+    requireProject(data, userId, getComment(data, params.id).projectId)
   }
 
   app.get('/songs/:id/comments', {
@@ -24,7 +24,7 @@ export async function commentRoutes (app) {
       querystring: z.object({ since: givenTime.optional().describe('Only what was created or changed at or after this time') }),
       response: { 200: z.array(commentSchema) }
     }
-  }, async ({ userId, params, query }) => listComments(store, requireSong(store, userId, params.id).id, query.since))
+  }, async ({ userId, params, query }) => listComments(data, requireSong(data, userId, params.id).id, query.since))
 
   app.post('/comments', {
     config,
@@ -35,27 +35,27 @@ export async function commentRoutes (app) {
       response
     }
   }, async ({ userId, body }) => {
-    requireSong(store, userId, body.songId)
-    return createComment(store, { ...body, authorId: userId })
+    requireSong(data, userId, body.songId)
+    return createComment(data, { ...body, authorId: userId })
   })
 
   app.patch('/comments/:id', {
     config,
     preHandler: membersOnly,
     schema: { summary: 'Edit your own comment', params: idParams, body: newCommentSchema.pick({ body: true }), response }
-  }, async ({ userId, params, body }) => editComment(store, { id: params.id, userId, body: body.body }))
+  }, async ({ userId, params, body }) => editComment(data, { id: params.id, userId, body: body.body }))
 
   app.post('/comments/:id/reactions', {
     config,
     preHandler: membersOnly,
     schema: { summary: 'Add a reaction; repeating it is safe', params: idParams, body: z.object({ emoji }), response }
-  }, async ({ userId, params, body }) => setReaction(store, { id: params.id, userId, emoji: body.emoji, on: true }))
+  }, async ({ userId, params, body }) => setReaction(data, { id: params.id, userId, emoji: body.emoji, on: true }))
 
   app.delete('/comments/:id/reactions/:emoji', {
     config,
     preHandler: membersOnly,
     schema: { summary: 'Remove a reaction; repeating it is safe', params: idParams.extend({ emoji }), response }
-  }, async ({ userId, params }) => setReaction(store, { id: params.id, userId, emoji: params.emoji, on: false }))
+  }, async ({ userId, params }) => setReaction(data, { id: params.id, userId, emoji: params.emoji, on: false }))
 
   app.put('/read-markers', {
     config,
@@ -66,11 +66,11 @@ export async function commentRoutes (app) {
       response: { 200: readMarkerSchema }
     }
   }, async ({ userId, body }) => {
-    requireSong(store, userId, body.songId)
-    return advanceReadMarker(store, { ...body, userId })
+    requireSong(data, userId, body.songId)
+    return advanceReadMarker(data, { ...body, userId })
   })
 
   app.get('/projects/:id/read-markers', {
     schema: { summary: 'Your read markers in a project', params: idParams, response: { 200: z.array(readMarkerSchema) } }
-  }, async ({ userId, params }) => listReadMarkers(store, userId, requireProject(store, userId, params.id).id))
+  }, async ({ userId, params }) => listReadMarkers(data, userId, requireProject(data, userId, params.id).id))
 }

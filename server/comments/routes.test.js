@@ -13,7 +13,7 @@ const TEN_MINUTES_MS = 600_000
 
 const backend = await startBackend()
 after(() => backend.stop())
-const { request, store } = backend
+const { request, data } = backend
 const engineer = await backend.addUser()
 const artist = await backend.addUser({ name: 'Artist' })
 let project, song, otherSong
@@ -68,8 +68,8 @@ test("a reply to a reply joins the thread's first comment", async () => {
 
 test('a comment written offline is taken although its version and its parent have gone since', async () => {
   const [version] = song.versions
-  const parent = deleteComment(store, (await post({})).id)
-  store.db.update(versions).set({ deletedAt: now() }).where(eq(versions.id, version.id)).run()
+  const parent = deleteComment(data, (await post({})).id)
+  data.db.update(versions).set({ deletedAt: now() }).where(eq(versions.id, version.id)).run()
 
   const comment = await post({ versionId: version.id, timestampMs: version.durationMs + 1000, parentId: parent.id })
   assert.deepEqual([comment.versionLabel, comment.parentId], ['A', parent.id])
@@ -108,7 +108,7 @@ test("a deleted comment's text leaves every answer, and its replies stay", async
   const comment = await post({ body: 'Regretted' })
   const reply = await post({ parentId: comment.id, body: 'Agreed' })
   await react(comment, '👍')
-  deleteComment(store, comment.id)
+  deleteComment(data, comment.id)
 
   const [removed, kept] = await list()
   assert.deepEqual([removed.deleted, removed.body, removed.reactions], [true, '', []])
@@ -149,7 +149,7 @@ for (const [clock, stepMs] of [['stands still', 0], ['is set back', -TEN_MINUTES
     t.mock.timers.setTime(Date.now() + stepMs)
 
     await edit(old[1], 'edited')
-    deleteComment(store, old[2].id)
+    deleteComment(data, old[2].id)
     await react(old[3], '🔥')
     await post({ body: 'new' })
 
@@ -170,11 +170,11 @@ test("new comments are other people's, a guest's too, that are not deleted and n
   await markSeen(seen.createdAt)
   await edit(seen, 'Edited since')
   await post({}, engineer)
-  deleteComment(store, (await post({})).id)
+  deleteComment(data, (await post({})).id)
   assert.equal(await newCount(), 0)
 
   await post({})
-  createComment(store, { clientId: randomUUID(), songId: otherSong.id, guestName: 'Label', body: 'From a link' })
+  createComment(data, { clientId: randomUUID(), songId: otherSong.id, guestName: 'Label', body: 'From a link' })
   assert.equal(await newCount(), 2)
 })
 

@@ -26,10 +26,10 @@ function openDatabase (file) {
 }
 
 /**
- * The store is all that the backend keeps: the database, and the folder that holds the audio.
+ * The data is all that the backend keeps: the database, and the folder that holds the audio.
  * With `inMemory`, only the audio and the signing key go to the folder.
  */
-export function openStore ({ dataDir, inMemory = false }) {
+export function openData ({ dataDir, inMemory = false }) {
   mkdirSync(dataDir, { recursive: true, mode: PRIVATE_FOLDER })
   if (inMemory) return { db: openDatabase(':memory:'), dataDir }
 
@@ -39,14 +39,14 @@ export function openStore ({ dataDir, inMemory = false }) {
   return { db: openDatabase(file), dataDir }
 }
 
-export function closeStore (store) {
-  store.db.$client.close()
+export function closeData (data) {
+  data.db.$client.close()
 }
 
 /**
  * Runs synchronous work as one transaction; calls may nest. It takes the write lock at
  * the start, so that what it reads cannot be changed by another process before it writes.
  */
-export function transact (store, work) {
-  return store.db.transaction(() => work(), { behavior: 'immediate' })
+export function transact (data, work) {
+  return data.db.transaction(() => work(), { behavior: 'immediate' })
 }

@@ -8,39 +8,39 @@ import { addUser } from '../accounts/index.js'
 import { getVersion } from '../catalog/index.js'
 import { listProjects } from '../catalog/queries.js'
 import { listComments } from '../comments/index.js'
-import { closeStore, openStore } from '../database/index.js'
+import { closeData, openData } from '../database/index.js'
 import { findRendition } from '../renditions/queries.js'
 import { seedDemo } from './index.js'
 import { mixDown } from './mix-down.js'
 import { PROJECTS } from './review.js'
 
 test('the demo is an album and a single, unclipped, with a conversation by roles and Standard on its way', async () => {
-  const store = openStore({ dataDir: await makeTempFolder(), inMemory: true })
+  const data = openData({ dataDir: await makeTempFolder(), inMemory: true })
   after(() => {
-    closeStore(store)
-    return removeFolder(store.dataDir)
+    closeData(data)
+    return removeFolder(data.dataDir)
   })
-  const owner = await addUser(store, { email: 'demo@example.com', displayName: 'Engineer', password: 'long enough' })
-  await seedDemo(store, { ownerId: owner.id })
-  const read = () => listProjects(store, owner.id).map(({ id }) => readProject(store, owner.id, id))
+  const owner = await addUser(data, { email: 'demo@example.com', displayName: 'Engineer', password: 'long enough' })
+  await seedDemo(data, { ownerId: owner.id })
+  const read = () => listProjects(data, owner.id).map(({ id }) => readProject(data, owner.id, id))
   const projects = read()
   assert.deepEqual(projects.map(({ type, songs }) => [type, songs.length]).sort(), [['album', 3], ['single', 1]])
 
   const songs = projects.flatMap(project => project.songs)
   for (const { id } of songs.flatMap(song => song.versions)) {
-    const { peak } = getVersion(store, id)
+    const { peak } = getVersion(data, id)
     assert.ok(peak > 0.5 && peak < 0.9)
-    assert.equal(findRendition(store, id, 'standard').state, 'preparing')
+    assert.equal(findRendition(data, id, 'standard').state, 'preparing')
   }
   const slowWake = songs.find(song => song.title === 'Slow Wake')
   assert.deepEqual(slowWake.versions.map(({ durationMs }) => durationMs >= 150_000), [true, true, true])
-  const comments = listComments(store, slowWake.id)
+  const comments = listComments(data, slowWake.id)
   assert.deepEqual(new Set(comments.map(({ authorName }) => authorName)), new Set(['Artist', 'Engineer', 'Label', 'Producer']))
   assert.ok(comments.some(({ versionLabel, timestampMs }) => versionLabel === 'B' && timestampMs === 134_400))
 
-  await seedDemo(store, { ownerId: owner.id })
+  await seedDemo(data, { ownerId: owner.id })
   assert.deepEqual(read().flatMap(project => project.songs).find(({ id }) => id === slowWake.id), slowWake)
-  assert.deepEqual(listComments(store, slowWake.id), comments)
+  assert.deepEqual(listComments(data, slowWake.id), comments)
 })
 
 test('what the comments on Slow Wake describe can be measured in its versions', () => {

@@ -55,11 +55,11 @@ export function visitorOf (request) {
  * where the address names them. A route's config may name the permission that it `needs`.
  */
 export async function admit (request) {
-  const { store } = request.server
+  const { data } = request.server
   const { token, songId, versionId } = request.params
   const { needs, isGate } = request.routeOptions.config
 
-  const link = findLinkByToken(store, token)
+  const link = findLinkByToken(data, token)
   if (!link || linkState(link) !== 'active') {
     throw notFound('This link does not work. It may have expired or been revoked, so ask for a new one.')
   }
@@ -67,6 +67,6 @@ export async function admit (request) {
   if (link.passwordHash && !isGate && !hasPass(request)) throw locked()
   if (needs && !link[needs]) throw new Refusal(403, NOT_ALLOWED[needs])
 
-  if (versionId !== undefined) Object.assign(request, versionInScope(store, link, versionId))
-  if (songId !== undefined) request.song = songInScope(store, link, songId)
+  if (versionId !== undefined) Object.assign(request, versionInScope(data, link, versionId))
+  if (songId !== undefined) request.song = songInScope(data, link, songId)
 }

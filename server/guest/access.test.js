@@ -86,7 +86,7 @@ test('a revoked link gives nothing, even to a guest who had given its password',
 
 test('an expired link gives nothing, and looks like one that never was', async () => {
   const link = await makeLink()
-  backend.store.db.update(links).set({ expiresAt: new Date().toISOString() }).where(eq(links.id, link.id)).run()
+  backend.data.db.update(links).set({ expiresAt: new Date().toISOString() }).where(eq(links.id, link.id)).run()
   await assertGivesNothing(link, visit(link), 404)
   assert.equal((await visit(link).get()).text, (await visit({ url: link.url.slice(0, -1) }).get()).text)
 })
@@ -122,7 +122,7 @@ test('a form is taken from the page itself, and not from another site', async ()
   const post = origin => guest.post(`/songs/${second.id}/comments`, { ...NOTE, body: origin }, { origin })
   for (const origin of ['https://other.example.com', 'null']) assert.equal((await post(origin)).status, 403)
   assert.equal((await post(backend.url)).status, 303)
-  assert.deepEqual(listComments(backend.store, second.id).slice(1).map(comment => comment.body), [backend.url])
+  assert.deepEqual(listComments(backend.data, second.id).slice(1).map(comment => comment.body), [backend.url])
 })
 
 test('the token stays out of referrers, caches, search engines and the log', async () => {

@@ -22,26 +22,26 @@ function eventOf (request, kind) {
 
 /** Records that an admitted request did something to the song and version that it names. */
 export function record (request, kind) {
-  recordOncePerVisit(request.server.store, eventOf(request, kind))
+  recordOncePerVisit(request.server.data, eventOf(request, kind))
 }
 
 export function approve (request) {
-  const { store } = request.server
-  transact(store, () => {
+  const { data } = request.server
+  transact(data, () => {
     const isNews = request.version.verdict !== 'approved'
-    setVerdict(store, request.version.id, 'approved')
-    if (isNews) recordEvent(store, eventOf(request, 'approved'))
+    setVerdict(data, request.version.id, 'approved')
+    if (isNews) recordEvent(data, eventOf(request, 'approved'))
     else record(request, 'approved')
   })
 }
 
-function readStamp (store, song, { versionId, time }) {
+function readStamp (data, song, { versionId, time }) {
   if (!versionId) {
     if (time) throw invalidField('versionId', 'Choose the version that the time is in.')
     return { versionId: null, timestampMs: null }
   }
 
-  const version = getVersion(store, versionId)
+  const version = getVersion(data, versionId)
   if (version.songId !== song.id) throw invalidField('versionId', 'Choose a version of this song.')
   const timestampMs = time ? parsePosition(time) : null
   if (timestampMs > version.durationMs) {
@@ -51,14 +51,14 @@ function readStamp (store, song, { versionId, time }) {
 }
 
 export function comment (request) {
-  const { store } = request.server
+  const { data } = request.server
   const { name, body, formId = randomUUID() } = request.body
-  const stamp = readStamp(store, request.song, request.body)
+  const stamp = readStamp(data, request.song, request.body)
   // The words are part of it, because going back and writing another comment reuses the form.
   const clientId = hashSecret(JSON.stringify([request.link.id, formId, name, body, stamp]))
 
-  transact(store, () => {
-    const { id } = createComment(store, { ...stamp, clientId, songId: request.song.id, guestName: name, body })
-    recordEvent(store, { ...eventOf(request, 'commented'), id, versionId: stamp.versionId })
+  transact(data, () => {
+    const { id } = createComment(data, { ...stamp, clientId, songId: request.song.id, guestName: name, body })
+    recordEvent(data, { ...eventOf(request, 'commented'), id, versionId: stamp.versionId })
   })
 }

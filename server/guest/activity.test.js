@@ -9,7 +9,7 @@ import { VISIT_MINUTES } from '../links/events.js'
 import { linkEvents } from '../links/tables.js'
 
 const backend = await startBackend()
-const { store } = backend
+const { data } = backend
 const owner = await backend.addUser()
 
 after(() => backend.stop())
@@ -20,7 +20,7 @@ async function arrive (projectOptions) {
   const link = await addLink(backend, owner, project, ALLOW_ALL)
   const guest = visit(link)
   const comment = fields => guest.post(`/songs/${song.id}/comments`, { name: 'Label', body: 'Wider, please.', ...fields })
-  return { song, version: song.versions[1], link, guest, comment, saved: () => listComments(store, song.id) }
+  return { song, version: song.versions[1], link, guest, comment, saved: () => listComments(data, song.id) }
 }
 
 test('reloads are one view, and coming back later is another', async () => {
@@ -29,7 +29,7 @@ test('reloads are one view, and coming back later is another', async () => {
   assert.equal((await link.events()).length, 1)
 
   const earlier = new Date(Date.now() - VISIT_MINUTES * 60_000).toISOString()
-  store.db.update(linkEvents).set({ at: earlier }).where(eq(linkEvents.linkId, link.id)).run()
+  data.db.update(linkEvents).set({ at: earlier }).where(eq(linkEvents.linkId, link.id)).run()
   await guest.get()
   assert.deepEqual((await link.events()).map(event => event.kind), ['opened', 'opened'])
 })
@@ -94,12 +94,12 @@ test('titles, names, comments and refused input stay text', async () => {
 
 test('a removed comment keeps its replies, and threads are in song order', async () => {
   const { song, guest } = await arrive()
-  const write = (body, fields) => createComment(store, { clientId: body, songId: song.id, authorId: owner.id, body, ...fields })
+  const write = (body, fields) => createComment(data, { clientId: body, songId: song.id, authorId: owner.id, body, ...fields })
   write('In general')
   const late = write('Regretted', { timestampMs: 90_000 })
   write('At the start', { timestampMs: 0 })
   write('An answer', { parentId: late.id })
-  deleteComment(store, late.id)
+  deleteComment(data, late.id)
 
   const { text } = await guest.get()
   assert.match(text, /At the start[^]*Comment removed[^]*An answer[^]*In general/)
@@ -109,7 +109,7 @@ test('a removed comment keeps its replies, and threads are in song order', async
 test('approval needs a name, changes that one version, and is recorded once', async () => {
   const { song, version, link, guest } = await arrive()
   const approve = name => guest.post(`/versions/${version.id}/approve`, { name })
-  const verdicts = () => song.versions.map(({ id }) => getVersion(store, id).verdict)
+  const verdicts = () => song.versions.map(({ id }) => getVersion(data, id).verdict)
 
   assert.match((await approve('')).text, /<details open>[^]*Enter your name\./)
   assert.deepEqual(verdicts(), ['open', 'open'])

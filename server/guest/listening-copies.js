@@ -14,29 +14,29 @@ const FILE_NAME = 'guest.mp3'
 // Every browser plays MP3 and seeks a constant bit rate exactly. At lower rates LAME turns the level down.
 const ENCODER = ['-c:a', 'libmp3lame', '-b:a', '320k', '-compression_level', '5', '-map_metadata', '-1']
 
-async function encode (store, version, file, signal) {
+async function encode (data, version, file, signal) {
   const folder = path.join(versionFolder(version.id), `guest-${randomUUID()}`)
   try {
-    const unfinished = path.join(await createLoose(store, folder), FILE_NAME)
-    const source = await probe(originalPath(store, version))
+    const unfinished = path.join(await createLoose(data, folder), FILE_NAME)
+    const source = await probe(originalPath(data, version))
     await runFfmpeg([...playbackArguments(source), ...ENCODER, `file:${unfinished}`], { cancelSignal: signal })
     await flushFile(unfinished)
     await rename(unfinished, file)
   } finally {
-    await discardUnlessKept(store, folder)
+    await discardUnlessKept(data, folder)
   }
 }
 
 /** What guests hear: one file for each version, made when it is first played and deleted with it. */
-export function createListeningCopies (store) {
+export function createListeningCopies (data) {
   const stopping = new AbortController()
   const underWay = new Map()
 
   return {
     async fileFor (version) {
-      const file = path.join(versionDir(store, version.id), FILE_NAME)
+      const file = path.join(versionDir(data, version.id), FILE_NAME)
       if (!underWay.has(file) && !existsSync(file)) {
-        underWay.set(file, encode(store, version, file, stopping.signal).finally(() => underWay.delete(file)))
+        underWay.set(file, encode(data, version, file, stopping.signal).finally(() => underWay.delete(file)))
       }
       await underWay.get(file)
       return file

@@ -47,7 +47,7 @@ test('a version is encoded once and counted once, however many ranges are asked 
   assert.deepEqual(answers[2].bytes, answers[1].bytes.subarray(5000, 6000))
   assert.equal(answers[1].headers.get('cache-control'), 'no-store')
   assert.deepEqual(await kindsOf(link), ['played A'])
-  assert.deepEqual((await readdir(versionDir(backend.store, versions[0].id))).sort(), ['guest.mp3', 'original.wav'])
+  assert.deepEqual((await readdir(versionDir(backend.data, versions[0].id))).sort(), ['guest.mp3', 'original.wav'])
 })
 
 test('every format plays as MP3 within 0.1 dB of its own level, in both ears', async () => {
@@ -79,10 +79,10 @@ test('a deleted version leaves the page and the disk, and its events keep its la
   const guest = visit(link)
   const { id } = versions.at(-1)
   await guest.get(`/versions/${id}/audio`)
-  await deleteVersion(backend.store, id)
+  await deleteVersion(backend.data, id)
 
   assert.deepEqual(await kindsOf(link), ['played D'])
   assert.equal((await guest.get(`/versions/${id}/audio`)).status, 404)
   assert.doesNotMatch((await guest.get()).text, /Version D/)
-  assert.equal(existsSync(versionDir(backend.store, id)), false)
+  assert.equal(existsSync(versionDir(backend.data, id)), false)
 })

@@ -13,7 +13,7 @@ export function showSongs (request, reply, refused) {
   const blank = { values: { name: knownName(request) ?? '' }, errors: {} }
 
   return reply.viewAsync('songs', {
-    ...readScope(request.server.store, link),
+    ...readScope(request.server.data, link),
     base: guestPath(link.token),
     canComment: link.canComment,
     canApprove: link.canApprove,

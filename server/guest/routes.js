@@ -32,8 +32,8 @@ const backToPage = (request, reply, fragment = '') => reply.redirect(guestPath(r
 const fileOptions = file => ({ root: path.dirname(file), cacheControl: false })
 
 async function routesOfALink (app) {
-  const { store } = app
-  const listeningCopies = createListeningCopies(store)
+  const { data } = app
+  const listeningCopies = createListeningCopies(data)
   const guess = limitGuesses(app, [GUEST_RATES.guessesByAddress, GUEST_RATES.guessesByLink])
 
   for (const name of ['link', 'song', 'version']) app.decorateRequest(name, null)
@@ -80,7 +80,7 @@ async function routesOfALink (app) {
     params: versionParams
   }), async (request, reply) => {
     const { song, version } = request
-    const file = originalPath(store, version)
+    const file = originalPath(data, version)
     record(request, 'downloaded')
     return reply.download(path.basename(file), `${song.title} ${version.label}${path.extname(file)}`, fileOptions(file))
   })

@@ -23,30 +23,30 @@ export function songInScope ({ db }, link, songId) {
 }
 
 /** @returns {{ song: object, version: object }} */
-export function versionInScope (store, link, versionId) {
-  const found = selectVersions(store, link, eq(versions.id, versionId), { song: songs, version: versions }).get()
+export function versionInScope (data, link, versionId) {
+  const found = selectVersions(data, link, eq(versions.id, versionId), { song: songs, version: versions }).get()
   if (!found) throw notFound('This link has no such version.')
   return found
 }
 
-const momentOf = comment => comment.timestampMs ?? Number.MAX_SAFE_INTEGER
+const sortKeyOf = comment => comment.timestampMs ?? Number.MAX_SAFE_INTEGER
 
 /** Threads in song order, with general comments last, and each followed by its replies. */
 function inReadingOrder (songComments) {
   const repliesTo = groupBy(songComments, 'parentId')
   return repliesTo(null)
-    .sort((first, second) => momentOf(first) - momentOf(second))
+    .sort((first, second) => sortKeyOf(first) - sortKeyOf(second))
     .flatMap(comment => [comment, ...repliesTo(comment.id)])
 }
 
 /** The project's title and the songs in scope. Only a link that may comment shows the conversation. */
-export function readScope (store, link) {
-  const { db } = store
+export function readScope (data, link) {
+  const { db } = data
   const { id, songId, label, durationMs, verdict } = versions
-  const versionsOf = groupBy(selectVersions(store, link, undefined, { id, songId, label, durationMs, verdict }).all(), 'songId')
+  const versionsOf = groupBy(selectVersions(data, link, undefined, { id, songId, label, durationMs, verdict }).all(), 'songId')
 
   const songIds = db.select({ id: songs.id }).from(songs).where(inScope(link))
-  const commentsOf = groupBy(link.canComment ? selectComments(store, inArray(comments.songId, songIds)) : [], 'songId')
+  const commentsOf = groupBy(link.canComment ? selectComments(data, inArray(comments.songId, songIds)) : [], 'songId')
 
   return {
     title: db.select().from(projects).where(eq(projects.id, link.projectId)).get().title,

@@ -11,29 +11,29 @@ import { naturalOrder } from './scan.js'
  * Makes a whole import visible at once. `staged` maps each new file to its stored copy.
  * The plan is made again under the write lock, as another import may have finished meanwhile.
  */
-export function commitImport (store, { ownerId, delivery, staged }) {
-  return transact(store, () => {
-    const plan = planImport(store, ownerId, delivery)
-    const projectId = plan.project?.id ?? createProject(store, ownerId, delivery)
-    const songIds = placeSongs(store, projectId, plan)
+export function commitImport (data, { ownerId, delivery, staged }) {
+  return transact(data, () => {
+    const plan = planImport(data, ownerId, delivery)
+    const projectId = plan.project?.id ?? createProject(data, ownerId, delivery)
+    const songIds = placeSongs(data, projectId, plan)
     const added = plan.songs.flatMap(song => song.newFiles.map((file, index) => {
-      const version = addVersion(store, { songId: songIds.get(song.name), ordinal: song.firstOrdinal + index }, file, staged.get(file))
+      const version = addVersion(data, { songId: songIds.get(song.name), ordinal: song.firstOrdinal + index }, file, staged.get(file))
       return { ...version, song: song.name, file: file.shownAs }
     }))
 
-    if (added.length > 0 || plan.songs.some(song => song.name !== song.stored.sourceName)) touchProject(store, projectId)
+    if (added.length > 0 || plan.songs.some(song => song.name !== song.stored.sourceName)) touchProject(data, projectId)
     return { projectId, added }
   })
 }
 
-function createProject (store, ownerId, { title, type }) {
-  const { id } = store.db.insert(projects).values({ ownerId, title, type }).returning().get()
-  store.db.insert(memberships).values({ projectId: id, userId: ownerId, role: 'owner' }).run()
+function createProject (data, ownerId, { title, type }) {
+  const { id } = data.db.insert(projects).values({ ownerId, title, type }).returning().get()
+  data.db.insert(memberships).values({ projectId: id, userId: ownerId, role: 'owner' }).run()
   return id
 }
 
 /** Puts old and new songs in natural order, and returns their ids by name. */
-function placeSongs (store, projectId, plan) {
+function placeSongs (data, projectId, plan) {
   const undelivered = plan.storedSongs
     .filter(stored => !plan.songs.some(song => song.stored === stored))
     .map(stored => ({ name: stored.sourceName, stored }))
@@ -42,19 +42,19 @@ function placeSongs (store, projectId, plan) {
   return new Map(ordered.map(({ name, stored }, index) => {
     const title = name === stored?.sourceName ? stored.title : name
     const place = { position: index + 1, title, sourceName: name }
-    const { id } = store.db.insert(songs).values({ id: stored?.id, projectId, ...place })
+    const { id } = data.db.insert(songs).values({ id: stored?.id, projectId, ...place })
       .onConflictDoUpdate({ target: songs.id, set: place })
       .returning().get()
     return [name, id]
   }))
 }
 
-function addVersion (store, { songId, ordinal }, file, { notices, ...copy }) {
+function addVersion (data, { songId, ordinal }, file, { notices, ...copy }) {
   const label = VERSION_LABELS[ordinal]
   const durationMs = Math.round(copy.frames * 1000 / PLAYBACK_RATE)
-  store.db.insert(versions)
+  data.db.insert(versions)
     .values({ ...copy, songId, ordinal, label, durationMs, sourceName: file.name, sourceHash: file.hash, bytes: file.bytes })
     .run()
-  keep(store, versionFolder(copy.id))
+  keep(data, versionFolder(copy.id))
   return { versionId: copy.id, songId, label, durationMs, notices }
 }

@@ -9,15 +9,15 @@ import { discardUnlessKept, markLoose } from '../storage/loose-folders.js'
 import { versionFolder } from '../storage/paths.js'
 
 /** Removes a version's audio and frees its space. Its comments stay, and its label is not given out again. */
-export async function deleteVersion (store, versionId) {
+export async function deleteVersion (data, versionId) {
   const folder = versionFolder(versionId)
-  transact(store, () => {
-    const version = getVersion(store, versionId)
+  transact(data, () => {
+    const version = getVersion(data, versionId)
     refuseIfDeleted(version)
-    store.db.update(versions).set({ deletedAt: now() }).where(eq(versions.id, versionId)).run()
-    store.db.delete(renditions).where(eq(renditions.versionId, versionId)).run()
-    markLoose(store, folder)
-    touchProject(store, version.projectId)
+    data.db.update(versions).set({ deletedAt: now() }).where(eq(versions.id, versionId)).run()
+    data.db.delete(renditions).where(eq(renditions.versionId, versionId)).run()
+    markLoose(data, folder)
+    touchProject(data, version.projectId)
   })
-  await discardUnlessKept(store, folder)
+  await discardUnlessKept(data, folder)
 }

@@ -14,28 +14,28 @@ import { checkFile, hashFile, stageFile } from './stage.js'
  * `onProgress` gets `{ file, fileCount, progress }` for each new file as it is read, ending with a progress of 1.
  * Resolves to `{ projectId, title, type, added, unchangedCount, passedOver }`.
  */
-export async function importFolder (store, { folder, ownerEmail, onProgress = () => {} }) {
-  const owner = requireUserByEmail(store, ownerEmail)
-  const [delivery] = await Promise.all([scanFolder(folder), checkFfmpeg(), sweepAbandoned(store)])
+export async function importFolder (data, { folder, ownerEmail, onProgress = () => {} }) {
+  const owner = requireUserByEmail(data, ownerEmail)
+  const [delivery] = await Promise.all([scanFolder(folder), checkFfmpeg(), sweepAbandoned(data)])
 
   const files = delivery.songs.flatMap(song => song.files)
   await forEachFile(files, checkFile)
   await forEachFile(files, async file => { file.hash = await hashFile(file) })
 
-  const { newFiles } = planImport(store, owner.id, delivery)
+  const { newFiles } = planImport(data, owner.id, delivery)
   const versionIds = new Map(newFiles.map(file => [file, randomUUID()]))
   const staged = new Map()
   try {
     await forEachFile(newFiles, async file => {
       const report = progress => onProgress({ file: file.shownAs, progress, fileCount: newFiles.length })
-      staged.set(file, await stageFile(store, file, versionIds.get(file), report))
+      staged.set(file, await stageFile(data, file, versionIds.get(file), report))
       report(1)
     })
-    const { projectId, added } = commitImport(store, { ownerId: owner.id, delivery, staged })
+    const { projectId, added } = commitImport(data, { ownerId: owner.id, delivery, staged })
     const { title, type, passedOver } = delivery
     return { projectId, title, type, added, unchangedCount: files.length - added.length, passedOver }
   } finally {
-    for (const id of versionIds.values()) await discardUnlessKept(store, versionFolder(id))
+    for (const id of versionIds.values()) await discardUnlessKept(data, versionFolder(id))
   }
 }
 

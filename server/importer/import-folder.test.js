@@ -11,7 +11,7 @@ import { deleteVersion, importFolder } from './index.js'
 
 const backend = await startBackend()
 after(() => backend.stop())
-const { store } = backend
+const { data } = backend
 
 // A file is told from the others by its length: take 3 lasts 30 ms.
 const TAKE_MS = 10
@@ -31,14 +31,14 @@ async function deliver (files, title = 'Mixes') {
   const [owner, folder] = await Promise.all([backend.addUser(), makeFolder(title)])
   await put(folder, files)
   const run = async options => {
-    const result = await importFolder(store, { folder, ownerEmail: owner.email, ...options })
-    return { ...result, project: readProject(store, owner.id, result.projectId) }
+    const result = await importFolder(data, { folder, ownerEmail: owner.email, ...options })
+    return { ...result, project: readProject(data, owner.id, result.projectId) }
   }
   return { owner, folder, run }
 }
 
 const takesOf = song => song.versions.map(({ label, durationMs }) => `${label}${durationMs / TAKE_MS}`).join(' ')
-const storedFolders = () => readdir(path.join(store.dataDir, 'versions')).catch(() => [])
+const storedFolders = () => readdir(path.join(data.dataDir, 'versions')).catch(() => [])
 
 test('audio directly in a folder is a single, labelled in natural order', async () => {
   const { run } = await deliver({ 'Mix v10.wav': 4, 'mix V2.WAV': 3, 'Mix v1.wav': 2, 'Mix.wav': 1 }, 'Slow Wake')
@@ -98,10 +98,10 @@ test('importing again adds only what is new, after the labels already given', as
 test('a deleted version frees its space, does not come back, and its label is not given out again', async () => {
   const { owner, folder, run } = await deliver({ 'v1.wav': 1, 'v2.wav': 2 })
   const { added } = await run()
-  await deleteVersion(store, added[1].versionId)
-  assert.equal(readStorage(store, owner.id).usedBytes, (await readFile(path.join(folder, 'v1.wav'))).length)
+  await deleteVersion(data, added[1].versionId)
+  assert.equal(readStorage(data, owner.id).usedBytes, (await readFile(path.join(folder, 'v1.wav'))).length)
   assert.ok(!(await storedFolders()).includes(added[1].versionId))
-  await assert.rejects(deleteVersion(store, added[1].versionId), /B has been deleted/)
+  await assert.rejects(deleteVersion(data, added[1].versionId), /B has been deleted/)
 
   await put(folder, { 'v3.wav': 3 })
   assert.equal(takesOf((await run()).project.songs[0]), 'A1 C3')
@@ -165,7 +165,7 @@ test('a 27th version, or more than the owner has room for, is refused', async ()
   await assert.rejects(many.run(), /27 versions.*limit is 26/)
 
   const { owner, run } = await deliver({ 'v1.wav': 1 })
-  setStorageLimit(store, owner.id, 1000)
+  setStorageLimit(data, owner.id, 1000)
   await assert.rejects(run(), /has 1 kB free/)
 })
 

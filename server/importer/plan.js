@@ -9,8 +9,8 @@ import { freeBytes } from '../storage/usage.js'
  * Compares a hashed delivery with what the owner has, and throws if the difference cannot be added.
  * Returns `{ project, storedSongs, songs: [{ name, stored, firstOrdinal, newFiles }], newFiles }`.
  */
-export function planImport (store, ownerId, delivery) {
-  const project = store.db.select().from(projects)
+export function planImport (data, ownerId, delivery) {
+  const project = data.db.select().from(projects)
     .where(and(eq(projects.ownerId, ownerId), eq(projects.title, delivery.title)))
     .get()
   if (project && project.type !== delivery.type) {
@@ -18,25 +18,25 @@ export function planImport (store, ownerId, delivery) {
     throw new Error(`"${delivery.title}" was imported as ${layouts[project.type]}. Keep that layout, or rename the folder to make a new project.`)
   }
 
-  const storedSongs = project ? readSongs(store, project.id) : []
+  const storedSongs = project ? readSongs(data, project.id) : []
   const unclaimed = new Set(storedSongs.filter(stored => !delivery.songs.some(song => song.name === stored.sourceName)))
   const planned = delivery.songs.map(song => {
     const stored = storedSongs.find(({ sourceName }) => sourceName === song.name) ?? claimRenamed(song, unclaimed)
     return planSong(song, stored)
   })
   const newFiles = planned.flatMap(song => song.newFiles)
-  checkRoom(store, ownerId, newFiles)
+  checkRoom(data, ownerId, newFiles)
   return { project, storedSongs, songs: planned, newFiles }
 }
 
-function readSongs (store, projectId) {
+function readSongs (data, projectId) {
   const { songId, sourceName, sourceHash } = getTableColumns(versions)
-  const rows = store.db.select({ songId, sourceName, sourceHash }).from(versions)
+  const rows = data.db.select({ songId, sourceName, sourceHash }).from(versions)
     .innerJoin(songs, eq(songs.id, songId))
     .where(eq(songs.projectId, projectId))
     .all()
   const versionsOf = groupBy(rows, 'songId')
-  return store.db.select().from(songs).where(eq(songs.projectId, projectId)).all()
+  return data.db.select().from(songs).where(eq(songs.projectId, projectId)).all()
     .map(song => ({ ...song, versions: versionsOf(song.id) }))
 }
 
@@ -62,9 +62,9 @@ function planSong ({ name, files }, stored) {
   return { name, stored, firstOrdinal: known.length, newFiles }
 }
 
-function checkRoom (store, ownerId, files) {
+function checkRoom (data, ownerId, files) {
   const needed = files.reduce((sum, file) => sum + file.bytes, 0)
-  const free = Math.max(0, freeBytes(store, ownerId))
+  const free = Math.max(0, freeBytes(data, ownerId))
   if (needed > free) {
     throw new Error(`The new files need ${prettyBytes(needed)}, and the owner's account has ${prettyBytes(free)} free. ` +
       'Delete versions, or raise the storage limit.')

@@ -30,9 +30,9 @@ export async function hashFile (file) {
 }
 
 /** Copies a file into a loose version folder, and inspects the copy, since that is what will be played. */
-export async function stageFile (store, file, id, onProgress) {
-  await createLoose(store, versionFolder(id))
-  const copy = originalPath(store, { id, sourceName: file.name })
+export async function stageFile (data, file, id, onProgress) {
+  await createLoose(data, versionFolder(id))
+  const copy = originalPath(data, { id, sourceName: file.name })
   const output = createWriteStream(copy, { flush: true })
   await pipeline(createReadStream(file.path, READ_OPTIONS), output)
   if (output.bytesWritten !== file.bytes) throw new AudioError('is still being written')

@@ -16,28 +16,28 @@ function selectWithViews ({ db }, filter) {
 }
 
 /** A project's links with their views, newest first. */
-export const listLinks = (store, projectId) => selectWithViews(store, eq(links.projectId, projectId)).all()
+export const listLinks = (data, projectId) => selectWithViews(data, eq(links.projectId, projectId)).all()
 
-export function getLink (store, id) {
-  const link = selectWithViews(store, eq(links.id, id)).get()
+export function getLink (data, id) {
+  const link = selectWithViews(data, eq(links.id, id)).get()
   if (!link) throw notFound('This link does not exist.')
   return link
 }
 
-export const findLinkByToken = (store, token) => store.db.select().from(links).where(eq(links.token, token)).get()
+export const findLinkByToken = (data, token) => data.db.select().from(links).where(eq(links.token, token)).get()
 
-function checkSong (store, projectId, songId) {
-  const song = store.db.select().from(songs).where(eq(songs.id, songId)).get()
+function checkSong (data, projectId, songId) {
+  const song = data.db.select().from(songs).where(eq(songs.id, songId)).get()
   if (song?.projectId !== projectId) throw invalidField('songId', 'Choose a song from this project.')
 }
 
 /** Takes fields that have passed the `newLink` rule. */
-export async function createLink (store, projectId, fields) {
+export async function createLink (data, projectId, fields) {
   const { label, songId, canComment, canApprove, canDownload, expiresAt, password } = fields
-  if (songId) checkSong(store, projectId, songId)
+  if (songId) checkSong(data, projectId, songId)
   const passwordHash = password ? await hashPassword(password) : null
 
-  const { id } = store.db.insert(links).values({
+  const { id } = data.db.insert(links).values({
     projectId,
     songId,
     label,
@@ -48,10 +48,10 @@ export async function createLink (store, projectId, fields) {
     expiresAt: expiresAt ? new Date(expiresAt).toISOString() : null,
     passwordHash
   }).returning().get()
-  return getLink(store, id)
+  return getLink(data, id)
 }
 
-export function revokeLink (store, id) {
-  store.db.update(links).set({ revoked: true }).where(eq(links.id, id)).run()
-  return getLink(store, id)
+export function revokeLink (data, id) {
+  data.db.update(links).set({ revoked: true }).where(eq(links.id, id)).run()
+  return getLink(data, id)
 }

@@ -15,11 +15,11 @@ function present (request, { token, passwordHash, ...link }) {
 
 /** A link's address is the key to the mixes, so all of these are for the project's owner alone. */
 export async function linkRoutes (app) {
-  const { store } = app
-  const ownProject = (request, projectId) => requireProject(store, request.userId, projectId, { ownerOnly: true })
+  const { data } = app
+  const ownProject = (request, projectId) => requireProject(data, request.userId, projectId, { ownerOnly: true })
 
   function ownLink (request) {
-    const link = getLink(store, request.params.id)
+    const link = getLink(data, request.params.id)
     ownProject(request, link.projectId)
     return link
   }
@@ -28,7 +28,7 @@ export async function linkRoutes (app) {
     schema: { summary: "A project's links, newest first (owner only)", params: idParams, response: { 200: z.array(linkSchema) } }
   }, async request => {
     const project = ownProject(request, request.params.id)
-    return listLinks(store, project.id).map(link => present(request, link))
+    return listLinks(data, project.id).map(link => present(request, link))
   })
 
   app.post('/projects/:id/links', {
@@ -36,12 +36,12 @@ export async function linkRoutes (app) {
     schema: { summary: 'Make a link (owner only)', params: idParams, body: newLink, response: { 200: linkSchema } }
   }, async request => {
     const project = ownProject(request, request.params.id)
-    return present(request, await createLink(store, project.id, request.body))
+    return present(request, await createLink(data, project.id, request.body))
   })
 
   app.post('/links/:id/revoke', {
     schema: { summary: 'End a link for good (owner only)', params: idParams, response: { 200: linkSchema } }
-  }, async request => present(request, revokeLink(store, ownLink(request).id)))
+  }, async request => present(request, revokeLink(data, ownLink(request).id)))
 
   app.get('/links/:id/events', {
     schema: {
@@ -49,5 +49,5 @@ export async function linkRoutes (app) {
       params: idParams,
       response: { 200: z.array(linkEventSchema) }
     }
-  }, async request => listEvents(store, ownLink(request).id))
+  }, async request => listEvents(data, ownLink(request).id))
 }

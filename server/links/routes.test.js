@@ -18,7 +18,7 @@ test('a link comes back with its address and flags, and its password is only sto
   const { id } = await addLink(backend, owner, project, { songId, canComment: true, password: 'harbour', expiresAt: '2999-03-10T23:59:59.999-07:00' })
 
   const [{ url, createdAt, ...link }] = await listLinks(project)
-  const row = backend.store.db.select().from(links).where(eq(links.id, id)).get()
+  const row = backend.data.db.select().from(links).where(eq(links.id, id)).get()
   assert.deepEqual(link, {
     ...LISTEN_ONLY,
     id,
@@ -90,7 +90,7 @@ test("the list gives each link's views, newest link first, with no query per lin
   const project = addProject()
   const viewed = await addLink(backend, owner, project)
   for (const browser of ['Phone', 'Laptop']) await visit(viewed, { 'user-agent': browser }).get()
-  const prepare = t.mock.method(backend.store.db.$client, 'prepare')
+  const prepare = t.mock.method(backend.data.db.$client, 'prepare')
   async function countQueries () {
     prepare.mock.resetCalls()
     await listLinks(project)

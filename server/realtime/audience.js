@@ -4,13 +4,13 @@ import { isMember } from '../catalog/access.js'
 
 /** The sockets that have been let in, and who is behind each. */
 export class Audience {
-  #store
+  #data
   #limits
   /** @type {Map<WebSocket, { projectId: string, userId: string, signInId: string }>} */
   #listeners = new Map()
 
-  constructor (store, limits) {
-    this.#store = store
+  constructor (data, limits) {
+    this.#data = data
     this.#limits = limits
   }
 
@@ -50,8 +50,8 @@ export class Audience {
 
   #check (socket) {
     const { projectId, userId, signInId } = this.#listeners.get(socket)
-    if (!isSignedIn(this.#store, signInId)) return this.#dismiss(socket, CLOSE.notSignedIn, 'The sign-in has ended.')
-    if (!isMember(this.#store, userId, projectId)) return this.#dismiss(socket, CLOSE.notAMember, 'Not a member of this project.')
+    if (!isSignedIn(this.#data, signInId)) return this.#dismiss(socket, CLOSE.notSignedIn, 'The sign-in has ended.')
+    if (!isMember(this.#data, userId, projectId)) return this.#dismiss(socket, CLOSE.notAMember, 'Not a member of this project.')
     return true
   }
 

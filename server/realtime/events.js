@@ -14,15 +14,15 @@ const readers = new Set()
  * Sends an event to a project's sockets. It goes through a table, so it is sent only if the
  * transaction around it commits, and it may come from any process.
  */
-export function publish (store, projectId, event) {
-  store.db.insert(outbox).values({ projectId, event }).run()
+export function publish (data, projectId, event) {
+  data.db.insert(outbox).values({ projectId, event }).run()
   // Transactions are synchronous, so this runs after the commit.
   setImmediate(() => readers.forEach(read => read()))
 }
 
 /** Has the backend check again whether a user may keep their sockets. */
-export function publishAccessChange (store, userId) {
-  publish(store, null, { type: ACCESS_CHANGED, userId })
+export function publishAccessChange (data, userId) {
+  publish(data, null, { type: ACCESS_CHANGED, userId })
 }
 
 /** Calls `onEvent(projectId, event)` for each event from now on, in order. Returns a function that stops it. */

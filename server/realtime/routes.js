@@ -18,11 +18,11 @@ export const websocketOptions = {
 }
 
 export async function socketRoutes (app) {
-  const { store, accessTokens } = app
+  const { data, accessTokens } = app
   const limits = { ...SOCKET_LIMITS, ...app.settings.socketLimits }
-  const audience = new Audience(store, limits)
+  const audience = new Audience(data, limits)
 
-  const stopFollowing = followEvents(store, {
+  const stopFollowing = followEvents(data, {
     onEvent (projectId, event) {
       if (event.type === ACCESS_CHANGED) audience.recheck(event.userId)
       else audience.broadcast(projectId, event)

@@ -39,7 +39,7 @@ async function assertOpen (client) {
 }
 
 test('members get each change once, in order, as the routes gave it', async t => {
-  const { request, store, owner, artist, project, fields, join } = await setUp(t)
+  const { request, data, owner, artist, project, fields, join } = await setUp(t)
   const client = await join(artist)
 
   const draft = fields()
@@ -47,8 +47,8 @@ test('members get each change once, in order, as the routes gave it', async t =>
   await request(owner, 'POST', '/comments', draft)
   const { body: edited } = await request(owner, 'PATCH', `/comments/${created.id}`, { body: 'Changed' })
   const { body: liked } = await request(artist, 'POST', `/comments/${created.id}/reactions`, { emoji: '👍' })
-  const deleted = deleteComment(store, created.id)
-  setVerdict(store, project.songs[0].versions[0].id, 'approved')
+  const deleted = deleteComment(data, created.id)
+  setVerdict(data, project.songs[0].versions[0].id, 'approved')
 
   assert.deepEqual(await client.next(), { type: 'comment.created', comment: created })
   assert.deepEqual(await client.next(), { type: 'comment.updated', comment: edited })
@@ -58,36 +58,36 @@ test('members get each change once, in order, as the routes gave it', async t =>
 })
 
 test('a socket hears nothing of other projects, of changes that were rolled back, or before it signs in', async t => {
-  const { store, owner, project, addProject, fields, join, open } = await setUp(t)
+  const { data, owner, project, addProject, fields, join, open } = await setUp(t)
   const [member, anonymous] = [await join(owner), await open()]
 
-  createComment(store, { ...fields(), songId: addProject(owner).songs[0].id, authorId: owner.id })
-  assert.throws(() => transact(store, () => {
-    createComment(store, { ...fields(), authorId: owner.id })
+  createComment(data, { ...fields(), songId: addProject(owner).songs[0].id, authorId: owner.id })
+  assert.throws(() => transact(data, () => {
+    createComment(data, { ...fields(), authorId: owner.id })
     throw new Error('undone')
   }), /undone/)
-  touchProject(store, project.id)
+  touchProject(data, project.id)
 
   assert.deepEqual(await member.next(), { type: 'project.changed' })
   await assertOpen(anonymous)
 })
 
 test('a change made by another process reaches the sockets', async t => {
-  const { store, owner, fields, join } = await setUp(t)
-  const { id } = createComment(store, { ...fields(), authorId: owner.id })
+  const { data, owner, fields, join } = await setUp(t)
+  const { id } = createComment(data, { ...fields(), authorId: owner.id })
   const client = await join(owner)
 
-  await execaNode(new URL('../cli.js', import.meta.url), ['comment', 'delete', id], { env: { DATA_DIR: store.dataDir } })
+  await execaNode(new URL('../cli.js', import.meta.url), ['comment', 'delete', id], { env: { DATA_DIR: data.dataDir } })
   const { type, comment } = await client.next()
   assert.deepEqual([type, comment.id, comment.body], ['comment.deleted', id, ''])
 })
 
 test('a removed member is cut off before the next comment, and the others stay', async t => {
-  const { store, owner, artist, project, fields, join } = await setUp(t)
+  const { data, owner, artist, project, fields, join } = await setUp(t)
   const [staying, leaving] = [await join(owner), await join(artist)]
 
-  removeMember(store, project.id, artist.id)
-  createComment(store, { ...fields(), authorId: owner.id })
+  removeMember(data, project.id, artist.id)
+  createComment(data, { ...fields(), authorId: owner.id })
 
   assert.equal(await leaving.next(), null)
   assert.equal(await leaving.closed, CLOSE.notAMember)
@@ -96,7 +96,7 @@ test('a removed member is cut off before the next comment, and the others stay',
 })
 
 test("signing out closes that device's socket, and a password reset closes all of the user's", async t => {
-  const { request, store, owner, join } = await setUp(t)
+  const { request, data, owner, join } = await setUp(t)
   const { body: tablet } = await request(null, 'POST', '/auth/login', owner)
   const [onPhone, onTablet] = [await join(owner), await join(tablet)]
 
@@ -104,7 +104,7 @@ test("signing out closes that device's socket, and a password reset closes all o
   assert.equal(await onPhone.closed, CLOSE.notSignedIn)
   await assertOpen(onTablet)
 
-  await resetPassword(store, { email: owner.email, password: 'a new password' })
+  await resetPassword(data, { email: owner.email, password: 'a new password' })
   assert.equal(await onTablet.closed, CLOSE.notSignedIn)
 })
 

@@ -13,7 +13,7 @@ import { nextInQueue, updateRendition } from './queries.js'
  * while they wait, so the song asked about last goes ahead of songs that have been left.
  * The queue is in the database and outlives a restart.
  */
-export function createPreparer (store, log) {
+export function createPreparer (data, log) {
   const stopping = new AbortController()
   const { signal } = stopping
   let working = Promise.resolve()
@@ -22,15 +22,15 @@ export function createPreparer (store, log) {
 
   async function drain () {
     isDue = false
-    await sweepAbandoned(store)
-    for (let job; !signal.aborted && (job = nextInQueue(store, awaitedSongId));) {
-      await prepare(store, job, signal).catch(error => signal.aborted || fail(job, error))
+    await sweepAbandoned(data)
+    for (let job; !signal.aborted && (job = nextInQueue(data, awaitedSongId));) {
+      await prepare(data, job, signal).catch(error => signal.aborted || fail(job, error))
     }
   }
 
   async function fail ({ rendition }, error) {
     const cause = await checkFfmpeg().then(() => error, lack => lack)
-    const isStillWanted = updateRendition(store, rendition.id, { state: 'failed', bytes: 0, progress: 0, hasUnreportedFailure: true })
+    const isStillWanted = updateRendition(data, rendition.id, { state: 'failed', bytes: 0, progress: 0, hasUnreportedFailure: true })
     if (isStillWanted) log.error(cause, `Could not prepare the ${rendition.profile} rendition of version ${rendition.versionId}`)
   }
 
@@ -48,28 +48,28 @@ export function createPreparer (store, log) {
   }
 }
 
-async function prepare (store, { rendition, version }, signal) {
+async function prepare (data, { rendition, version }, signal) {
   // A folder per attempt: encoders that outlive a killed backend cannot write into the next one.
   const folderName = `${rendition.profile}-${randomUUID()}`
   const folder = path.join(versionFolder(version.id), folderName)
   const update = fields => {
-    if (!updateRendition(store, rendition.id, fields)) throw new Error('The version was deleted.')
+    if (!updateRendition(data, rendition.id, fields)) throw new Error('The version was deleted.')
   }
 
   try {
     const bytes = await cutSegments({
-      folder: await createLoose(store, folder),
-      source: await probe(originalPath(store, version)),
+      folder: await createLoose(data, folder),
+      source: await probe(originalPath(data, version)),
       version,
       layout: rendition,
       signal,
       onProgress: progress => update({ progress })
     })
-    transact(store, () => {
+    transact(data, () => {
       update({ state: 'ready', progress: 1, bytes, folder: folderName })
-      keep(store, folder)
+      keep(data, folder)
     })
   } finally {
-    await discardUnlessKept(store, folder)
+    await discardUnlessKept(data, folder)
   }
 }

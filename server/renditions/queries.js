@@ -7,36 +7,36 @@ import { renditions } from './tables.js'
 
 const isReadyOrQueued = rendition => ['ready', 'preparing'].includes(rendition?.state)
 
-export function findRendition (store, versionId, profile) {
-  return store.db.select().from(renditions)
+export function findRendition (data, versionId, profile) {
+  return data.db.select().from(renditions)
     .where(and(eq(renditions.versionId, versionId), eq(renditions.profile, profile)))
     .get()
 }
 
 /** Queues a rendition and reserves its space against the project's owner, unless that is done already. */
-export function requestRendition (store, version, profile) {
-  const known = findRendition(store, version.id, profile)
+export function requestRendition (data, version, profile) {
+  const known = findRendition(data, version.id, profile)
   if (isReadyOrQueued(known)) return known
   // Apps poll with the same request that retries, so one that retried at once would never show a failure.
   if (known?.hasUnreportedFailure) {
-    updateRendition(store, known.id, { hasUnreportedFailure: false })
+    updateRendition(data, known.id, { hasUnreportedFailure: false })
     return known
   }
 
-  return transact(store, () => {
+  return transact(data, () => {
     // A retry gets a new id, and so joins the back of the queue.
-    if (known) store.db.delete(renditions).where(eq(renditions.id, known.id)).run()
+    if (known) data.db.delete(renditions).where(eq(renditions.id, known.id)).run()
     const layout = layoutFor(version, profile)
     const bytes = estimateBytes(version, layout)
-    const fits = bytes <= freeBytes(store, ownerOf(store, version))
+    const fits = bytes <= freeBytes(data, ownerOf(data, version))
     const outcome = fits ? { state: 'preparing', bytes } : { state: 'failed_quota' }
-    return store.db.insert(renditions).values({ versionId: version.id, profile, ...layout, ...outcome }).returning().get()
+    return data.db.insert(renditions).values({ versionId: version.id, profile, ...layout, ...outcome }).returning().get()
   })
 }
 
 /** The oldest unfinished request, as `{ rendition, version }`. Those of `firstSongId` go ahead of the rest. */
-export function nextInQueue (store, firstSongId) {
-  return store.db.select({ rendition: renditions, version: versions }).from(renditions)
+export function nextInQueue (data, firstSongId) {
+  return data.db.select({ rendition: renditions, version: versions }).from(renditions)
     .innerJoin(versions, eq(versions.id, renditions.versionId))
     .where(eq(renditions.state, 'preparing'))
     .orderBy(desc(eq(versions.songId, firstSongId)), renditions.id)
@@ -45,12 +45,12 @@ export function nextInQueue (store, firstSongId) {
 }
 
 /** Returns false if the rendition is gone, as it is once its version is deleted. */
-export function updateRendition (store, id, fields) {
-  return store.db.update(renditions).set(fields).where(eq(renditions.id, id)).run().changes > 0
+export function updateRendition (data, id, fields) {
+  return data.db.update(renditions).set(fields).where(eq(renditions.id, id)).run().changes > 0
 }
 
-function ownerOf (store, version) {
-  return store.db.select({ ownerId: projects.ownerId }).from(songs)
+function ownerOf (data, version) {
+  return data.db.select({ ownerId: projects.ownerId }).from(songs)
     .innerJoin(projects, eq(projects.id, songs.projectId))
     .where(eq(songs.id, version.songId))
     .get().ownerId

@@ -40,8 +40,8 @@ function sendAudio (reply, file) {
 }
 
 export async function renditionRoutes (app) {
-  const { store } = app
-  const preparer = createPreparer(store, app.log)
+  const { data } = app
+  const preparer = createPreparer(data, app.log)
   app.addHook('onListen', async () => preparer.wake())
   app.addHook('onClose', () => preparer.stop())
 
@@ -54,8 +54,8 @@ export async function renditionRoutes (app) {
       response: { 200: renditionShape }
     }
   }, async request => {
-    const version = requireVersion(store, request.userId, request.params.id)
-    const rendition = requestRendition(store, version, request.body.profile)
+    const version = requireVersion(data, request.userId, request.params.id)
+    const rendition = requestRendition(data, version, request.body.profile)
     if (rendition.state === 'preparing') preparer.wake(version.songId)
     return present(version, rendition)
   })
@@ -68,14 +68,14 @@ export async function renditionRoutes (app) {
       querystring: audioQuery
     }
   }, async (request, reply) => {
-    const version = requireVersion(store, request.userId, request.params.id)
+    const version = requireVersion(data, request.userId, request.params.id)
     const { profile, segment } = request.query
-    if (!segment) return sendAudio(reply, originalPath(store, version))
+    if (!segment) return sendAudio(reply, originalPath(data, version))
 
-    const rendition = findRendition(store, version.id, profile)
+    const rendition = findRendition(data, version.id, profile)
     if (rendition?.state !== 'ready') throw new Refusal(409, `The ${profile} profile of this version is not prepared.`)
     const index = Number(segment)
     if (index >= countSegments(version, rendition)) throw notFound('This version has no such segment.')
-    return sendAudio(reply, path.join(versionDir(store, version.id), rendition.folder, segmentName(rendition, index)))
+    return sendAudio(reply, path.join(versionDir(data, version.id), rendition.folder, segmentName(rendition, index)))
   })
 }

@@ -16,7 +16,7 @@ import { findRendition } from './queries.js'
 
 const backend = await startBackend({ logLevel: 'silent' })
 after(() => backend.stop())
-const { request, store } = backend
+const { request, data } = backend
 const folder = await makeDelivery('Song', { 'a.wav': tone(3), 'b.wav': tone(3, { hertz: 660 }) })
 
 async function setUp () {
@@ -58,8 +58,8 @@ test('without a segment the file comes as delivered, whole or by range', async (
 test('with room for one of two renditions asked for at once, one prepares, charged once and to the owner', async t => {
   const { owner, project, a, b, usedBytes, originalBytes, estimate } = await setUp()
   const artist = await backend.addUser({ name: 'Artist' })
-  addMember(store, project.id, artist.id)
-  setStorageLimit(store, owner.id, originalBytes + estimate)
+  addMember(data, project.id, artist.id)
+  setStorageLimit(data, owner.id, originalBytes + estimate)
   const release = holdEncoders(t)
 
   const answers = await Promise.all([a, b, a, b].map(version => askFor(backend, artist, version, 'high')))
@@ -69,21 +69,21 @@ test('with room for one of two renditions asked for at once, one prepares, charg
   release()
   const refused = answers.find(({ state }) => state === 'failed_quota')
   assert.equal(refused.profile, 'high')
-  setStorageLimit(store, owner.id, originalBytes + 2 * estimate)
+  setStorageLimit(data, owner.id, originalBytes + 2 * estimate)
   assert.equal((await prepared(backend, artist, { id: refused.versionId }, 'high')).state, 'ready')
 })
 
 test('a full account still gets the renditions that it has', async () => {
   const { owner, a, usedBytes } = await setUp()
   await prepared(backend, owner, a, 'standard')
-  setStorageLimit(store, owner.id, await usedBytes())
+  setStorageLimit(data, owner.id, await usedBytes())
   assert.equal((await askFor(backend, owner, a, 'high')).state, 'failed_quota')
   assert.equal((await askFor(backend, owner, a, 'standard')).state, 'ready')
 })
 
 test('a failure is reported to a poll and releases its space, and the next request tries again', async () => {
   const { owner, a, usedBytes, originalBytes } = await setUp()
-  const original = originalPath(store, getVersion(store, a.id))
+  const original = originalPath(data, getVersion(data, a.id))
   await rename(original, `${original}.away`)
   assert.equal((await prepared(backend, owner, a, 'high')).state, 'failed')
   assert.equal(await usedBytes(), originalBytes)
@@ -95,7 +95,7 @@ test('a failure is reported to a poll and releases its space, and the next reque
 
 function assertPreparedInOrder (order) {
   return until(() => {
-    const isReady = order.map(([version, profile]) => findRendition(store, version.id, profile).state === 'ready')
+    const isReady = order.map(([version, profile]) => findRendition(data, version.id, profile).state === 'ready')
     assert.deepEqual(isReady, isReady.toSorted().reverse())
     return isReady.every(Boolean)
   })
@@ -128,11 +128,11 @@ test('a version deleted while it is being prepared leaves nothing behind, and th
   const release = holdEncoders(t)
   await askFor(backend, owner, a, 'high')
   await until(() => inJobSlot.pendingCount > 0)
-  await deleteVersion(store, a.id)
+  await deleteVersion(data, a.id)
   release()
 
   const { bytes } = await prepared(backend, owner, b, 'high')
   assert.equal(await usedBytes(), originalBytes / 2 + bytes)
-  assert.ok(!(await readdir(path.join(store.dataDir, 'versions'))).includes(a.id))
+  assert.ok(!(await readdir(path.join(data.dataDir, 'versions'))).includes(a.id))
   assert.equal((await request(owner, 'GET', `/versions/${a.id}/audio`)).status, 404)
 })

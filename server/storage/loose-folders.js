@@ -8,40 +8,40 @@ import { looseFolders } from './tables.js'
 
 const heldByThisProcess = new Set()
 
-export function markLoose (store, folder) {
-  store.db.insert(looseFolders).values({ path: folder, processId: process.pid }).onConflictDoNothing().run()
+export function markLoose (data, folder) {
+  data.db.insert(looseFolders).values({ path: folder, processId: process.pid }).onConflictDoNothing().run()
   heldByThisProcess.add(folder)
 }
 
 /** Makes a folder that is removed again unless it is kept. Returns its absolute path. */
-export async function createLoose (store, folder) {
-  markLoose(store, folder)
-  const absolute = inDataDir(store, folder)
+export async function createLoose (data, folder) {
+  markLoose(data, folder)
+  const absolute = inDataDir(data, folder)
   await mkdir(absolute, { recursive: true })
   return absolute
 }
 
 /** Call this in the transaction that writes the folder's own row. */
-export function keep (store, folder) {
+export function keep (data, folder) {
   // A process in another container cannot see this one's id, and takes its folders for abandoned.
-  if (!unlist(store, folder)) throw new Error('Another process removed the new files. Run commands in the container of the backend.')
+  if (!unlist(data, folder)) throw new Error('Another process removed the new files. Run commands in the container of the backend.')
 }
 
-const unlist = (store, folder) => store.db.delete(looseFolders).where(eq(looseFolders.path, folder)).run().changes > 0
+const unlist = (data, folder) => data.db.delete(looseFolders).where(eq(looseFolders.path, folder)).run().changes > 0
 
 /** Removes the folder if it is still loose. */
-export async function discardUnlessKept (store, folder) {
-  const isLoose = store.db.select().from(looseFolders).where(eq(looseFolders.path, folder)).get()
+export async function discardUnlessKept (data, folder) {
+  const isLoose = data.db.select().from(looseFolders).where(eq(looseFolders.path, folder)).get()
   if (isLoose) {
-    await rm(inDataDir(store, folder), { recursive: true, force: true, maxRetries: 5 })
-    unlist(store, folder)
+    await rm(inDataDir(data, folder), { recursive: true, force: true, maxRetries: 5 })
+    unlist(data, folder)
   }
   heldByThisProcess.delete(folder)
 }
 
-export async function sweepAbandoned (store) {
-  for (const row of store.db.select().from(looseFolders).all()) {
-    if (isAbandoned(row)) await discardUnlessKept(store, row.path)
+export async function sweepAbandoned (data) {
+  for (const row of data.db.select().from(looseFolders).all()) {
+    if (isAbandoned(row)) await discardUnlessKept(data, row.path)
   }
 }
 

@@ -34,10 +34,10 @@ test('an import that is killed leaves no project and, after a restart, no files'
   await backend.stop()
   const versionsFolder = path.join(dataDir, 'versions')
   const dieMidway = `
-    import { openStore } from './server/database/index.js'
+    import { openData } from './server/database/index.js'
     import { importFolder } from './server/importer/index.js'
     const { DATA_DIR: dataDir, FOLDER: folder, OWNER: ownerEmail } = process.env
-    await importFolder(openStore({ dataDir }), { folder, ownerEmail, onProgress: () => process.kill(process.pid, 'SIGKILL') })`
+    await importFolder(openData({ dataDir }), { folder, ownerEmail, onProgress: () => process.kill(process.pid, 'SIGKILL') })`
   await spawnServer({ DATA_DIR: dataDir, FOLDER: folder, OWNER: owner.email }, ['--input-type=module', '--eval', dieMidway]).exited
   assert.equal((await list(versionsFolder)).length, 1)
 
@@ -62,7 +62,7 @@ test('a rendition whose backend is killed is finished after a restart, unasked, 
   await server.stop('SIGKILL')
 
   const next = await restart()
-  await until(() => findRendition(next.store, version.id, 'standard').state === 'ready')
+  await until(() => findRendition(next.data, version.id, 'standard').state === 'ready')
   const { rendition, left } = await hear(next, owner, version, 'standard')
   assert.equal(left.length, version.frames)
   assert.equal(await usedBytes(next), originalBytes + rendition.bytes)
@@ -75,9 +75,9 @@ test('an import whose files were swept by another process adds no version', asyn
   function sweep ({ progress }) {
     if (progress < 1) return
     rmSync(path.join(dataDir, 'versions'), { recursive: true })
-    backend.store.db.delete(looseFolders).run()
+    backend.data.db.delete(looseFolders).run()
   }
-  await assert.rejects(importFolder(backend.store, { folder, ownerEmail: owner.email, onProgress: sweep }), /Another process/)
+  await assert.rejects(importFolder(backend.data, { folder, ownerEmail: owner.email, onProgress: sweep }), /Another process/)
   assert.deepEqual((await backend.request(owner, 'GET', '/projects')).body, [])
 })
 

@@ -3,12 +3,12 @@ import path from 'node:path'
 /** Everything made from a version lives in this folder, relative to the data folder. */
 export const versionFolder = versionId => path.join('versions', versionId)
 
-export const inDataDir = (store, ...parts) => path.resolve(store.dataDir, ...parts)
+export const inDataDir = (data, ...parts) => path.resolve(data.dataDir, ...parts)
 
-export const versionDir = (store, versionId) => inDataDir(store, versionFolder(versionId))
+export const versionDir = (data, versionId) => inDataDir(data, versionFolder(versionId))
 
 /** The file as delivered. Only the extension of its name reaches the disk, and so ffmpeg. */
-export function originalPath (store, version) {
+export function originalPath (data, version) {
   const extension = path.extname(version.sourceName).toLowerCase()
-  return path.join(versionDir(store, version.id), `original${extension}`)
+  return path.join(versionDir(data, version.id), `original${extension}`)
 }

@@ -6,5 +6,5 @@ const storageShape = z.object({ userId: z.string(), usedBytes: z.int(), limitByt
 export async function storageRoutes (app) {
   app.get('/account/storage', {
     schema: { summary: 'The space that your own projects use, and your limit', response: { 200: storageShape } }
-  }, async request => readStorage(app.store, request.userId))
+  }, async request => readStorage(app.data, request.userId))
 }

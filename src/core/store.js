@@ -4,7 +4,7 @@ import createSagaMiddleware from 'redux-saga'
 import { createTokens } from './backend'
 import { rootReducer } from './reducers'
 import { rootSaga } from './sagas'
-import { createShelf } from './stored'
+import { createUserStorage } from './stored'
 
 /**
  * The app's state and sagas on a device (see ./device). Beyond Redux's own, the store has `runTask(saga, ...args)`
@@ -14,7 +14,7 @@ export function createStore (device, { onError = console.error } = {}) {
   const tokens = createTokens()
   const runTask = (saga, ...args) => sagas.run(saga, ...args)
   const sagas = createSagaMiddleware({
-    context: { device, runTask, onError, tokens, shelf: createShelf(device.storage) },
+    context: { device, runTask, onError, tokens, userStorage: createUserStorage(device.storage) },
     onError
   })
   // The default checks walk every waveform on each action, and DevTools would log passwords.

@@ -20,7 +20,7 @@ describe('comments', () => {
     const folder = await makeRulerSingle('Rulers', { A: SONG_SECONDS, B: SONG_SECONDS })
     project = await importPrepared(backend, engineer, folder, ['standard', 'high'])
     song = project.songs[0]
-    addMember(backend.store, project.id, artist.id)
+    addMember(backend.data, project.id, artist.id)
   })
 
   async function open (t) {

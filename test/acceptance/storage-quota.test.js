@@ -22,7 +22,7 @@ test('with storage full, choosing High shows the quota message while Standard pl
   await openSong(page, project)
   await page.getByTestId('play-pause').tap()
   const from = await recording.waitForSound() + toFrames(0.1)
-  setStorageLimit(backend.store, owner.id, readStorage(backend.store, owner.id).usedBytes)
+  setStorageLimit(backend.data, owner.id, readStorage(backend.data, owner.id).usedBytes)
   const buttonBefore = await page.getByTestId('version-A').boundingBox()
 
   await page.getByTestId('profile-high').tap()

@@ -17,7 +17,7 @@ describe('a long list of comments', () => {
     const { backend, engineer, artist } = studio
     project = await importPrepared(backend, engineer, await makeRulerSingle('Long', { A: SONG_SECONDS }), ['standard'])
     song = project.songs[0]
-    addMember(backend.store, project.id, artist.id)
+    addMember(backend.data, project.id, artist.id)
     comments = backend.addComments(song, artist, COMMENT_COUNT)
   })
 

@@ -84,7 +84,7 @@ test("an alert covers no control and opens its comment's song, and a removed mem
   await toast.click()
   await page.getByTestId('comments-sheet').getByText(second.title).waitFor()
 
-  removeMember(backend.store, album.id, artist.id)
+  removeMember(backend.data, album.id, artist.id)
   await page.locator('#root').getByText('You no longer have access to that project.').waitFor()
   await page.getByText('No projects yet.').waitFor()
   await page.getByTestId('comments-sheet').waitFor({ state: 'hidden' })

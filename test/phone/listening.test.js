@@ -24,7 +24,7 @@ test("a comment's timestamp goes to that moment in that version", async () => {
   const [song] = studio.album.songs
   const { createComment } = await global.importNative('server/comments/index.js')
   const fields = { clientId: 'a-note-on-the-snare', songId: song.id, versionId: song.versions[0].id, timestampMs: 25_000 }
-  const comment = createComment(studio.backend.store, { ...fields, authorId: studio.user.id, body: 'The snare is late here.' })
+  const comment = createComment(studio.backend.data, { ...fields, authorId: studio.user.id, body: 'The snare is late here.' })
 
   const app = await launchPlaying(studio)
   await app.tap('open-comments')

@@ -23,13 +23,13 @@ const backend = await startBackend({
   prepare: app => app.addHook('onRoute', ({ method, url }) => routes.add(`${method === 'HEAD' ? 'GET' : method} ${url}`))
 })
 after(() => backend.stop())
-const { store } = backend
+const { data } = backend
 
 const owner = await backend.addUser({ email: 'owner@example.com' })
 const collaborator = await backend.addUser()
 const stranger = await backend.addUser()
 const project = await backend.importFolder(await makeDelivery('Album', { 'One/a.wav': tone(1), 'Two/a.wav': tone(1) }), owner)
-addMember(store, project.id, collaborator.id)
+addMember(data, project.id, collaborator.id)
 const otherProject = backend.addProject(stranger)
 const [song] = project.songs
 const [version] = song.versions
@@ -39,8 +39,8 @@ const [comment] = backend.addComments(song, collaborator, 1)
 async function makeGuest (kind, fields) {
   const projectId = kind === 'ofOtherProject' ? otherProject.id : project.id
   const expiresAt = kind === 'expired' ? '2020-01-01T00:00:00Z' : null
-  const { id, token } = await createLink(store, projectId, { label: kind, expiresAt, ...fields })
-  if (kind === 'revoked') revokeLink(store, id)
+  const { id, token } = await createLink(data, projectId, { label: kind, expiresAt, ...fields })
+  if (kind === 'revoked') revokeLink(data, id)
   if (kind !== 'unlocked') return { token, accessToken: token }
 
   const { headers } = await backend.request(null, 'POST', `/l/${token}/unlock`, { password: LINK_PASSWORD })
@@ -49,7 +49,7 @@ async function makeGuest (kind, fields) {
 
 const callers = { owner, collaborator, stranger, nobody: {} }
 for (const [kind, fields] of Object.entries(guestLinks(project))) callers[kind] = await makeGuest(kind, fields)
-const table = accessTable({ project, song, version, comment, link: await createLink(store, project.id, { label: 'Spare' }) })
+const table = accessTable({ project, song, version, comment, link: await createLink(data, project.id, { label: 'Spare' }) })
 
 async function trySocket ({ accessToken = '' }) {
   const client = await openSocket(backend.url, project.id)
@@ -90,7 +90,7 @@ test('no token, password or cookie reaches the log, from any route, wrong addres
     await backend.request(owner, 'GET', address)
   }
   await backend.request(null, 'POST', '/auth/login', owner)
-  t.mock.method(store.db, 'select', () => { throw new Error('The disk is broken') })
+  t.mock.method(data.db, 'select', () => { throw new Error('The disk is broken') })
   const fault = await backend.request(owner, 'GET', '/projects')
   await backend.request(null, 'GET', `/l/${token}`)
 

@@ -39,7 +39,7 @@ test('a backup taken while the backend runs, and prepares a rendition, restores 
   }))
   const release = holdEncoders(t)
   await askFor(first, owner, version, 'high')
-  const dataDir = await backUp(first.store)
+  const dataDir = await backUp(first.data)
   release()
   const [saved, high] = await Promise.all([readAll(first), hear(first, owner, version, 'high')])
 

@@ -6,7 +6,7 @@ import { startBackend } from '../support/backend.js'
 
 const backend = await startBackend({ inMemory: true })
 after(() => backend.stop())
-const { store } = backend
+const { data } = backend
 
 /** An account with `size` of everything, and the address of each of its lists. */
 async function makeLists (size) {
@@ -14,9 +14,9 @@ async function makeLists (size) {
   const [project] = Array.from({ length: size }, () => backend.addProject(user, { songCount: size, members: [artist] }))
   const links = []
   for (const song of project.songs) {
-    for (const { id } of backend.addComments(song, artist, size)) setReaction(store, { id, userId: user.id, emoji: '👍', on: true })
+    for (const { id } of backend.addComments(song, artist, size)) setReaction(data, { id, userId: user.id, emoji: '👍', on: true })
     await backend.request(user, 'PUT', '/read-markers', { songId: song.id, lastSeenAt: project.updatedAt })
-    links.push(await createLink(store, project.id, { label: song.title, canComment: true }))
+    links.push(await createLink(data, project.id, { label: song.title, canComment: true }))
     await backend.request(null, 'GET', `/l/${links[0].token}`, undefined, { 'user-agent': song.id })
   }
 
@@ -36,7 +36,7 @@ const [few, many] = [await makeLists(2), await makeLists(12)]
 
 for (const list of Object.keys(few.addresses)) {
   test(`listing ${list} takes no more queries for many than for few`, async t => {
-    const { mock } = t.mock.method(store.db.$client, 'prepare')
+    const { mock } = t.mock.method(data.db.$client, 'prepare')
     async function countQueries ({ user, addresses }) {
       mock.resetCalls()
       assert.equal((await backend.request(user, 'GET', addresses[list])).status, 200)

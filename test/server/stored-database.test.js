@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 import { test } from 'node:test'
 import Database from 'better-sqlite3'
-import { closeStore, DATABASE_FILE, openStore } from '../../server/database/index.js'
+import { closeData, DATABASE_FILE, openData } from '../../server/database/index.js'
 import { makeTempFolder, removeFolder, startBackend } from '../support/backend.js'
 
 const fixtures = path.join(import.meta.dirname, 'fixtures')
@@ -17,10 +17,10 @@ function restore (file, dataDir) {
   const before = countRows(stored)
   stored.close()
 
-  const store = openStore({ dataDir })
-  assert.deepEqual(countRows(store.db.$client), before)
-  assert.deepEqual(store.db.$client.pragma('foreign_key_check'), [])
-  closeStore(store)
+  const data = openData({ dataDir })
+  assert.deepEqual(countRows(data.db.$client), before)
+  assert.deepEqual(data.db.$client.pragma('foreign_key_check'), [])
+  closeData(data)
 }
 
 for (const file of readdirSync(fixtures).filter(name => name.endsWith('.sql'))) {

@@ -23,7 +23,7 @@ export function setUpConversation () {
 
     async remove ({ id }) {
       const { deleteComment } = await global.importNative('server/comments/index.js')
-      deleteComment(scene.backend.store, id)
+      deleteComment(scene.backend.data, id)
     },
 
     write (text) {

@@ -5,7 +5,7 @@ import { tokensFor } from '../../server/accounts/authentication.js'
 import { addUser } from '../../server/accounts/index.js'
 import { beginSignIn } from '../../server/accounts/sign-ins.js'
 import { buildApp } from '../../server/app.js'
-import { closeStore, openStore } from '../../server/database/index.js'
+import { closeData, openData } from '../../server/database/index.js'
 import { importFolder } from '../../server/importer/index.js'
 import { readSettings } from '../../server/settings.js'
 import { insertComments, insertProject, readProject } from './rows.js'
@@ -49,8 +49,8 @@ export async function startBackend ({ prepare, inMemory, ...overrides } = {}) {
   const dataDir = overrides.dataDir ?? await makeTempFolder()
   const defaults = readSettings({ PORT: '0', PREVIEW_DIR: process.env.PREVIEW_DIR, LOG_LEVEL: 'error' })
   const settings = { ...defaults, rateLimits: false, ...overrides, dataDir }
-  const store = openStore({ dataDir, inMemory })
-  const app = buildApp({ store, settings })
+  const data = openData({ dataDir, inMemory })
+  const app = buildApp({ data, settings })
   prepare?.(app)
   const url = await app.listen({ port: settings.port, host: settings.host })
   let userCount = 0
@@ -58,27 +58,27 @@ export async function startBackend ({ prepare, inMemory, ...overrides } = {}) {
   return {
     url,
     app,
-    store,
+    data,
     request: requester(url),
-    addProject: (owner, options) => insertProject(store, owner, options),
-    addComments: (song, author, count) => insertComments(store, song, author, count),
+    addProject: (owner, options) => insertProject(data, owner, options),
+    addComments: (song, author, count) => insertComments(data, song, author, count),
 
     async addUser ({ email = `user${++userCount}@example.com`, name = 'Engineer', password = PASSWORD } = {}) {
-      const user = await addUser(store, { email, displayName: name, password })
-      const { accessToken, refreshToken } = tokensFor(app, beginSignIn(store, user.id))
+      const user = await addUser(data, { email, displayName: name, password })
+      const { accessToken, refreshToken } = tokensFor(app, beginSignIn(data, user.id))
       return { id: user.id, email: user.email, displayName: name, password, accessToken, refreshToken }
     },
 
     async importFolder (folder, owner) {
-      const { projectId } = await importFolder(store, { folder, ownerEmail: owner.email })
-      return readProject(store, owner.id, projectId)
+      const { projectId } = await importFolder(data, { folder, ownerEmail: owner.email })
+      return readProject(data, owner.id, projectId)
     },
 
     async stop () {
       const closed = app.close()
       app.server.closeAllConnections()
       await closed
-      closeStore(store)
+      closeData(data)
       if (!overrides.dataDir) await removeFolder(dataDir)
     }
   }

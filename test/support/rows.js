@@ -11,8 +11,8 @@ const PEAK_COUNT = 200
 const waveformPeaks = Array.from({ length: PEAK_COUNT }, (_, index) => ((index * 37) % 1000) / 1000)
 
 /** The project as `GET /projects/:id` gives it. */
-export function readProject (store, userId, projectId) {
-  return projectSchema.parse(describeProject(store, userId, requireProject(store, userId, projectId)))
+export function readProject (data, userId, projectId) {
+  return projectSchema.parse(describeProject(data, userId, requireProject(data, userId, projectId)))
 }
 
 function insertSong ({ db }, { projectId, position, labels, durationMs }) {
@@ -33,22 +33,22 @@ function insertSong ({ db }, { projectId, position, labels, durationMs }) {
 }
 
 /** Makes a project from rows alone, with no audio behind it. */
-export function insertProject (store, owner, options = {}) {
+export function insertProject (data, owner, options = {}) {
   const { title = `Project ${randomUUID()}`, songCount = 1, labels = ['A', 'B'], durationMs = 180_000, members = [] } = options
-  return transact(store, () => {
+  return transact(data, () => {
     const type = songCount === 1 ? 'single' : 'album'
-    const { id: projectId } = store.db.insert(projects).values({ ownerId: owner.id, title, type }).returning().get()
-    store.db.insert(memberships).values([
+    const { id: projectId } = data.db.insert(projects).values({ ownerId: owner.id, title, type }).returning().get()
+    data.db.insert(memberships).values([
       { projectId, userId: owner.id, role: 'owner' },
       ...members.map(member => ({ projectId, userId: member.id, role: 'collaborator' }))
     ]).run()
-    for (let position = 1; position <= songCount; position++) insertSong(store, { projectId, position, labels, durationMs })
-    return readProject(store, owner.id, projectId)
+    for (let position = 1; position <= songCount; position++) insertSong(data, { projectId, position, labels, durationMs })
+    return readProject(data, owner.id, projectId)
   })
 }
 
 /** Fills a song with stamped comments from the past, without events. */
-export function insertComments (store, song, author, count) {
+export function insertComments (data, song, author, count) {
   const rows = Array.from({ length: count }, (_, index) => {
     const version = song.versions[index % song.versions.length]
     const createdAt = new Date(Date.now() - (count - index) * 1000).toISOString()
@@ -64,5 +64,5 @@ export function insertComments (store, song, author, count) {
       updatedAt: createdAt
     }
   })
-  return transact(store, () => rows.map(row => store.db.insert(comments).values(row).returning().get()))
+  return transact(data, () => rows.map(row => data.db.insert(comments).values(row).returning().get()))
 }

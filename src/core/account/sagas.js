@@ -12,13 +12,13 @@ const STORED_AS = 'user'
 const EXPIRED = 'Your sign-in has ended. Sign in again to go on.'
 const STILL_LOCKED = 'Not unlocked. Try again, or sign in with your password.'
 
-function * openShelf (userId) {
-  const shelf = yield getContext('shelf')
-  yield call(shelf.open, userId)
+function * openUserStorage (userId) {
+  const userStorage = yield getContext('userStorage')
+  yield call(userStorage.open, userId)
 }
 
 function * enter (answer) {
-  yield call(openShelf, answer.user.id)
+  yield call(openUserStorage, answer.user.id)
   yield call(keepTokens, answer)
   yield call(writeStored, STORED_AS, answer.user)
   return answer.user
@@ -32,7 +32,7 @@ function * resume () {
     yield put(accountActions.signedOut({ message: EXPIRED }))
     return null
   }
-  yield call(openShelf, saved.userId)
+  yield call(openUserStorage, saved.userId)
   yield call(resumeTokens, saved)
   return (yield call(readStored, STORED_AS)) ?? { id: saved.userId, email: '', displayName: '' }
 }
@@ -93,11 +93,11 @@ function * revoke (refreshToken) {
 }
 
 function * leave ({ isExpired }) {
-  const shelf = yield getContext('shelf')
+  const userStorage = yield getContext('userStorage')
   yield put(accountActions.leaving())
   const refreshToken = yield call(dropTokens)
   try {
-    yield call(shelf.close, { keepLasting: isExpired })
+    yield call(userStorage.close, { keepLasting: isExpired })
   } finally {
     yield put(accountActions.signedOut({ message: isExpired ? EXPIRED : null }))
   }

@@ -32,7 +32,7 @@ test('reconnecting shows what was edited, deleted, reacted to and written during
 
   network.setServerUp(false)
   const twin = await asArtist.post(song, 'Four')
-  backend.store.db.$client.prepare('update comments set created_at = @at, updated_at = @at where id = @id').run({ at: liked.createdAt, id: twin.id })
+  backend.data.db.$client.prepare('update comments set created_at = @at, updated_at = @at where id = @id').run({ at: liked.createdAt, id: twin.id })
   await asArtist.edit(edited, 'One, again')
   await scene.remove(deleted)
   await asArtist.react(liked, '🔥')

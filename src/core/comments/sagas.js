@@ -10,7 +10,7 @@ import { selectComment, selectCountToCorrect, selectHeldSong, selectPlayerStamps
 import { sendOutbox } from './send-outbox'
 import { commentsActions } from './slice'
 import { keepStored } from './stored-comments'
-import { momentOf } from './threads'
+import { pickStamp } from './threads'
 
 function * goTo ({ payload: { key } }) {
   // A reply can be announced before its thread has been fetched.
@@ -28,7 +28,7 @@ function * listStamps (listed) {
 function * showStamps ({ payload: { keys } }) {
   const state = yield select()
   const momentKeys = new Set(keys.map(key => selectComment(state, key)?.momentKey).filter(Boolean))
-  const stamps = [...momentKeys].map(key => momentOf(selectComment(state, key)))
+  const stamps = [...momentKeys].map(key => pickStamp(selectComment(state, key)))
   yield put(playbackActions.stampsShown({ place: 'sheet', songId: songIdOf(keys[0]), stamps }))
 }
 

@@ -6,7 +6,7 @@ import { selectSong } from '@core/projects'
 import { songIdOf } from './comment-key'
 import { EMPTY_DRAFT, hasText } from './draft-reducers'
 import { holdsText, queuedMarker } from './outbox-reducers'
-import { buildThreads, bySongOrder, hasStamp, momentOf } from './threads'
+import { buildThreads, bySongOrder, hasStamp, pickStamp } from './threads'
 
 const HEARD_FOR_MS = 8000
 /** Replay starts ahead of the pinned comment, which is already the one being listened for. */
@@ -73,7 +73,7 @@ const isSameListing = (a, b) => a.songId === b.songId &&
 
 export const selectPlayerStamps = createSelector(
   [selectPlayerSongId, state => selectStampedThreads(state, selectPlayerSongId(state))],
-  (songId, rows) => ({ songId, stamps: rows.map(momentOf) }),
+  (songId, rows) => ({ songId, stamps: rows.map(pickStamp) }),
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isSameListing } }
 )
 

@@ -5,7 +5,7 @@ const NO_REACTIONS = []
 
 export const hasStamp = comment => comment.timestampMs !== null
 
-export const momentOf = ({ versionId, timestampMs }) => ({ versionId, timestampMs })
+export const pickStamp = ({ versionId, timestampMs }) => ({ versionId, timestampMs })
 
 const compareText = (a, b) => Number(a > b) - Number(a < b)
 
@@ -15,9 +15,9 @@ function byAge (a, b) {
   return compareText(a.createdAt, b.createdAt) || compareText(a.key, b.key)
 }
 
-const placeOf = comment => comment.timestampMs ?? Number.MAX_SAFE_INTEGER
+const sortKeyOf = comment => comment.timestampMs ?? Number.MAX_SAFE_INTEGER
 
-export const bySongOrder = (a, b) => placeOf(a) - placeOf(b) || byAge(a, b)
+export const bySongOrder = (a, b) => sortKeyOf(a) - sortKeyOf(b) || byAge(a, b)
 
 const deliveryOf = entry => ({ delivery: entry.hasFailed ? 'failed' : 'sending', refusal: entry.refusal })
 

@@ -14,9 +14,9 @@ const renditionRequests = app => [...new Set(app.network.requests
 async function startWithFullStorage () {
   const { readStorage, setStorageLimit } = await global.importNative('./server/storage/usage.js')
   const delivery = await studio.deliver()
-  const { store } = studio.backend
+  const { data } = studio.backend
   const app = await startPlayer({ ...studio, ...delivery })
-  const fill = () => setStorageLimit(store, delivery.owner.id, readStorage(store, delivery.owner.id).usedBytes)
+  const fill = () => setStorageLimit(data, delivery.owner.id, readStorage(data, delivery.owner.id).usedBytes)
   return { app, fill, songs: delivery.project.songs }
 }
 

@@ -112,7 +112,7 @@ test('a stamp past the end of a deleted version stops on the latest at the song\
   const { deleteVersion } = await global.importNative('./server/importer/index.js')
   app.dispatch(playbackActions.selectVersion({ versionId: song.versions[0].id }))
   app.dispatch(playbackActions.play())
-  await deleteVersion(studio.backend.store, song.versions[1].id)
+  await deleteVersion(studio.backend.data, song.versions[1].id)
   app.dispatch(projectsActions.refresh({ projectId: song.projectId }))
   await app.until(state => selectCurrentSong(state).versions.length === 2)
 

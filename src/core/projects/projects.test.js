@@ -62,7 +62,7 @@ test.each([
   const app = await startApp({ backend, user: owner })
   await app.run(loadProject, album.id)
   const [song] = album.songs
-  catalog.setVerdict(backend.store, song.versions.at(-1).id, 'approved')
+  catalog.setVerdict(backend.data, song.versions.at(-1).id, 'approved')
   trigger(app)
 
   await app.until(state => selectSong(state, song.id).versions.at(-1).verdict === 'approved')
@@ -118,13 +118,13 @@ describe('a member who is removed', () => {
   }
 
   test('loses the project from list and cache at the next 403', async () => {
-    catalog.removeMember(backend.store, album.id, artist.id)
+    catalog.removeMember(backend.data, album.id, artist.id)
     app.dispatch(projectsActions.refresh({ projectId: album.id }))
     await expectGone()
   })
 
   test('loses it when a fresh list lacks it', async () => {
-    catalog.removeMember(backend.store, album.id, artist.id)
+    catalog.removeMember(backend.data, album.id, artist.id)
     app.dispatch(projectsActions.refresh({}))
     await expectGone()
   })
@@ -132,7 +132,7 @@ describe('a member who is removed', () => {
   test('loses it from the player too, with no action of their own', async () => {
     app.dispatch(playbackActions.openSong({ projectId: album.id, songId: album.songs[0].id }))
     await app.until(state => selectPlayback(state).songId)
-    catalog.removeMember(backend.store, album.id, artist.id)
+    catalog.removeMember(backend.data, album.id, artist.id)
     await expectGone()
     await app.until(state => selectPlayback(state).songId === null)
   })
@@ -150,10 +150,10 @@ describe('a member who is removed', () => {
   })
 
   test('gets it back when invited again', async () => {
-    catalog.removeMember(backend.store, album.id, artist.id)
+    catalog.removeMember(backend.data, album.id, artist.id)
     app.dispatch(projectsActions.refresh({}))
     await expectGone()
-    catalog.addMember(backend.store, album.id, artist.id)
+    catalog.addMember(backend.data, album.id, artist.id)
     app.dispatch(projectsActions.refresh({}))
 
     await app.until(state => selectProjects(state).length === 1)

@@ -19,7 +19,7 @@ beforeAll(async () => {
   const folder = await makeDelivery('Night Ferry', { 'One/v1.wav': tone(1), 'Two/v1.wav': tone(4), 'Two/v2.wav': tone(4, { hertz: 330 }) })
   album = await backend.importFolder(folder, owner)
   const { addMember } = await global.importNative('server/catalog/index.js')
-  addMember(backend.store, album.id, artist.id)
+  addMember(backend.data, album.id, artist.id)
 })
 afterAll(() => backend.stop())
 

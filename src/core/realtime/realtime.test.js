@@ -39,7 +39,7 @@ test("only other people's new comments are announced", async () => {
 test('a verdict given elsewhere shows at once', async () => {
   const { setVerdict } = await global.importNative('server/catalog/index.js')
   const app = await scene.open()
-  setVerdict(scene.backend.store, scene.song.versions[0].id, 'approved')
+  setVerdict(scene.backend.data, scene.song.versions[0].id, 'approved')
   const [version] = await app.until(state => {
     const { versions } = selectSong(state, scene.song.id)
     return versions[0].verdict !== 'open' && versions
@@ -123,7 +123,7 @@ test('a removed member loses the socket, the sheet, and every comment and draft 
   const secrets = () => [...app.phone.stored.values()].join().match(/Secret/g) ?? []
   await until(() => secrets().length === 3)
 
-  removeMember(scene.backend.store, scene.project.id, scene.artist.id)
+  removeMember(scene.backend.data, scene.project.id, scene.artist.id)
   await until(() => secrets().length === 0 && app.network.sockets.size === 0)
   expect([scene.rows(), app.select(selectSheetSongId), app.select(selectUnsentCount)]).toEqual([[], null, 0])
 })

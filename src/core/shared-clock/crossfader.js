@@ -1,5 +1,5 @@
 import { BLOCK_FRAMES, currentFrame, RAMP_FRAMES } from './frames.js'
-import { createRampBuffer, createShare } from './share.js'
+import { createRampBuffer, createFadeSignal } from './fade-signal.js'
 
 /** Well past the time by which the audio thread has taken up a change to the graph. */
 const SETTLE_FRAMES = 8 * BLOCK_FRAMES
@@ -17,7 +17,7 @@ export function createCrossfader (output) {
   let rampBuffer
   let current = null
   let lastStart = 0
-  /** Earlier shares, each with the frame at which it may take its next step: first off its gains, then away. */
+  /** Earlier signals, each with the frame at which it may take its next step: first off its gains, then away. */
   let fading = []
   let unplugged = []
 
@@ -26,29 +26,29 @@ export function createCrossfader (output) {
   /** Fades `gains` in and all others out, from `frame` or as soon as the audio thread hears of it. */
   function handTo (gains, frame) {
     rampBuffer ??= createRampBuffer(context)
-    const next = createShare({ output, rampBuffer })
+    const next = createFadeSignal({ output, rampBuffer })
     lastStart = Math.max(frame, lastStart)
 
     gains.forEach(next.drive)
     next.begin(lastStart, current)
-    if (current) fading.push({ share: current, due: Math.max(lastStart, settled()) + RAMP_FRAMES })
+    if (current) fading.push({ signal: current, due: Math.max(lastStart, settled()) + RAMP_FRAMES })
     current = next
   }
 
-  /** A browser stops a ramp at once but disconnects it a block later, so a share goes in two steps. */
+  /** A browser stops a ramp at once but disconnects it a block later, so a signal goes in two steps. */
   function dropFaded () {
     const now = currentFrame(context)
-    while (unplugged[0]?.due < now) unplugged.shift().share.dispose()
+    while (unplugged[0]?.due < now) unplugged.shift().signal.dispose()
     while (fading[0]?.due < now) {
-      const { share } = fading.shift()
-      share.unplug()
-      unplugged.push({ share, due: settled() })
+      const { signal } = fading.shift()
+      signal.unplug()
+      unplugged.push({ signal, due: settled() })
     }
   }
 
   /** Only for when nothing sounds. */
   function clear () {
-    for (const { share } of [...unplugged, ...fading]) share.dispose()
+    for (const { signal } of [...unplugged, ...fading]) signal.dispose()
     current?.dispose()
     current = null
     fading = []
@@ -61,6 +61,6 @@ export function createCrossfader (output) {
     clear,
     /** Gives a gain that has no input yet the same level as those handed to last. */
     include: gain => current.drive(gain),
-    isSounding: gain => Boolean(current?.drives(gain)) || fading.some(({ share }) => share.drives(gain))
+    isSounding: gain => Boolean(current?.drives(gain)) || fading.some(({ signal }) => signal.drives(gain))
   }
 }

@@ -9,7 +9,7 @@ import { audibleLane, stretchesFrom } from './timeline.js'
 const START_TRIES = 3
 
 /** Keeps the output running while there is sound, and hands over from one run to the next with a crossfade. */
-export function createDeck ({ output, store, meter, onPulse, onError }) {
+export function createDeck ({ output, cache, meter, onPulse, onError }) {
   const crossfader = createCrossfader(output)
   let run = null
   let fading = []
@@ -58,11 +58,11 @@ export function createDeck ({ output, store, meter, onPulse, onError }) {
     return stretchesFrom(spans, place, length).every(({ span, from, to }) => {
       const lane = audibleLane(span, choice)
       if (!lane || from >= lane.frames) return true
-      return lane.rendition && segmentsBetween(lane, from, to).every(store.bufferOf)
+      return lane.rendition && segmentsBetween(lane, from, to).every(cache.bufferOf)
     })
   }
 
-  /** Whether that would also last until the next segment has come. On a slow link, a start with less only stutters. */
+  /** Whether that would also last until the next segment has come. On a slow network, a start with less only stutters. */
   const wouldLast = cue => isLoaded(cue, Math.min(START + toFrames(meter.lastDownloadMs()), RESERVE))
 
   function replaceRun (next) {
@@ -76,7 +76,7 @@ export function createDeck ({ output, store, meter, onPulse, onError }) {
     if (power !== 'on') return false
 
     for (let failedStarts = 0; failedStarts < START_TRIES; failedStarts++) {
-      const next = createRun({ output, store, crossfader, spans, startPlace, failedStarts })
+      const next = createRun({ output, cache, crossfader, spans, startPlace, failedStarts })
       if (next.begin(choice)) {
         replaceRun(next)
         return true

@@ -1,19 +1,19 @@
 import { isOfVersion } from './segments.js'
-import { AHEAD, NEAR, URGENT, VITAL } from './wishlist.js'
+import { AHEAD, NEAR, URGENT, VITAL } from './load-plan.js'
 
-/** A download starts only while fewer than this many are under way, so the link is never full of what can wait. */
+/** A download starts only while fewer than this many are under way, so the network is never full of what can wait. */
 const AT_ONCE = { [NEAR]: 4, [AHEAD]: 2 }
-/** Nor does one start while those under way take this long: on a slow link, more would only make all of them late. */
+/** Nor does one start while those under way take this long: on a slow network, more would only make all of them late. */
 const BUSY_SECONDS = 0.7
 const FIRST_REST_MS = 500
 const LONGEST_REST_MS = 4000
 
 /**
- * Decides which of the missing segments have the link, and downloads them.
+ * Decides which of the missing segments have the network, and downloads them.
  *
  * @param {function} options.fetchSegment `(segment, {signal, fresh})` gives an ArrayBuffer, for `onBytes`. An error
  *   marked `isTransient` is tried again by itself; any other goes to `onRefusal`.
- * @param {function} options.onChange Called when the link has room, to ask what is missing now.
+ * @param {function} options.onChange Called when the network has room, to ask what is missing now.
  */
 export function createDownloads ({ fetchSegment, meter, onBytes, onRefusal, onChange }) {
   const underWay = new Map()
@@ -64,7 +64,7 @@ export function createDownloads ({ fetchSegment, meter, onBytes, onRefusal, onCh
     }
   }
 
-  /** What the sound depends on has the link to itself. Of that, what is not needed at once comes one by one. */
+  /** What the sound depends on has the network to itself. Of that, what is not needed at once comes one by one. */
   function want (missing) {
     const pressing = missing.filter(({ urgency }) => urgency <= VITAL)
     const allowed = pressing.length ? pressing : missing
@@ -72,12 +72,12 @@ export function createDownloads ({ fetchSegment, meter, onBytes, onRefusal, onCh
     abort(key => !keys.has(key))
     if (Date.now() < rest.until) return
 
-    function hasTurn (wish) {
-      if (wish.urgency === URGENT) return true
-      if (wish.urgency === VITAL) return wish === pressing.find(({ segment }) => segment.versionId === wish.segment.versionId)
-      return underWay.size < AT_ONCE[wish.urgency] && underWay.size * wish.segment.expectedBytes < meter.bytesPerSecond() * BUSY_SECONDS
+    function hasTurn (load) {
+      if (load.urgency === URGENT) return true
+      if (load.urgency === VITAL) return load === pressing.find(({ segment }) => segment.versionId === load.segment.versionId)
+      return underWay.size < AT_ONCE[load.urgency] && underWay.size * load.segment.expectedBytes < meter.bytesPerSecond() * BUSY_SECONDS
     }
-    for (const wish of allowed) if (!underWay.has(wish.segment.key) && hasTurn(wish)) download(wish.segment)
+    for (const load of allowed) if (!underWay.has(load.segment.key) && hasTurn(load)) download(load.segment)
   }
 
   /** From now on the version is fetched past the HTTP cache. */

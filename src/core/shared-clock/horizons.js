@@ -8,7 +8,7 @@ export const STALL = toFrames(250)
 /** The least of the audible version that must be decoded for the clock to start. */
 export const START = toFrames(500)
 
-/** What is missing of this much of the audible version has the link to itself. It leaves a whole segment's time to fetch it. */
+/** What is missing of this much of the audible version has the network to itself. It leaves a whole segment's time to fetch it. */
 export const RESERVE = toFrames(2500)
 
 export const SCHEDULE_MUTED = toFrames(2000)

@@ -1,7 +1,7 @@
 import { toFrames } from './frames.js'
 import { START } from './horizons.js'
 import { findSpan, placeIn } from './timeline.js'
-import { audibleSegments } from './wishlist.js'
+import { audibleSegments } from './load-plan.js'
 
 /**
  * @typedef {{spanId: string, ms: number, versionId: ?string}} Moment
@@ -13,7 +13,7 @@ export function chooseVersion (span, versionId) {
   return lane && { versionId, label: lane.label }
 }
 
-/** @returns {import('./wishlist.js').Cue|undefined} Nothing when the timeline has no such span. */
+/** @returns {import('./load-plan.js').Cue|undefined} Nothing when the timeline has no such span. */
 export function cueAt (spans, { spanId, ms, versionId }, choice) {
   const span = findSpan(spans, spanId)
   return span && { spans, place: placeIn(span, toFrames(ms)), choice: chooseVersion(span, versionId) ?? choice }

@@ -1,12 +1,12 @@
 import { toSeconds } from './frames.js'
 import { audibleLane } from './timeline.js'
 
-/** The rest of the link is for getting ahead, and for its ups and downs. */
+/** The rest of the network is for getting ahead, and for its ups and downs. */
 const USABLE_SHARE = 0.85
 
 /**
- * Sorts a span's prepared versions by how likely each is to be heard next, and splits them where the link runs out.
- * Sharing a slow link among all of them would leave none ready.
+ * Sorts a span's prepared versions by how likely each is to be heard next, and splits them where the network runs out.
+ * Sharing a slow network among all of them would leave none ready.
  *
  * @param {import('./timeline.js').Span} span
  * @param {import('./timeline.js').Choice} options.choice

@@ -1,6 +1,6 @@
 import { currentFrame } from './frames.js'
 import { SCHEDULE_AUDIBLE, SCHEDULE_MUTED, STALL } from './horizons.js'
-import { createPass } from './pass.js'
+import { createScheduledSpan } from './scheduled-span.js'
 import { findSpan, spanAfter } from './timeline.js'
 
 /**
@@ -16,26 +16,26 @@ const SETUP_FRAMES = 512
  * @param {function(number): import('./timeline.js').Place} options.startPlace Where to start, given the context frame.
  * @param {number} options.failedStarts Each start that the clock overtook doubles the time allowed for this one.
  */
-export function createRun ({ output, store, crossfader, spans, startPlace, failedStarts }) {
+export function createRun ({ output, cache, crossfader, spans, startPlace, failedStarts }) {
   const { context, leadFrames } = output
   const startFrame = currentFrame(context) + leadFrames + SETUP_FRAMES * 2 ** failedStarts
   const place = startPlace(startFrame)
-  const lay = (span, shift, fadesIn) => createPass({ output, span, shift, fadesIn })
-  let passes = [lay(findSpan(spans, place.spanId), startFrame - place.frame, false)]
+  const lay = (span, shift, fadesIn) => createScheduledSpan({ output, span, shift, fadesIn })
+  let scheduled = [lay(findSpan(spans, place.spanId), startFrame - place.frame, false)]
   let scheduledUntil = startFrame
 
-  const lastPass = () => passes[passes.length - 1]
-  const nextSpan = () => spanAfter(spans, lastPass().spanId)
+  const last = () => scheduled[scheduled.length - 1]
+  const nextSpan = () => spanAfter(spans, last().spanId)
   const playhead = () => Math.max(currentFrame(context), startFrame)
   /** The earliest frame at which a source can safely start. */
   const soonest = () => Math.max(currentFrame(context) + leadFrames, startFrame)
 
   function reach (choice, from) {
     let frame = from
-    for (const pass of passes) {
-      if (pass.end <= frame) continue
-      frame = pass.reachFrom(frame, choice)
-      if (frame < pass.end) return frame
+    for (const each of scheduled) {
+      if (each.end <= frame) continue
+      frame = each.reachFrom(frame, choice)
+      if (frame < each.end) return frame
     }
     return nextSpan() ? frame : Infinity
   }
@@ -45,27 +45,27 @@ export function createRun ({ output, store, crossfader, spans, startPlace, faile
   function schedule (choice, onNewGain) {
     const from = playhead()
     const to = from + SCHEDULE_AUDIBLE
-    while (lastPass().end < to && nextSpan()) {
+    while (last().end < to && nextSpan()) {
       const span = nextSpan()
-      passes.push(lay(span, lastPass().end - span.from, span.cutIn))
+      scheduled.push(lay(span, last().end - span.from, span.cutIn))
     }
-    for (const pass of passes) pass.fillAudible(choice, { store, from, to, onNewGain })
+    for (const each of scheduled) each.fillAudible(choice, { cache, from, to, onNewGain })
     scheduledUntil = reach(choice, soonest())
   }
 
   function fillMuted (choice) {
     const from = playhead()
-    for (const pass of passes) pass.fillMuted(choice, { store, from, to: from + SCHEDULE_MUTED })
+    for (const each of scheduled) each.fillMuted(choice, { cache, from, to: from + SCHEDULE_MUTED })
   }
 
   function releasePlayed () {
     const now = currentFrame(context)
-    while (passes.length > 1 && passes[0].end < now) passes.shift().dispose()
-    for (const pass of passes) pass.releasePlayed(now)
+    while (scheduled.length > 1 && scheduled[0].end < now) scheduled.shift().dispose()
+    for (const each of scheduled) each.releasePlayed(now)
   }
 
   function fadeIn (choice, frame) {
-    crossfader.handTo(passes.map(pass => pass.gainOf(choice)).filter(Boolean), frame)
+    crossfader.handTo(scheduled.map(each => each.gainOf(choice)).filter(Boolean), frame)
   }
 
   /** Schedules the audible version and fades it in. False when the clock has overtaken the start meanwhile. */
@@ -85,29 +85,29 @@ export function createRun ({ output, store, crossfader, spans, startPlace, faile
 
   /** For a run that has been replaced: drops the voices that no longer sound, and says whether any is left. */
   function lingers () {
-    for (const pass of passes) pass.keepOnly(crossfader.isSounding)
-    return passes.some(pass => !pass.isEmpty())
+    for (const each of scheduled) each.keepOnly(crossfader.isSounding)
+    return scheduled.some(each => !each.isEmpty())
   }
 
   /** Never past the audio that was scheduled: after a dropout, playback resumes where the sound stopped. */
   function placeAt (frame) {
     const heard = Math.min(Math.max(frame, startFrame), scheduledUntil)
-    return (passes.find(pass => heard < pass.end) ?? lastPass()).placeAt(heard)
+    return (scheduled.find(each => heard < each.end) ?? last()).placeAt(heard)
   }
 
   /** Takes on a newer timeline when it agrees with all that is scheduled, and says whether it did. */
   function adopt (newer, choice) {
-    const first = newer.findIndex(span => span.id === passes[0].spanId)
-    if (!passes.every((pass, offset) => pass.fits(newer[first + offset], choice))) return false
+    const first = newer.findIndex(span => span.id === scheduled[0].spanId)
+    if (!scheduled.every((each, offset) => each.fits(newer[first + offset], choice))) return false
 
     spans = newer
-    passes.forEach((pass, offset) => pass.adopt(newer[first + offset]))
+    scheduled.forEach((each, offset) => each.adopt(newer[first + offset]))
     return true
   }
 
   function dispose () {
-    for (const pass of passes) pass.dispose()
-    passes = []
+    for (const each of scheduled) each.dispose()
+    scheduled = []
   }
 
   return {
@@ -123,10 +123,10 @@ export function createRun ({ output, store, crossfader, spans, startPlace, faile
     dispose,
     fillAudible: choice => schedule(choice, crossfader.include),
     spans: () => spans,
-    hasEnded: () => scheduledUntil === Infinity && !nextSpan() && currentFrame(context) >= lastPass().end,
+    hasEnded: () => scheduledUntil === Infinity && !nextSpan() && currentFrame(context) >= last().end,
     /** Too late to chain another source on. */
     hasRunDry: () => scheduledUntil < soonest() + SETUP_FRAMES,
-    holds: segment => passes.some(pass => pass.holds(segment)),
-    heldBytes: () => passes.reduce((sum, pass) => sum + pass.heldBytes(), 0)
+    holds: segment => scheduled.some(each => each.holds(segment)),
+    heldBytes: () => scheduled.reduce((sum, each) => sum + each.heldBytes(), 0)
   }
 }

@@ -1,12 +1,12 @@
 import { createDeck } from './deck.js'
 import { PLAYBACK_RATE, toMs } from './frames.js'
-import { createLinkMeter } from './link-meter.js'
+import { createBandwidthMeter } from './bandwidth-meter.js'
 import { segmentsAt } from './moments.js'
 import { rationLanes } from './rationing.js'
-import { createSegmentStore } from './segment-store.js'
+import { createSegmentCache } from './segment-cache.js'
 import { IDLE, readStatus } from './status.js'
 import { createTransport } from './transport.js'
-import { listWishes } from './wishlist.js'
+import { planLoads } from './load-plan.js'
 
 /**
  * @typedef {object} Output The audio device.
@@ -35,9 +35,9 @@ export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus,
   const { context } = output
   if (context.sampleRate !== PLAYBACK_RATE) throw new Error(`The audio context runs at ${context.sampleRate} Hz, not ${PLAYBACK_RATE}`)
 
-  const meter = createLinkMeter(readTimeMs)
-  const store = createSegmentStore({ context, fetchSegment, meter, onChange: refill })
-  const deck = createDeck({ output, store, meter, onPulse: refill, onError: giveUp })
+  const meter = createBandwidthMeter(readTimeMs)
+  const cache = createSegmentCache({ context, fetchSegment, meter, onChange: refill })
+  const deck = createDeck({ output, cache, meter, onPulse: refill, onError: giveUp })
   const transport = createTransport({ context, deck })
   const heard = new Set()
   let expected = { shown: [], listed: [] }
@@ -58,13 +58,13 @@ export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus,
     return rationLanes(span, { choice: transport.playhead().choice, heard, bytesPerSecond })
   }
 
-  function currentWishes () {
+  function currentPlan () {
     const playhead = transport.playhead()
     if (!playhead) return new Map()
 
     heard.delete(playhead.choice.versionId)
     heard.add(playhead.choice.versionId)
-    return listWishes({
+    return planLoads({
       playhead,
       awaited: transport.awaited(),
       shown: segmentsAt(transport.spans(), expected.shown, playhead.choice),
@@ -82,7 +82,7 @@ export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus,
   }
 
   function report () {
-    const status = readStatus({ transport, deck, store, ration })
+    const status = readStatus({ transport, deck, cache, ration })
     const previous = reported
     const current = { status: JSON.stringify(status), ms: now()?.ms ?? 0 }
     reported = current
@@ -96,7 +96,7 @@ export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus,
     deck.dropSilent()
     transport.advance()
     if (!transport.isPlaying()) deck.powerOffIfSilent()
-    store.want(currentWishes())
+    cache.want(currentPlan())
     report()
   }
 
@@ -109,14 +109,14 @@ export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus,
   function close () {
     transport.commands.load([])
     deck.close()
-    store.close()
+    cache.close()
   }
 
   const commands = {
     ...transport.commands,
-    retry: store.retry,
+    retry: cache.retry,
     /** The network is back, so downloads need not wait for their next try. */
-    reconnect: store.endRest,
+    reconnect: cache.endRest,
     /** Moments to decode ahead (`shown`) and to fetch ahead (`listed`), most likely first. */
     expect: moments => { expected = { ...expected, ...moments } }
   }
@@ -130,6 +130,6 @@ export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus,
     now,
     close,
     /** Decoded audio held, the sources' copies included. */
-    heldBytes: () => store.heldBytes() + deck.heldBytes()
+    heldBytes: () => cache.heldBytes() + deck.heldBytes()
   }
 }

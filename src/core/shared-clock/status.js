@@ -9,7 +9,7 @@ import { audibleLane, findSpan } from './timeline.js'
  * @property {?string} profile The audible version's profile.
  * @property {boolean} isPlaying True from play to pause or the end, also while buffering.
  * @property {boolean} isBuffering
- * @property {boolean} isRationed A version is not loaded because the link is too slow for it.
+ * @property {boolean} isRationed A version is not loaded because the network is too slow for it.
  * @property {?{versionId: string, ms: number}} jump A move that waits for its audio.
  * @property {Object<string, 'ready'|'loading'|'preparing'|'failed'>} versionStates
  */
@@ -27,7 +27,7 @@ export const IDLE = {
 }
 
 /** @returns {Status} */
-export function readStatus ({ transport, deck, store, ration }) {
+export function readStatus ({ transport, deck, cache, ration }) {
   const playhead = transport.playhead()
   if (!playhead) return IDLE
 
@@ -37,7 +37,7 @@ export function readStatus ({ transport, deck, store, ration }) {
 
   function stateOf ({ versionId, label, rendition }) {
     if (!rendition) return 'preparing'
-    if (store.hasFailed(versionId)) return 'failed'
+    if (cache.hasFailed(versionId)) return 'failed'
 
     const choice = { versionId, label }
     const isReady = deck.run ? deck.run.covers(choice) : deck.isLoaded({ ...playhead, choice })

@@ -9,7 +9,7 @@ import { releaseSource } from './release-source.js'
 export function createVoice ({ output, destination, span, shift }) {
   const { context, leadFrames, frameBias } = output
   const node = output.createGain({ gain: 0 })
-  let links = []
+  let sources = []
   // The context frames for which the chain is unbroken.
   let since = Infinity
   let until = -Infinity
@@ -37,20 +37,20 @@ export function createVoice ({ output, destination, span, shift }) {
 
     if (start !== until) since = start
     until = end
-    links.push({ source, end, key: segment.key, bytes: decodedBytes(buffer.length) })
+    sources.push({ source, end, key: segment.key, bytes: decodedBytes(buffer.length) })
   }
 
   function releasePlayed (now) {
-    for (const link of links) if (link.end < now) releaseSource(link.source)
-    links = links.filter(link => link.end >= now)
+    for (const chained of sources) if (chained.end < now) releaseSource(chained.source)
+    sources = sources.filter(chained => chained.end >= now)
   }
 
   function dispose () {
-    for (const { source } of links) {
+    for (const { source } of sources) {
       source.stop()
       releaseSource(source)
     }
-    links = []
+    sources = []
     node.disconnect()
   }
 
@@ -59,11 +59,11 @@ export function createVoice ({ output, destination, span, shift }) {
     append,
     releasePlayed,
     dispose,
-    isEmpty: () => links.length === 0,
+    isEmpty: () => sources.length === 0,
     isPast: segment => segment.start + shift < until,
-    holds: segment => links.some(link => link.key === segment.key),
+    holds: segment => sources.some(chained => chained.key === segment.key),
     /** The context frame up to which it sounds without a break from `frame`. */
     reachFrom: frame => since <= frame ? Math.max(frame, until) : frame,
-    heldBytes: () => links.reduce((sum, link) => sum + link.bytes, 0)
+    heldBytes: () => sources.reduce((sum, chained) => sum + chained.bytes, 0)
   }
 }

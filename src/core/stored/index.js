@@ -1,2 +1,2 @@
 export { readStored, removeStored, writeStored } from './sagas'
-export { createShelf } from './shelf'
+export { createUserStorage } from './user-storage'

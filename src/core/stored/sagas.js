@@ -2,8 +2,8 @@ import { call, getContext } from 'redux-saga/effects'
 
 /** The signed-in user's value of that name, or null. */
 export function * readStored (name) {
-  const shelf = yield getContext('shelf')
-  return yield call(shelf.read, name)
+  const userStorage = yield getContext('userStorage')
+  return yield call(userStorage.read, name)
 }
 
 /**
@@ -11,12 +11,12 @@ export function * readStored (name) {
  * cannot keep it.
  */
 export function * writeStored (name, value, { lasting = false } = {}) {
-  const shelf = yield getContext('shelf')
-  yield call(lasting ? shelf.writeLasting : shelf.writeCache, name, value)
+  const userStorage = yield getContext('userStorage')
+  yield call(lasting ? userStorage.writeLasting : userStorage.writeCache, name, value)
 }
 
 /** Names are paths: removing `a/b` removes `a/b/c` too. */
 export function * removeStored (name) {
-  const shelf = yield getContext('shelf')
-  yield call(shelf.remove, name)
+  const userStorage = yield getContext('userStorage')
+  yield call(userStorage.remove, name)
 }

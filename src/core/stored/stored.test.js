@@ -1,16 +1,16 @@
-import { createShelf } from '@core/stored'
+import { createUserStorage } from '@core/stored'
 
 import { createTestStorage } from '../../../test/support/test-device'
 
 const ANDROID_ENTRY_BYTES = 2 * 1024 * 1024
 
-let entries, storage, shelf
+let entries, storage, userStorage
 
 beforeEach(() => {
   entries = new Map()
   storage = createTestStorage(entries)
-  shelf = createShelf(storage)
-  shelf.open('first')
+  userStorage = createUserStorage(storage)
+  userStorage.open('first')
 })
 
 /** The storage refuses a write that would take it past `characters`. */
@@ -24,24 +24,24 @@ function limitTo (characters) {
 }
 
 test('a read sees the writes asked for before it, in their order', async () => {
-  shelf.writeCache('list', [1])
-  shelf.writeCache('list', [1, 2])
+  userStorage.writeCache('list', [1])
+  userStorage.writeCache('list', [1, 2])
 
-  expect(await shelf.read('list')).toEqual([1, 2])
-  expect(await shelf.read('other')).toBeNull()
+  expect(await userStorage.read('list')).toEqual([1, 2])
+  expect(await userStorage.read('other')).toBeNull()
 })
 
 test.each(['', 'x'])('a large value is kept in entries that Android can read, with no character cut in two', async lead => {
   const value = lead + '🎧音'.repeat(200_000) + '🎧'.repeat(500_000)
-  await shelf.writeCache('large', value)
+  await userStorage.writeCache('large', value)
 
   for (const [key, text] of entries) {
     expect(Buffer.byteLength(text)).toBeLessThan(ANDROID_ENTRY_BYTES)
     entries.set(key, Buffer.from(text).toString())
   }
-  expect((await shelf.read('large')) === value).toBe(true)
+  expect((await userStorage.read('large')) === value).toBe(true)
 
-  await shelf.writeCache('large', 'small now')
+  await userStorage.writeCache('large', 'small now')
   expect(entries.size).toBe(1)
 })
 
@@ -50,61 +50,61 @@ test.each([
   ['from a later release', '{"format":2,"value":[1]}'],
   ['missing its parts', '{"format":1,"parts":2}']
 ])('an entry that is %s reads as absent', async (_, text) => {
-  await shelf.writeCache('list', [1])
+  await userStorage.writeCache('list', [1])
   entries.set([...entries.keys()][0], text)
 
-  expect(await shelf.read('list')).toBeNull()
+  expect(await userStorage.read('list')).toBeNull()
 })
 
 test('removing a name removes the names under it, and no others', async () => {
-  for (const name of ['projects/1', 'projects/1/comments/#2', 'projects/10']) shelf.writeCache(name, true)
-  shelf.remove('projects/1')
+  for (const name of ['projects/1', 'projects/1/comments/#2', 'projects/10']) userStorage.writeCache(name, true)
+  userStorage.remove('projects/1')
 
-  expect((await shelf.read('projects/10')) && entries.size).toBe(1)
+  expect((await userStorage.read('projects/10')) && entries.size).toBe(1)
 })
 
 test('an expired sign-in keeps what is unsent, for that user only', async () => {
-  shelf.writeCache('list', [1])
-  shelf.writeLasting('queue', ['note'])
-  shelf.close({ keepLasting: true })
+  userStorage.writeCache('list', [1])
+  userStorage.writeLasting('queue', ['note'])
+  userStorage.close({ keepLasting: true })
 
-  shelf.open('second')
-  expect(await shelf.read('queue')).toBeNull()
-  shelf.close({ keepLasting: false })
+  userStorage.open('second')
+  expect(await userStorage.read('queue')).toBeNull()
+  userStorage.close({ keepLasting: false })
 
-  shelf.open('first')
-  expect([await shelf.read('list'), await shelf.read('queue')]).toEqual([null, ['note']])
+  userStorage.open('first')
+  expect([await userStorage.read('list'), await userStorage.read('queue')]).toEqual([null, ['note']])
 })
 
 test('signing out removes everything, and a later write goes nowhere', async () => {
-  shelf.writeLasting('queue', ['note'])
-  shelf.close({ keepLasting: false })
-  await shelf.writeCache('list', [1])
+  userStorage.writeLasting('queue', ['note'])
+  userStorage.close({ keepLasting: false })
+  await userStorage.writeCache('list', [1])
 
   expect(entries.size).toBe(0)
 })
 
 test("the next user's sign-in clears a cache that was left behind", async () => {
-  shelf.writeCache('list', [1])
-  await shelf.open('second')
+  userStorage.writeCache('list', [1])
+  await userStorage.open('second')
 
   expect(entries.size).toBe(0)
 })
 
 test('on a full device the cache gives way to what is unsent', async () => {
   limitTo(1000)
-  shelf.writeCache('list', 'c'.repeat(900))
-  await shelf.writeLasting('queue', 'u'.repeat(500))
-  expect([await shelf.read('list'), await shelf.read('queue')]).toEqual([null, 'u'.repeat(500)])
+  userStorage.writeCache('list', 'c'.repeat(900))
+  await userStorage.writeLasting('queue', 'u'.repeat(500))
+  expect([await userStorage.read('list'), await userStorage.read('queue')]).toEqual([null, 'u'.repeat(500)])
 
-  await expect(shelf.writeLasting('queue', 'u'.repeat(2000))).rejects.toThrow('full')
-  expect(await shelf.read('queue')).toBe('u'.repeat(500))
+  await expect(userStorage.writeLasting('queue', 'u'.repeat(2000))).rejects.toThrow('full')
+  expect(await userStorage.read('queue')).toBe('u'.repeat(500))
 })
 
 test('a cache that no longer fits is dropped, not left stale', async () => {
   limitTo(1000)
-  shelf.writeCache('list', 'old')
-  await shelf.writeCache('list', 'c'.repeat(2000))
+  userStorage.writeCache('list', 'old')
+  await userStorage.writeCache('list', 'c'.repeat(2000))
 
-  expect(await shelf.read('list')).toBeNull()
+  expect(await userStorage.read('list')).toBeNull()
 })

@@ -89,12 +89,12 @@ test('app and backend agree after any mix of dropped requests, lost replies, rec
       await world.heal()
 
       expect(world.faults).toEqual([])
-      server.readProject(backend.store, engineer.id, world.project.id).songs.forEach(song => expectSongToAgree(world, song))
+      server.readProject(backend.data, engineer.id, world.project.id).songs.forEach(song => expectSongToAgree(world, song))
       expectNothingLostOrDoubled(world)
       expect(world.select(selectUnsentCount)).toBe(0)
     } finally {
       world.stop()
-      backend.store.db.$client.exec('delete from comments; delete from projects')
+      backend.data.db.$client.exec('delete from comments; delete from projects')
     }
   }), { numRuns: RUNS, seed: SEED })
 }, PATIENCE_MS)

@@ -31,7 +31,7 @@ export class World {
   async setUp () {
     const { backend, server, engineer } = this
     this.phone = await createTestPhone(backend.url)
-    const { refreshToken } = server.tokensFor(backend.app, server.beginSignIn(backend.store, engineer.id))
+    const { refreshToken } = server.tokensFor(backend.app, server.beginSignIn(backend.data, engineer.id))
     this.phone.signIn = { userId: engineer.id, refreshToken }
     await this.start()
     await this.network.flow()
@@ -69,8 +69,8 @@ export class World {
   dispatch = action => this.store.dispatch(action)
   select = (selector, ...args) => selector(this.store.getState(), ...args)
   rows = (songId = this.select(selectSheetSongId)) => this.select(selectRows, songId, 'all')
-  /** Calls one of the backend's functions on its store. */
-  onServer = (name, ...args) => this.server[name](this.backend.store, ...args)
+  /** Calls one of the backend's functions on its data. */
+  onServer = (name, ...args) => this.server[name](this.backend.data, ...args)
   saved = songId => this.onServer('listComments', songId)
   nextText = () => `Note ${++this.texts}`
 

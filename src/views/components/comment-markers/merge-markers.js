@@ -1,4 +1,4 @@
-import { placeOf } from '@components/waveform'
+import { xOf } from '@components/waveform'
 import { sizes, space } from '@styles'
 
 // A marker at either end keeps its whole touch target on screen, using the page's margin.
@@ -13,7 +13,7 @@ export function mergeMarkers (threads, axis) {
   const markers = []
 
   for (const thread of threads) {
-    const x = Math.max(EDGE, Math.min(placeOf(thread.timestampMs, axis), axis.width - EDGE))
+    const x = Math.max(EDGE, Math.min(xOf(thread.timestampMs, axis), axis.width - EDGE))
     const last = markers.at(-1)
     if (last && x - last.x < sizes.touch) last.threads.push(thread)
     else markers.push({ x, threads: [thread] })

@@ -14,14 +14,14 @@ let app, song, nextSong, asEngineer, asArtist
 async function useProject ({ owner, project }) {
   const { addMember } = await global.importNative('server/catalog/index.js')
   const artist = await studio.backend.addUser({ name: 'Artist' })
-  addMember(studio.backend.store, project.id, artist.id)
+  addMember(studio.backend.data, project.id, artist.id)
   ;[song, nextSong] = project.songs
   ;[asEngineer, asArtist] = [owner, artist].map(user => actAs(studio.backend, user))
   app = await startPlayer({ ...studio, owner, project })
 }
 
 beforeEach(async () => {
-  studio.backend.store.db.$client.exec('delete from comments')
+  studio.backend.data.db.$client.exec('delete from comments')
   await useProject(studio)
 })
 
@@ -110,7 +110,7 @@ test("a deleted version's comment goes to the end of the latest, with a toast in
   await useProject(await studio.deliver())
   const comment = await asArtist.post(song, 'Outro', { on: 'B', timestampMs: 55_000 })
   await showSheet()
-  await deleteVersion(studio.backend.store, song.versions[1].id)
+  await deleteVersion(studio.backend.data, song.versions[1].id)
   await app.until(state => selectSong(state, song.id).versions.length === 1)
 
   await tap(`stamp-${comment.id}`)

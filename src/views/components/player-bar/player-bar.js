@@ -7,7 +7,7 @@ import { selectWait } from '@components/playback-wait'
 import { PositionReadout } from '@components/position-readout'
 import { Text } from '@components/text'
 import { Touchable } from '@components/touchable'
-import { placeOf } from '@components/waveform'
+import { xOf } from '@components/waveform'
 import { selectCurrentSong, selectPlayback, selectPositionMs } from '@core/playback'
 import { selectProject } from '@core/projects'
 import { colors, sizes, space, textScale } from '@styles'
@@ -18,7 +18,7 @@ const lettering = { numberOfLines: 1, maxFontSizeMultiplier: textScale.bar }
 
 function selectProgress (state) {
   const axis = { width: PROGRESS_STEPS, durationMs: selectPlayback(state).durationMs }
-  return Math.round(placeOf(selectPositionMs(state), axis)) / PROGRESS_STEPS
+  return Math.round(xOf(selectPositionMs(state), axis)) / PROGRESS_STEPS
 }
 
 function Progress () {

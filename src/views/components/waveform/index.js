@@ -1,2 +1,2 @@
-export { placeOf } from './time-axis'
+export { xOf } from './time-axis'
 export { Waveform } from './waveform'

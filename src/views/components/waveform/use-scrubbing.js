@@ -1,10 +1,10 @@
 import { useRef } from 'react'
-import { momentAt } from './time-axis'
+import { msAt } from './time-axis'
 
 /** Responder props that report the moment under the finger as it moves, and seek once when it lifts. */
 export function useScrubbing ({ axis, onScrub, onSeek }) {
   const leftEdge = useRef(0)
-  const momentUnder = ({ nativeEvent }) => momentAt(nativeEvent.pageX - leftEdge.current, axis)
+  const msUnder = ({ nativeEvent }) => msAt(nativeEvent.pageX - leftEdge.current, axis)
 
   return {
     onStartShouldSetResponder: () => true,
@@ -12,13 +12,13 @@ export function useScrubbing ({ axis, onScrub, onSeek }) {
     onResponderGrant (event) {
       // Android reports locationX against whichever view the finger has moved over since.
       leftEdge.current = event.nativeEvent.pageX - event.nativeEvent.locationX
-      onScrub(momentUnder(event))
+      onScrub(msUnder(event))
       // Keeps Android's scroll view from taking the gesture.
       return true
     },
-    onResponderMove: event => onScrub(momentUnder(event)),
+    onResponderMove: event => onScrub(msUnder(event)),
     onResponderRelease (event) {
-      onSeek(momentUnder(event))
+      onSeek(msUnder(event))
       onScrub(null)
     },
     onResponderTerminate: () => onScrub(null)

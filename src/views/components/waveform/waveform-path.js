@@ -1,4 +1,4 @@
-import { placeOf } from './time-axis'
+import { xOf } from './time-axis'
 
 export const BAR_WIDTH = 2
 const BAR_PITCH = 3
@@ -10,7 +10,7 @@ const THINNEST = 1
  * whatever the version's own loudest peak, so that a quieter version looks quieter.
  */
 export function waveformPath ({ waveformPeaks: peaks, durationMs }, axis, height) {
-  const length = placeOf(durationMs, axis)
+  const length = xOf(durationMs, axis)
   const peakAt = x => x * peaks.length / length
   const bars = []
 

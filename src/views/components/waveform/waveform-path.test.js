@@ -1,4 +1,4 @@
-import { momentAt, placeOf } from './time-axis'
+import { msAt, xOf } from './time-axis'
 import { waveformPath } from './waveform-path'
 
 const HEIGHT = 100
@@ -45,6 +45,6 @@ test('nothing is drawn before the axis has a width or a length', () => {
 })
 
 test('places and moments convert both ways and stop at the ends of the song', () => {
-  expect([-1, 134_000, 400_000].map(ms => placeOf(ms, axis))).toEqual([0, 134, 300])
-  expect([-20, 134, 500].map(x => momentAt(x, axis))).toEqual([0, 134_000, 300_000])
+  expect([-1, 134_000, 400_000].map(ms => xOf(ms, axis))).toEqual([0, 134, 300])
+  expect([-20, 134, 500].map(x => msAt(x, axis))).toEqual([0, 134_000, 300_000])
 })

@@ -6,7 +6,7 @@ import { Text } from '@components/text'
 import { selectPositionMs } from '@core/playback'
 import { formatPosition } from '@rules/time'
 import { colors, sizes, space, textScale } from '@styles'
-import { placeOf } from './time-axis'
+import { xOf } from './time-axis'
 import { useAdjustable } from './use-adjustable'
 import { useScrubbing } from './use-scrubbing'
 import { BAR_WIDTH, waveformPath } from './waveform-path'
@@ -23,7 +23,7 @@ const Bars = memo(function Bars ({ path, width, height, color }) {
 
 /** The only part that redraws as time passes. It uncovers the played bars, which are drawn already. */
 function Playhead ({ axis, scrubMs, children }) {
-  const x = useSelector(state => Math.round(placeOf(scrubMs ?? selectPositionMs(state), axis)))
+  const x = useSelector(state => Math.round(xOf(scrubMs ?? selectPositionMs(state), axis)))
 
   return (
     <>
@@ -34,7 +34,7 @@ function Playhead ({ axis, scrubMs, children }) {
 }
 
 function VersionEnd ({ version, axis }) {
-  const x = placeOf(version.durationMs, axis)
+  const x = xOf(version.durationMs, axis)
   const side = x > axis.width / 2 ? [styles.endOnRight, { right: axis.width - x }] : [styles.endOnLeft, { left: x }]
 
   return (
@@ -55,7 +55,7 @@ export function Waveform ({ version, axis, scrubMs, onScrub, onSeek, style }) {
   const scrubbing = useScrubbing({ axis, onScrub, onSeek })
   const adjustable = useAdjustable({ axis, onSeek })
   const path = useMemo(() => waveformPath(version, axis, height), [version, axis, height])
-  const endsEarly = axis.width - placeOf(version.durationMs, axis) >= sizes.line
+  const endsEarly = axis.width - xOf(version.durationMs, axis) >= sizes.line
   const bars = { path, height, width: axis.width }
 
   return (

@@ -15,9 +15,9 @@ beforeAll(async () => {
   album = backend.addProject(owner, { title: 'Night Ferry', songCount: 4, members: [artist] })
   single = backend.addProject(owner, { title: 'Undertow' })
   const [first, second] = album.songs
-  setVerdict(backend.store, first.versions[0].id, 'changes_requested')
-  setVerdict(backend.store, first.versions[1].id, 'approved')
-  setVerdict(backend.store, second.versions[1].id, 'changes_requested')
+  setVerdict(backend.data, first.versions[0].id, 'changes_requested')
+  setVerdict(backend.data, first.versions[1].id, 'approved')
+  setVerdict(backend.data, second.versions[1].id, 'changes_requested')
   backend.addComments(second, artist, 3)
 })
 afterAll(() => backend.stop())

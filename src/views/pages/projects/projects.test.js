@@ -13,7 +13,7 @@ test('a row shows the title, the type, the approvals and the new comments', asyn
   const { setVerdict } = await global.importNative('server/catalog/index.js')
   const artist = await backend.addUser()
   const album = backend.addProject(user, { title: 'Night Ferry', songCount: 10, members: [artist] })
-  for (const song of album.songs.slice(0, 3)) setVerdict(backend.store, song.versions.at(-1).id, 'approved')
+  for (const song of album.songs.slice(0, 3)) setVerdict(backend.data, song.versions.at(-1).id, 'approved')
   backend.addComments(album.songs[0], artist, 2)
   showApp(await startApp({ backend, user }))
 

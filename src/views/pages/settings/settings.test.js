@@ -30,7 +30,7 @@ test('shows the account, and changes the default profile and notifications', asy
 test("shows the account's storage as the backend counts it", async () => {
   const { setStorageLimit } = await global.importNative('server/storage/usage.js')
   const owner = await backend.addUser()
-  setStorageLimit(backend.store, owner.id, 1.5e9)
+  setStorageLimit(backend.data, owner.id, 1.5e9)
   showApp(await startApp({ backend, user: owner }))
   await tap('open-settings')
 

@@ -17,7 +17,7 @@ function describe (key) {
  * What the signed-in user keeps on the device. A cache can be fetched again; what is lasting cannot, and outlives an
  * expired sign-in. Operations run one at a time, for the user who was signed in when they were asked for.
  */
-export function createShelf (storage) {
+export function createUserStorage (storage) {
   let currentUserId = null
   const inTurn = pLimit(1)
 

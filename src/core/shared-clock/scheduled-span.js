@@ -9,7 +9,7 @@ const profileOf = (span, versionId) => span.lanes.find(lane => lane.versionId ==
  * One span laid on the context's clock, with a voice for each version that has audio there.
  * `shift` turns a frame of the song into a frame of the context; every frame passed in or out is the context's.
  */
-export function createPass ({ output, span, shift, fadesIn }) {
+export function createScheduledSpan ({ output, span, shift, fadesIn }) {
   const start = span.from + shift
   const end = span.to + shift
   const edges = createEdges(output.context, { fadeInAt: fadesIn && start, fadeOutBy: span.cutOut && end })
@@ -24,11 +24,11 @@ export function createPass ({ output, span, shift, fadesIn }) {
     return voices.get(lane.versionId)
   }
 
-  function fillLane (lane, { store, from, to, onNewGain }) {
+  function fillLane (lane, { cache, from, to, onNewGain }) {
     for (const segment of segmentsBetween(lane, Math.max(from, start) - shift, Math.min(to, end) - shift)) {
       if (voices.get(lane.versionId)?.isPast(segment)) continue
 
-      const buffer = store.bufferOf(segment)
+      const buffer = cache.bufferOf(segment)
       if (!buffer) return
       voiceFor(lane, onNewGain).append(segment, buffer)
     }

@@ -2,18 +2,18 @@ import { decodeSegment } from './decode-segment.js'
 import { createDownloads } from './downloads.js'
 import { decodedBytes } from './frames.js'
 import { isOfVersion } from './segments.js'
-import { AHEAD, FETCHED_BUDGET_BYTES, NEAR, URGENT, VITAL } from './wishlist.js'
+import { AHEAD, FETCHED_BUDGET_BYTES, NEAR, URGENT, VITAL } from './load-plan.js'
 
 /** A decode starts only while fewer than this many are under way. */
 const DECODES = { [URGENT]: Infinity, [VITAL]: Infinity, [NEAR]: 2, [AHEAD]: 1 }
 
 /**
- * Fetches, decodes and forgets segments to match a wishlist.
+ * Fetches, decodes and forgets segments to match a load plan.
  *
  * @param {function} options.fetchSegment See downloads.js. A segment that it refuses stays failed until `retry`.
- * @param {function} options.onChange Called when a segment has arrived or failed, to ask for a new wishlist.
+ * @param {function} options.onChange Called when a segment has arrived or failed, to ask for a new load plan.
  */
-export function createSegmentStore ({ context, fetchSegment, meter, onChange }) {
+export function createSegmentCache ({ context, fetchSegment, meter, onChange }) {
   const fetched = new Map()
   const decodes = new Set()
   const decoded = new Map()
@@ -37,30 +37,30 @@ export function createSegmentStore ({ context, fetchSegment, meter, onChange }) 
   }
 
   /** What has been fetched stays, oldest out first, until the budget is needed: people go back to what they just heard. */
-  function forgetUnwanted (wishes) {
+  function forgetUnwanted (plan) {
     for (const key of decoded.keys()) {
-      if ((wishes.get(key)?.need ?? 'fetch') === 'fetch') decoded.delete(key)
+      if ((plan.get(key)?.need ?? 'fetch') === 'fetch') decoded.delete(key)
     }
-    for (const key of failures.keys()) if (!wishes.has(key)) failures.delete(key)
+    for (const key of failures.keys()) if (!plan.has(key)) failures.delete(key)
 
     let excess = [...fetched.values()].reduce((sum, bytes) => sum + bytes.byteLength, -FETCHED_BUDGET_BYTES)
     for (const [key, bytes] of fetched) {
       if (excess <= 0) break
-      if (wishes.has(key)) continue
+      if (plan.has(key)) continue
       fetched.delete(key)
       excess -= bytes.byteLength
     }
   }
 
-  function want (wishes) {
-    forgetUnwanted(wishes)
+  function want (plan) {
+    forgetUnwanted(plan)
     const missing = []
 
-    for (const [key, wish] of wishes) {
-      const { segment, urgency, need } = wish
+    for (const [key, load] of plan) {
+      const { segment, urgency, need } = load
       if (need === 'keep' || decoded.has(key) || decodes.has(key) || failures.has(key)) continue
 
-      if (!fetched.has(key)) missing.push(wish)
+      if (!fetched.has(key)) missing.push(load)
       else if (need === 'decode' && decodes.size < DECODES[urgency]) decode(segment)
     }
     downloads.want(missing)

@@ -18,7 +18,7 @@ export const AHEAD = 3
  * @typedef {{spans: import('./timeline.js').Span[], place: import('./timeline.js').Place, choice: import('./timeline.js').Choice}} Cue
  *   Somewhere to play from, and the version to hear there.
  *
- * @typedef {{segment: import('./segments.js').Segment, urgency: number, need: 'decode'|'keep'|'fetch'}} Wish
+ * @typedef {{segment: import('./segments.js').Segment, urgency: number, need: 'decode'|'keep'|'fetch'}} Load
  *   `keep` holds on to decoded audio that is there, but loads none.
  */
 
@@ -33,7 +33,7 @@ function carriedSegments ({ spans, place }, length, ration) {
     ration(span).carried.flatMap(lane => segmentsBetween(lane, from, to)).sort((a, b) => a.start - b.start))
 }
 
-/** Version by version, so that what the link has left goes to one at a time. */
+/** Version by version, so that what the network has left goes to one at a time. */
 function otherSegments ({ spans, place }, length, ration) {
   return stretchesFrom(spans, place, length).flatMap(({ span, from, to }) =>
     ration(span).others.flatMap(lane => segmentsBetween(lane, from, to)))
@@ -49,24 +49,24 @@ function otherSegments ({ spans, place }, length, ration) {
  * @param {function} options.ration Splits a span's lanes as `rationLanes` does.
  * @param {function} options.isScheduled Whether a source already holds a segment.
  * @param {number} options.sourceBytes What the sources hold.
- * @returns {Map<string, Wish>}
+ * @returns {Map<string, Load>}
  */
-export function listWishes ({ playhead, awaited, shown, listed, ration, isScheduled, sourceBytes }) {
-  const wishes = new Map()
+export function planLoads ({ playhead, awaited, shown, listed, ration, isScheduled, sourceBytes }) {
+  const plan = new Map()
   let decodedRoom = DECODED_BUDGET_BYTES - sourceBytes
   let fetchedRoom = FETCHED_BUDGET_BYTES
 
   const sizeDecoded = segment => decodedBytes(decodedFrames(segment))
 
-  function wish (segment, urgency, need) {
-    if (wishes.has(segment.key)) return
-    wishes.set(segment.key, { segment, urgency, need })
+  function add (segment, urgency, need) {
+    if (plan.has(segment.key)) return
+    plan.set(segment.key, { segment, urgency, need })
     fetchedRoom -= segment.expectedBytes
     if (need !== 'fetch') decodedRoom -= sizeDecoded(segment)
   }
 
-  const wishIfRoom = (segment, need) => wish(segment, AHEAD, sizeDecoded(segment) <= decodedRoom ? need : 'fetch')
-  const fetchIfRoom = segment => segment.expectedBytes <= fetchedRoom && wish(segment, AHEAD, 'fetch')
+  const addIfRoom = (segment, need) => add(segment, AHEAD, sizeDecoded(segment) <= decodedRoom ? need : 'fetch')
+  const fetchIfRoom = segment => segment.expectedBytes <= fetchedRoom && add(segment, AHEAD, 'fetch')
   // A whole file is too slow to decode again at each move.
   const isDue = segment => !isScheduled(segment) || isWholeFile(segment)
 
@@ -78,20 +78,20 @@ export function listWishes ({ playhead, awaited, shown, listed, ration, isSchedu
   const ahead = [...carriedSegments(playhead, FETCH_MUTED, ration), ...audibleSegments(playhead, FETCH_AUDIBLE)]
   const others = otherSegments(playhead, FETCH_MUTED, ration).filter(isDue)
   const othersNear = new Set(otherSegments(playhead, SCHEDULE_MUTED, ration).map(segment => segment.key))
-  // They come last for the link, but not for memory.
+  // They come last for the network, but not for memory.
   for (const segment of others) if (othersNear.has(segment.key)) decodedRoom -= sizeDecoded(segment)
 
-  for (const segment of urgent) wish(segment, URGENT, 'decode')
-  for (const segment of audibleSegments(playhead, RESERVE).filter(isDue)) wish(segment, VITAL, 'decode')
-  for (const segment of near.filter(isDue)) wish(segment, NEAR, 'decode')
-  for (const segment of shown) wishIfRoom(segment, 'decode')
-  for (const segment of near) wishIfRoom(segment, 'keep')
+  for (const segment of urgent) add(segment, URGENT, 'decode')
+  for (const segment of audibleSegments(playhead, RESERVE).filter(isDue)) add(segment, VITAL, 'decode')
+  for (const segment of near.filter(isDue)) add(segment, NEAR, 'decode')
+  for (const segment of shown) addIfRoom(segment, 'decode')
+  for (const segment of near) addIfRoom(segment, 'keep')
   ahead.forEach(fetchIfRoom)
   for (const segment of others) {
-    if (othersNear.has(segment.key)) wish(segment, AHEAD, 'decode')
+    if (othersNear.has(segment.key)) add(segment, AHEAD, 'decode')
     else fetchIfRoom(segment)
   }
   listed.forEach(fetchIfRoom)
 
-  return wishes
+  return plan
 }

@@ -12,14 +12,14 @@ export function createRampBuffer (context) {
 }
 
 /**
- * The part of the output that one choice has, as a signal for gains to follow: its own ramp, less that of the next share.
+ * The part of the output that one choice has, as a signal for gains to follow: its own ramp, less that of the next signal.
  *
  * ```
  * ramp ─► rise ─┬─► level ─► the gains
- *               └─► inverse ─► the level of the share before
+ *               └─► inverse ─► the level of the signal before
  * ```
  */
-export function createShare ({ output, rampBuffer }) {
+export function createFadeSignal ({ output, rampBuffer }) {
   const { context, frameBias } = output
   // The phone's engine otherwise works in its input's own buffer, which spoils it for a second reader.
   const createStage = gain => output.createGain({ gain, channelCount: 1, channelCountMode: 'explicit' })
@@ -42,7 +42,7 @@ export function createShare ({ output, rampBuffer }) {
     level.connect(gain)
   }
 
-  /** The ramp is connected last, so the audio thread finds it feeding both shares or neither. */
+  /** The ramp is connected last, so the audio thread finds it feeding both signals or neither. */
   function begin (frame, previous) {
     if (previous) inverse.connect(previous.level)
     ramp.connect(rise)

@@ -1,8 +1,8 @@
 /** How much the downloads so far still count when another ends. */
 const MEMORY = 0.85
 
-/** Measures the link's speed from downloads that overlap: each is charged its share of the time, round trip included. */
-export function createLinkMeter (readTimeMs) {
+/** Measures the network's speed from downloads that overlap: each is charged its share of the time, round trip included. */
+export function createBandwidthMeter (readTimeMs) {
   let underWay = 0
   let countedAtMs = 0
   /** What a download would have been charged had it always been under way. */
