@@ -9,8 +9,6 @@ import { countSegments, segmentName } from './formats.js'
 import { createPreparer } from './preparer.js'
 import { findRendition, requestRendition } from './queries.js'
 
-const CACHE_FOR_GOOD = 'private, max-age=31536000, immutable'
-
 const audioQuery = z
   .object({ profile: profileName.optional(), segment: z.string().regex(/^\d+$/, 'A segment is a whole number, from 0.').optional() })
   .refine(query => query.profile || !query.segment, { path: ['profile'], error: 'A segment needs a profile.' })
@@ -33,10 +31,9 @@ function present (version, rendition) {
   return { versionId, profile, state, progress, url: `/versions/${versionId}/audio?profile=${profile}`, bytes, segments }
 }
 
+/** Keeps the `no-store` that every answer starts with, so that no mix stays on a device. */
 function sendAudio (reply, file) {
-  return reply
-    .header('cache-control', CACHE_FOR_GOOD)
-    .sendFile(path.basename(file), path.dirname(file), { cacheControl: false })
+  return reply.sendFile(path.basename(file), path.dirname(file), { cacheControl: false })
 }
 
 export async function renditionRoutes (app) {

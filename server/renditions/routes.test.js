@@ -35,7 +35,7 @@ test('only the profile asked for is prepared, and its segments are private and c
   assert.deepEqual([state, progress, segments], ['ready', 1, { count: 2, frames: 96000, marginFrames: 4096 }])
 
   const answers = await Promise.all([0, 1].map(index => request(owner, 'GET', `${url}&segment=${index}`)))
-  assert.equal(answers[0].headers.get('cache-control'), 'private, max-age=31536000, immutable')
+  assert.equal(answers[0].headers.get('cache-control'), 'no-store')
   assert.equal(answers[0].headers.get('content-type'), 'audio/ogg')
   assert.equal(answers[0].body.length + answers[1].body.length, bytes)
   assert.equal(await usedBytes(), originalBytes + bytes)

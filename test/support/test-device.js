@@ -36,6 +36,8 @@ function openSilentOutput ({ AudioContext, GainNode }, mendSource) {
     leadFrames: 256,
     frameBias: 0,
     createGain: options => new GainNode(context, options),
+    decode: bytes => context.decodeAudioData(bytes.slice(0)),
+    delayFrames: () => 0,
     async start (pulse) {
       stop()
       timer = setInterval(pulse, PULSE_MS)
@@ -91,6 +93,7 @@ export async function createTestPhone (backendUrl, { hasBiometrics = false } = {
   phone.createDevice = () => ({
     backendUrl,
     fetch: phone.network.fetch,
+    readAudio: response => response.arrayBuffer(),
     WebSocket: phone.network.WebSocket,
     randomId: randomUUID,
     storage: createTestStorage(phone.stored),

@@ -35,16 +35,9 @@ export const endpoints = {
   putReadMarker: ({ projectId, ...marker }) => ({ method: 'PUT', path: '/read-markers', body: marker, projectId }),
   listReadMarkers: projectId => get(path`/projects/${projectId}/read-markers`, { projectId }),
 
-  requestRendition: ({ versionId, profile, projectId }) =>
-    post(path`/versions/${versionId}/renditions`, { profile }, { projectId }),
-  getAudio: ({ versionId, profile, segment, projectId, fresh }) =>
-    get(path`/versions/${versionId}/audio` + query({ profile, segment }), {
-      as: 'bytes',
-      timeoutMs: AUDIO_TIMEOUT_MS,
-      projectId,
-      // Browsers go by the cache mode, and phones by the header.
-      ...(fresh && { cache: 'reload', headers: { 'Cache-Control': 'no-cache' } })
-    }),
+  requestRendition: ({ versionId, projectId, ...fields }) => post(path`/versions/${versionId}/renditions`, fields, { projectId }),
+  getAudio: ({ versionId, projectId, ...fields }) =>
+    get(path`/versions/${versionId}/audio` + query(fields), { as: 'audio', timeoutMs: AUDIO_TIMEOUT_MS, projectId }),
 
   listLinks: projectId => get(path`/projects/${projectId}/links`, { projectId }),
   createLink: (projectId, fields) => post(path`/projects/${projectId}/links`, fields, { projectId }),

@@ -5,32 +5,33 @@ import { BackendError } from './backend-error'
 const TIMEOUT_MS = 15_000
 const NO_CONTENT = 204
 
-async function readAnswer (response, as) {
+/** How long the backend kept the request waiting for its audio, which says nothing of the network's speed. */
+const readWaitedMs = ({ headers }) => Number(headers.get('Prepared-In-Ms'))
+
+async function readAnswer (response, as, device) {
   if (!response.ok) {
     const { message, code, fields } = await response.json().catch(() => null) ?? {}
     throw new BackendError({ status: response.status, message, code, fields })
   }
   if (response.status === NO_CONTENT) return null
-  return as === 'bytes' ? response.arrayBuffer() : response.json()
+  return as === 'audio' ? { encoded: await device.readAudio(response), waitedMs: readWaitedMs(response) } : response.json()
 }
 
-async function exchange (device, { method, path, body, headers, cache, as }, accessToken, signal) {
+async function exchange (device, { method, path, body, as }, accessToken, signal) {
   try {
     const response = await device.fetch(device.backendUrl + path, {
       method,
-      cache,
       signal,
       body: body && JSON.stringify(body),
       headers: {
         ...(body && { 'Content-Type': 'application/json' }),
-        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
-        ...headers
+        ...(accessToken && { Authorization: `Bearer ${accessToken}` })
       }
     })
-    return { body: await readAnswer(response, as) }
+    return { body: await readAnswer(response, as, device) }
   } catch (error) {
     // An answer that breaks off, or a hotel's sign-in page in place of JSON, is no answer either.
-    throw error instanceof BackendError ? error : new BackendError()
+    throw error instanceof BackendError ? error : new BackendError({ cause: error })
   }
 }
 

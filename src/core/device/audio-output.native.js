@@ -26,6 +26,15 @@ export function openAudioOutput () {
   // The library runs resume and suspend on a thread pool, where they could overtake each other.
   const inTurn = pLimit(1)
 
+  // The engine decodes straight from the bytes without holding on to them, so they are kept from the collector here.
+  const inUse = new Set()
+
+  function decode (bytes) {
+    const copy = bytes.slice(0)
+    inUse.add(copy)
+    return context.decodeAudioData(copy).finally(() => inUse.delete(copy))
+  }
+
   async function start (pulse) {
     await inTurn(() => context.resume())
     listener = pulse
@@ -49,6 +58,8 @@ export function openAudioOutput () {
     // The engine truncates times to frames, so the middle of a frame is the only time sure to land in it.
     frameBias: 0.5,
     createGain: options => new GainNode(context, options),
+    decode,
+    delayFrames: () => 0,
     start,
     stop,
     close

@@ -27,6 +27,9 @@ export function openAudioOutput () {
     leadFrames: Math.max(LEAST_LEAD_FRAMES, Math.round(context.baseLatency * PLAYBACK_RATE)),
     frameBias: 0,
     createGain: options => new GainNode(context, options),
+    // Browsers take away the buffer that they decode.
+    decode: bytes => context.decodeAudioData(bytes.slice(0)),
+    delayFrames: () => 0,
     start,
     stop,
     close

@@ -33,6 +33,7 @@ async function requestPermission () {
 export const device = {
   backendUrl,
   fetch: (url, init) => fetch(url, init),
+  readAudio: response => response.arrayBuffer(),
   WebSocket,
   randomId: () => nanoid(),
   storage: AsyncStorage,

@@ -25,6 +25,7 @@ async function share (link) {
 export const device = {
   backendUrl: window.location.origin,
   fetch: (url, init) => window.fetch(url, init),
+  readAudio: response => response.arrayBuffer(),
   WebSocket: window.WebSocket,
   randomId: () => nanoid(),
   storage: AsyncStorage,

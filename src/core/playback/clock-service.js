@@ -11,24 +11,24 @@ import { playbackActions } from './slice'
 const SLOW_MS = 200
 
 /** Returns the failure instead of throwing it: a task that throws counts as a fault of the app. */
-function * download ({ versionId, profile, index }, fresh) {
+function * download ({ versionId, profile, index }) {
   const { projectId } = yield select(selectPlayer)
   // Without a segment list, the route's plain form gives the whole file.
   const part = index === null ? {} : { profile, segment: index }
   try {
-    return { bytes: yield call(request, endpoints.getAudio({ projectId, versionId, fresh, ...part })) }
+    return { audio: yield call(request, endpoints.getAudio({ projectId, versionId, ...part })) }
   } catch (error) {
     if (!(error instanceof BackendError)) throw error
     return { error: Object.assign(error, { isTransient: error.isUnreachable }) }
   }
 }
 
-const segmentFetcher = runTask => async (segment, { signal, fresh }) => {
-  const task = runTask(download, segment, fresh)
+const segmentFetcher = runTask => async (segment, { signal }) => {
+  const task = runTask(download, segment)
   signal.addEventListener('abort', () => task.cancel())
-  const { bytes, error } = await task.toPromise()
-  if (!bytes) throw error ?? new Error('The download was cancelled')
-  return bytes
+  const { audio, error } = await task.toPromise()
+  if (!audio) throw error ?? new Error('The download was cancelled')
+  return audio
 }
 
 function * showStatus (status) {

@@ -11,14 +11,12 @@ const LONGEST_REST_MS = 4000
 /**
  * Decides which of the missing segments have the network, and downloads them.
  *
- * @param {function} options.fetchSegment `(segment, {signal, fresh})` gives an ArrayBuffer, for `onBytes`. An error
+ * @param {function} options.fetchSegment `(segment, {signal})` gives `{encoded}`, for `onBytes`. An error
  *   marked `isTransient` is tried again by itself; any other goes to `onRefusal`.
  * @param {function} options.onChange Called when the network has room, to ask what is missing now.
  */
 export function createDownloads ({ fetchSegment, meter, onBytes, onRefusal, onChange }) {
   const underWay = new Map()
-  // Versions of which the HTTP cache may hold a bad copy.
-  const suspects = new Set()
   let rest = { ms: 0, until: 0 }
 
   function restAfterOutage () {
@@ -40,10 +38,10 @@ export function createDownloads ({ fetchSegment, meter, onBytes, onRefusal, onCh
     underWay.set(segment.key, { controller, stopMeter })
 
     try {
-      const bytes = await fetchSegment(segment, { signal, fresh: suspects.has(segment.versionId) })
+      const { encoded } = await fetchSegment(segment, { signal })
       if (signal.aborted) return
       stopMeter(segment.expectedBytes)
-      onBytes(segment, bytes)
+      onBytes(segment, encoded)
       endRest()
     } catch (error) {
       if (signal.aborted) return
@@ -80,9 +78,7 @@ export function createDownloads ({ fetchSegment, meter, onBytes, onRefusal, onCh
     for (const load of allowed) if (!underWay.has(load.segment.key) && hasTurn(load)) download(load.segment)
   }
 
-  /** From now on the version is fetched past the HTTP cache. */
   function distrust (versionId) {
-    suspects.add(versionId)
     abort(key => isOfVersion(key, versionId))
     endRest()
   }

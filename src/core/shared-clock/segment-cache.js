@@ -13,7 +13,7 @@ const DECODES = { [URGENT]: Infinity, [VITAL]: Infinity, [NEAR]: 2, [AHEAD]: 1 }
  * @param {function} options.fetchSegment See downloads.js. A segment that it refuses stays failed until `retry`.
  * @param {function} options.onChange Called when a segment has arrived or failed, to ask for a new load plan.
  */
-export function createSegmentCache ({ context, fetchSegment, meter, onChange }) {
+export function createSegmentCache ({ output, fetchSegment, meter, onChange }) {
   const fetched = new Map()
   const decodes = new Set()
   const decoded = new Map()
@@ -28,7 +28,7 @@ export function createSegmentCache ({ context, fetchSegment, meter, onChange }) 
   async function decode (segment) {
     decodes.add(segment.key)
     try {
-      decoded.set(segment.key, await decodeSegment(context, segment, fetched.get(segment.key)))
+      decoded.set(segment.key, await decodeSegment(output, segment, fetched.get(segment.key)))
     } catch {
       fail(segment)
     }

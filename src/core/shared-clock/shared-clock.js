@@ -36,7 +36,7 @@ export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus,
   if (context.sampleRate !== PLAYBACK_RATE) throw new Error(`The audio context runs at ${context.sampleRate} Hz, not ${PLAYBACK_RATE}`)
 
   const meter = createBandwidthMeter(readTimeMs)
-  const cache = createSegmentCache({ context, fetchSegment, meter, onChange: refill })
+  const cache = createSegmentCache({ output, fetchSegment, meter, onChange: refill })
   const deck = createDeck({ output, cache, meter, onPulse: refill, onError: giveUp })
   const transport = createTransport({ context, deck })
   const heard = new Set()

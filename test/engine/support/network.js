@@ -30,7 +30,7 @@ export function createNetwork (device, lanes) {
       const due = begun.filter(request => network.bytesPerSecond === Infinity || request.bytesLeft <= 0)
       waiting = waiting.filter(request => !due.includes(request))
       return due.map(({ segment, resolve }) => {
-        const answer = network.answer(segment)
+        const answer = Promise.resolve(network.answer(segment)).then(bytes => ({ encoded: device.toEncoded(bytes), waitedMs: 0 }))
         resolve(answer)
         return answer
       })

@@ -46,6 +46,7 @@ export function openPhoneDevice ({ frames, block, stepBlocks, variant = 'patched
 
   return {
     output: openAudioOutput(),
+    toEncoded: bytes => bytes,
     frame: () => frame,
     held: () => host.held(),
     step: async () => render(stepBlocks),

@@ -36,7 +36,7 @@ export async function openRig (engine, { seconds, stepBlocks = 1, frameBias, ...
   const rig = { device, network, statuses: [], status: null, starts: [], decoded: [], mostHeldBytes: 0, isBusy: false }
 
   watch(context, 'createBufferSource', source => watch(source, 'start', (_, [when, offset]) => !source.loop && rig.starts.push({ when, offset })))
-  watch(context, 'decodeAudioData', decode => decodes.push(decode.then(buffer => { rig.decoded.push(new WeakRef(buffer)) }, () => {})))
+  watch(output, 'decode', decode => decodes.push(decode.then(buffer => { rig.decoded.push(new WeakRef(buffer)) }, () => {})))
 
   const clock = createSharedClock({
     output,

@@ -37,14 +37,15 @@ export async function openWebDevice ({ frames, block, stepBlocks }) {
     get currentTime () { return offline.currentTime },
     createGain: () => offline.createGain(),
     createBuffer: (...args) => offline.createBuffer(...args),
-    createBufferSource: () => mendSource(offline.createBufferSource()),
-    decodeAudioData: bytes => decode(offline, bytes)
+    createBufferSource: () => mendSource(offline.createBufferSource())
   }
   const output = {
     context,
     leadFrames: LEAD_FRAMES,
     frameBias: 0,
     createGain: options => new GainNode(offline, options),
+    decode: bytes => decode(offline, bytes.slice(0)),
+    delayFrames: () => 0,
     start: async send => { pulse = { send, frame: frame() } },
     stop: () => { pulse = null }
   }
@@ -68,5 +69,5 @@ export async function openWebDevice ({ frames, block, stepBlocks }) {
     return { left: buffer.getChannelData(0).slice(0, end), right: buffer.getChannelData(1).slice(0, end) }
   }
 
-  return { output, frame, step, sendPulses, finish }
+  return { output, toEncoded: bytes => bytes, frame, step, sendPulses, finish }
 }
