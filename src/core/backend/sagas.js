@@ -14,7 +14,7 @@ function * noteNetwork (isConnected) {
 }
 
 function * noteAppState (isActive) {
-  if (isActive) yield put(backendActions.foregrounded())
+  yield put(isActive ? backendActions.foregrounded() : backendActions.backgrounded())
 }
 
 /** Runs for the life of the app. */

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit'
 
 export const { actions: backendActions, reducer: backendReducer } = createSlice({
   name: 'backend',
-  initialState: { isConnected: true, isReachable: true },
+  initialState: { isConnected: true, isReachable: true, isForeground: true },
   reducers: {
     networkChanged (state, { payload }) {
       state.isConnected = payload.isConnected
@@ -12,7 +12,12 @@ export const { actions: backendActions, reducer: backendReducer } = createSlice(
     },
     /** The network or the server is back. */
     reconnected () {},
-    foregrounded () {},
+    foregrounded (state) {
+      state.isForeground = true
+    },
+    backgrounded (state) {
+      state.isForeground = false
+    },
     /** `{ projectId }`: the user is no longer a member, and every domain drops what it holds of the project. */
     accessLost () {},
     /** `{ user }`, as a token refresh gave it. */
