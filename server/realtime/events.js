@@ -3,6 +3,8 @@ import { gt, lt, max, sql } from 'drizzle-orm'
 import { outbox } from './tables.js'
 
 export const ACCESS_CHANGED = 'access.changed'
+export const LINKS_CHANGED = 'links.changed'
+export const MARKER_MOVED = 'marker.moved'
 
 /** How soon an event from another process, such as an admin command, is noticed. */
 const POLL_MS = 50
@@ -20,9 +22,19 @@ export function publish (data, projectId, event) {
   setImmediate(() => readers.forEach(read => read()))
 }
 
-/** Has the backend check again whether a user may keep their sockets. */
+/** A user's sign-in or membership has ended: closes the sockets that they may not keep, and has their apps list projects again. */
 export function publishAccessChange (data, userId) {
   publish(data, null, { type: ACCESS_CHANGED, userId })
+}
+
+/** Tells the owner's apps that a project's links, or their activity, have changed. */
+export function publishLinksChange (data, projectId) {
+  publish(data, null, { type: LINKS_CHANGED, projectId })
+}
+
+/** Tells a user's apps that they have read comments in a project. */
+export function publishMarkerMove (data, userId, projectId) {
+  publish(data, null, { type: MARKER_MOVED, userId, projectId })
 }
 
 /** Calls `onEvent(projectId, event)` for each event from now on, in order. Returns a function that stops it. */
