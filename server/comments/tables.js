@@ -39,3 +39,16 @@ export const readMarkers = sqliteTable('read_markers', {
   primaryKey({ columns: [table.userId, table.songId] }),
   index('read_markers_by_song').on(table.songId)
 ])
+
+/** The `clientId` of the edit that gave a comment its text, by which that edit can be withdrawn. */
+export const lastEdits = sqliteTable('last_edits', {
+  commentId: owner(comments).primaryKey(),
+  clientId: text()
+})
+
+/** Posts and edits that their writer has taken back, and that may still be on their way. */
+export const withdrawals = sqliteTable('withdrawals', {
+  songId: owner(songs),
+  userId: owner(users),
+  clientId: text().notNull()
+}, table => [primaryKey({ columns: [table.songId, table.userId, table.clientId] })])
