@@ -6,17 +6,17 @@ import { seamExcerpts } from '../../src/core/transitions/seams.js'
 import { largestDifference, toFrames } from '../support/recording-samples.js'
 import { assertHeard, assertSmooth, endOf } from './support/assertions.js'
 import { onBothEngines, openRig } from './support/rig.js'
-import { RAMP, moment, rulers, sine, song, steady, tapered } from './support/songs.js'
+import { RAMP, heardAt, moment, rulers, sine, song, steady, tapered } from './support/songs.js'
 
 const GAP_MS = 1500
 
 /** Test songs as the backend would list them. */
 function asCatalog (spans) {
   const lanes = spans.flatMap(span => span.lanes)
-  const asVersion = ({ versionId, label, frames }) => ({ id: versionId, label, frames })
+  const asVersion = ({ id, label, frames, offsetFrames }) => ({ id, label, frames, offsetFrames })
   return {
     songs: spans.map(({ id, lanes }, index) => ({ id, position: index + 1, gapAfterMs: GAP_MS, versions: lanes.map(asVersion) })),
-    renditionOf: versionId => lanes.find(lane => lane.versionId === versionId).rendition
+    renditionOf: versionId => lanes.find(lane => lane.id === versionId).rendition
   }
 }
 
@@ -75,7 +75,7 @@ onBothEngines('an album', engine => {
     rig.clock.jump(moment(290, 'A'))
     await rig.wait(0.5)
 
-    assert.deepEqual(rig.clock.now(), moment(60, 'A'))
+    assert.deepEqual(rig.clock.now(), heardAt(60, 'A'))
     assertHeard(await rig.finish(), 'A')
   })
 })

@@ -47,7 +47,7 @@ async function fetchSegment ({ versionId, profile, index }) {
 async function play (engine, [span], label, { fromSeconds = 0, seconds = SECONDS } = {}) {
   const rig = await openRig(engine, { seconds: seconds + 1, stepBlocks: 32 })
   rig.network.answer = fetchSegment
-  const { versionId, rendition } = span.lanes.find(lane => lane.label === label)
+  const { id: versionId, rendition } = span.lanes.find(lane => lane.label === label)
   rig.clock.load([span], { spanId: span.id, ms: fromSeconds * 1000, versionId })
   rig.clock.play()
   await rig.wait(seconds + 0.5)

@@ -97,10 +97,48 @@ onBothEngines('a busy JavaScript thread', engine => {
     assertHeard(await playThroughAbsence(3), 'A')
   })
 
-  it('resumes where the sound ran out when it is away for longer', async () => {
+  it('fades out where the sound runs out when it is away for longer, and resumes there', async () => {
     const sound = await playThroughAbsence(9)
     const [before, after] = assertHeard(sound, 'AA')
-    assert.equal(after.position - RAMP, endOf(before))
-    assertAtMost(peak(sound.between(before.at + before.frames, after.at - RAMP).right), ROUNDING, 'the sound in the dropout')
+    assertNear(after.position - RAMP, endOf(before), 1, 'the frame resumed from')
+    assertSmooth(sound.right, { level: rulerMark('A') })
+    assertAtMost(peak(sound.between(before.at + before.frames + RAMP, after.at - RAMP).right), ROUNDING, 'the sound in the dropout')
+  })
+})
+
+onBothEngines('what is downloaded', engine => {
+  const labelsOf = requests => [...new Set(requests.map(({ segment }) => segment.versionId.at(-1)))].sort().join('')
+
+  it('is the audible version alone while no switch is possible, and the others join on the right frame afterwards', async () => {
+    const rig = await openRig(engine, { seconds: 14, stepBlocks: 16 })
+    rig.clock.expect({ listed: [moment(50, 'B')] })
+    rig.clock.setComparing(false)
+    await rig.play([rulers('ABCDEF')], moment(0, 'C'))
+    await rig.wait(12)
+    const keys = rig.network.requests.map(({ segment }) => segment.key)
+    assert.deepEqual([labelsOf(rig.network.requests), new Set(keys).size, rig.status.isRationed], ['C', keys.length, false])
+
+    rig.clock.setComparing(true)
+    await rig.wait(0.1)
+    assert.deepEqual([...new Set(Object.values(rig.status.versionStates))], ['ready'])
+    rig.clock.select('songF')
+    await rig.wait(0.3)
+    assert.equal(new Set(assertHeard(await rig.finish(), 'CF').map(shiftOf)).size, 1)
+  })
+
+  it('is nothing for going back to what was just heard, until it is forgotten', async () => {
+    const rig = await openRig(engine, { seconds: 27, stepBlocks: 32 })
+    await rig.play([rulers('A', { seconds: 300 })])
+    await rig.wait(25)
+    rig.network.requests.length = 0
+    rig.clock.seek(moment(0))
+    await rig.wait(1)
+    assert.deepEqual(rig.network.requests, [])
+
+    rig.clock.load([])
+    rig.clock.forget()
+    await rig.play([rulers('A', { seconds: 300 })])
+    assert.equal(rig.network.requests[0].segment.index, 0)
+    await rig.finish()
   })
 })

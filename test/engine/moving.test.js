@@ -4,7 +4,7 @@ import { it } from 'node:test'
 import { RULER_PERIOD, peak, rulerRuns, toFrames } from '../support/recording-samples.js'
 import { assertAtMost, assertHeard, assertNear, assertSmooth, assertStartsAt, endOf } from './support/assertions.js'
 import { onBothEngines, openRig } from './support/rig.js'
-import { RAMP, moment, rulers, song, steady, tapered } from './support/songs.js'
+import { RAMP, heardAt, moment, rulers, song, steady, tapered } from './support/songs.js'
 
 const LONG = { seconds: 300 }
 const slowPast = seconds => ({ start }) => start > toFrames(seconds) ? 0.5 : 0
@@ -106,7 +106,7 @@ onBothEngines('going to a stamp', engine => {
     rig.clock.load(rig.serve([rulers('AB', LONG)]), moment(30, 'A'))
     rig.clock.jump(moment(134, 'B'))
     await rig.wait(0.3)
-    assert.deepEqual(rig.clock.now(), moment(134, 'B'))
+    assert.deepEqual(rig.clock.now(), heardAt(134, 'B'))
     assert.equal(rig.status.isPlaying, false)
     const tap = rig.frame()
     rig.clock.play()
@@ -170,5 +170,19 @@ onBothEngines('going to a stamp', engine => {
 
     const starts = rulerRuns(await rig.finish()).slice(1).map(run => run.position - RAMP)
     assert.deepEqual(starts, stamps.map(seconds => toFrames(seconds) % RULER_PERIOD))
+  })
+})
+
+onBothEngines('with an output delay', engine => {
+  it('the position is what has been heard, and never before the place of a jump', async () => {
+    const rig = await openRig(engine, { seconds: 2, stepBlocks: 4 })
+    rig.output.delayFrames = () => toFrames(0.2)
+    await rig.play([rulers('A')], moment(30))
+    assert.equal(rig.clock.now().ms, 30_000)
+    await rig.wait(1)
+    const { songMs } = rig.clock.now()
+
+    const [run] = assertHeard(await rig.finish(), 'A')
+    assert.equal(toFrames(songMs / 1000), endOf(run) - toFrames(0.2))
   })
 })

@@ -53,7 +53,7 @@ export function * openClock () {
     fetchSegment: segmentFetcher(yield getContext('runTask')),
     readTimeMs: () => performance.now(),
     onStatus: statuses.put,
-    onPosition: ms => actions.put(playbackActions.positionChanged(ms)),
+    onPosition: ({ ms }) => actions.put(playbackActions.positionChanged(ms)),
     onError: () => actions.put(playbackActions.outputFailed())
   })
 

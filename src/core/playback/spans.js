@@ -7,7 +7,7 @@ export const framesOf = version => version.frames ?? toFrames(version.durationMs
 export const durationOf = song => Math.max(0, ...song.versions.map(version => version.durationMs))
 
 const laneOf = (version, renditionOf) =>
-  ({ versionId: version.id, label: version.label, frames: framesOf(version), rendition: renditionOf(version.id) })
+  ({ id: version.id, label: version.label, frames: framesOf(version), rendition: renditionOf(version.id) })
 
 /** The songs that can be played, in running order. */
 export const playableSongs = songs => songs.filter(song => song.versions.length).sort((a, b) => a.position - b.position)

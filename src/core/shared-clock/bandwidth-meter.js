@@ -1,7 +1,7 @@
 /** How much the downloads so far still count when another ends. */
 const MEMORY = 0.85
 
-/** Measures the network's speed from downloads that overlap: each is charged its share of the time, round trip included. */
+/** Measures the network's speed, round trips included. Downloads that overlap are each charged an equal part of the time. */
 export function createBandwidthMeter (readTimeMs) {
   let underWay = 0
   let countedAtMs = 0
@@ -17,11 +17,16 @@ export function createBandwidthMeter (readTimeMs) {
     return chargedMs
   }
 
-  /** Gives the function to call when the download ends, with its size if it arrived. */
+  /**
+   * Gives the function to call when the download ends: with its size if it arrived, and the time for which the backend
+   * kept it waiting, which is not the network's.
+   */
   function begin () {
     const fromMs = count(1)
-    return bytes => {
-      const ms = count(-1) - fromMs
+    const startedAtMs = countedAtMs
+    return (bytes, waitedMs = 0) => {
+      const charged = count(-1) - fromMs
+      const ms = charged && charged * Math.max(0, 1 - waitedMs / (countedAtMs - startedAtMs))
       if (bytes) recent = { bytes: recent.bytes * MEMORY + bytes, ms: recent.ms * MEMORY + ms, lastMs: ms }
     }
   }

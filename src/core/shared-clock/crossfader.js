@@ -1,5 +1,5 @@
 import { BLOCK_FRAMES, currentFrame, RAMP_FRAMES } from './frames.js'
-import { createRampBuffer, createFadeSignal } from './fade-signal.js'
+import { createFadeSignal } from './fade-signal.js'
 
 /** Well past the time by which the audio thread has taken up a change to the graph. */
 const SETTLE_FRAMES = 8 * BLOCK_FRAMES
@@ -14,7 +14,6 @@ const SETTLE_FRAMES = 8 * BLOCK_FRAMES
  */
 export function createCrossfader (output) {
   const { context } = output
-  let rampBuffer
   let current = null
   let lastStart = 0
   /** Earlier signals, each with the frame at which it may take its next step: first off its gains, then away. */
@@ -23,16 +22,16 @@ export function createCrossfader (output) {
 
   const settled = () => currentFrame(context) + SETTLE_FRAMES
 
-  /** Fades `gains` in and all others out, from `frame` or as soon as the audio thread hears of it. */
+  /** Fades `gains` in and all others out, from `frame` or as soon as the audio thread hears of it. Gives the frame planned. */
   function handTo (gains, frame) {
-    rampBuffer ??= createRampBuffer(context)
-    const next = createFadeSignal({ output, rampBuffer })
+    const next = createFadeSignal(output)
     lastStart = Math.max(frame, lastStart)
 
     gains.forEach(next.drive)
     next.begin(lastStart, current)
     if (current) fading.push({ signal: current, due: Math.max(lastStart, settled()) + RAMP_FRAMES })
     current = next
+    return lastStart
   }
 
   /** A browser stops a ramp at once but disconnects it a block later, so a signal goes in two steps. */

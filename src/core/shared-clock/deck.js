@@ -2,15 +2,16 @@ import { createCrossfader } from './crossfader.js'
 import { toFrames } from './frames.js'
 import { RESERVE, START } from './horizons.js'
 import { createRun } from './run.js'
-import { segmentsBetween } from './segments.js'
-import { audibleLane, stretchesFrom } from './timeline.js'
+import { segmentsBetween, soundsBetween } from './segments.js'
+import { framesAhead } from './stretches.js'
+import { audibleLane } from './timeline.js'
 
 /** A start is given up when the clock overtakes it; after this many tries it waits for the next pulse. */
 const START_TRIES = 3
 
 /** Keeps the output running while there is sound, and hands over from one run to the next with a crossfade. */
-export function createDeck ({ output, cache, meter, onPulse, onError }) {
-  const crossfader = createCrossfader(output)
+export function createDeck ({ output, cache, meter, onPulse, onFailure }) {
+  let crossfader = createCrossfader(output)
   let run = null
   let fading = []
   /** @type {'off'|'starting'|'on'} */
@@ -22,42 +23,44 @@ export function createDeck ({ output, cache, meter, onPulse, onError }) {
   function dropSilent () {
     if (!run && !isRunning()) crossfader.clear()
     crossfader.dropFaded()
-    dropFading(fading.filter(old => !old.lingers()))
-  }
-
-  function dropFading (done) {
-    fading = fading.filter(old => !done.includes(old))
-    for (const old of done) old.dispose()
+    const silent = fading.filter(old => !old.lingers())
+    fading = fading.filter(old => !silent.includes(old))
+    for (const old of silent) old.dispose()
   }
 
   /** Only ever at the listener's request: an output that the system has stopped might come back on the speaker. */
   async function powerOn () {
     if (power === 'starting' || (power === 'on' && isRunning())) return
 
-    dropSilent()
     power = 'starting'
     try {
-      await output.start(onPulse)
+      dropSilent()
+      await output.start(onPulse, onFailure)
       power = 'on'
-      onPulse()
     } catch (error) {
       power = 'off'
-      onError(error)
+      return onFailure(error)
+    }
+    onPulse()
+  }
+
+  async function powerOffIfSilent () {
+    if (power !== 'on' || run || fading.length) return
+
+    power = 'off'
+    try {
+      crossfader.clear()
+      await output.stop()
+    } catch (error) {
+      onFailure(error)
     }
   }
 
-  function powerOffIfSilent () {
-    if (power !== 'on' || run || fading.length) return
-    power = 'off'
-    crossfader.clear()
-    output.stop()
-  }
-
   /** Whether enough of the chosen version is decoded to start at a cue. */
-  function isLoaded ({ spans, place, choice }, length = START) {
-    return stretchesFrom(spans, place, length).every(({ span, from, to }) => {
-      const lane = audibleLane(span, choice)
-      if (!lane || from >= lane.frames) return true
+  function isLoaded (cue, length = START) {
+    return framesAhead(cue, length).every(({ span, from, to }) => {
+      const lane = audibleLane(span, cue.choice)
+      if (!lane || !soundsBetween(lane, from, to)) return true
       return lane.rendition && segmentsBetween(lane, from, to).every(cache.bufferOf)
     })
   }
@@ -71,34 +74,45 @@ export function createDeck ({ output, cache, meter, onPulse, onError }) {
     dropSilent()
   }
 
-  /** Starts a run in place of the one playing, if any, and says whether it did. */
-  function start ({ spans, choice, startPlace }) {
+  /** Starts a run in place of the one playing, if any, and says whether it did. `cueAt` is as for `createRun`. */
+  function start (cueAt) {
     if (power !== 'on') return false
 
     for (let failedStarts = 0; failedStarts < START_TRIES; failedStarts++) {
-      const next = createRun({ output, cache, crossfader, spans, startPlace, failedStarts })
-      if (next.begin(choice)) {
-        replaceRun(next)
+      const next = createRun({ output, cache, crossfader, cueAt, failedStarts })
+      // Until it has begun it counts as fading, so that it is dropped if it fails or throws.
+      fading.push(next)
+      if (next.begin()) {
+        replaceRun(fading.pop())
         return true
       }
-      next.dispose()
+      dropSilent()
     }
     return false
   }
 
   /** Fades out, and gives the place to resume from. */
   function stop () {
-    const frame = run.playhead()
-    const place = run.placeAt(frame)
-    crossfader.handTo([], frame)
+    const place = run.placeAt(crossfader.handTo([], run.playhead()))
     replaceRun(null)
     return place
   }
 
-  function close () {
-    if (run) stop()
-    dropFading(fading)
-    powerOffIfSilent()
+  /** Drops every node with no fade, for an output that has failed or is closing. Gives the errors met on the way. */
+  function abandon () {
+    const steps = [run, ...fading].filter(Boolean).map(each => each.dispose).concat(crossfader.clear)
+    run = null
+    fading = []
+    crossfader = createCrossfader(output)
+
+    return steps.flatMap(step => {
+      try {
+        step()
+        return []
+      } catch (error) {
+        return [error]
+      }
+    })
   }
 
   return {
@@ -109,7 +123,7 @@ export function createDeck ({ output, cache, meter, onPulse, onError }) {
     wouldLast,
     start,
     stop,
-    close,
+    abandon,
     dropSilent,
     heldBytes: () => fading.reduce((sum, old) => sum + old.heldBytes(), run?.heldBytes() ?? 0)
   }

@@ -1,65 +1,85 @@
-import { isOfVersion } from './segments.js'
 import { AHEAD, NEAR, URGENT, VITAL } from './load-plan.js'
+import { isWholeFile } from './segments.js'
 
 /** A download starts only while fewer than this many are under way, so the network is never full of what can wait. */
 const AT_ONCE = { [NEAR]: 4, [AHEAD]: 2 }
 /** Nor does one start while those under way take this long: on a slow network, more would only make all of them late. */
 const BUSY_SECONDS = 0.7
 const FIRST_REST_MS = 500
-const LONGEST_REST_MS = 4000
+const LONGEST_REST_MS = 2000
+/** A connection that has lost its traffic gives no sign, so a download this late is raced by a second one. */
+const PATIENCE_MS = 2000
 
 /**
  * Decides which of the missing segments have the network, and downloads them.
  *
- * @param {function} options.fetchSegment `(segment, {signal})` gives `{encoded}`, for `onBytes`. An error
- *   marked `isTransient` is tried again by itself; any other goes to `onRefusal`.
+ * @param {function} options.fetchSegment `(segment, {signal, urgency})` gives `{encoded, waitedMs}`. An error marked
+ *   `isTransient` is an outage, which is waited out; any other goes to `onRefusal`.
+ * @param {function} options.onOutage Gets the first error of each outage.
  * @param {function} options.onChange Called when the network has room, to ask what is missing now.
  */
-export function createDownloads ({ fetchSegment, meter, onBytes, onRefusal, onChange }) {
-  const underWay = new Map()
-  let rest = { ms: 0, until: 0 }
+export function createDownloads ({ fetchSegment, meter, readTimeMs, onAudio, onRefusal, onOutage, onChange }) {
+  /** Oldest first. */
+  let underWay = []
+  let rest = { ms: 0, untilMs: 0 }
+  /** The most wanted of the missing segments, and since when it has been that. */
+  let first = null
 
-  function restAfterOutage () {
-    if (Date.now() < rest.until) return
+  function stop (matches) {
+    const stopped = underWay.filter(matches)
+    underWay = underWay.filter(download => !stopped.includes(download))
+    for (const { controller, stopMeter } of stopped) {
+      controller.abort()
+      stopMeter()
+    }
+  }
+
+  function restAfter (error, segment) {
+    if (readTimeMs() < rest.untilMs) return
+    if (rest.ms === 0) onOutage(error, segment)
     const ms = Math.min(rest.ms * 2 || FIRST_REST_MS, LONGEST_REST_MS)
-    clearTimeout(rest.timer)
-    rest = { ms, until: Date.now() + ms, timer: setTimeout(() => { rest.until = 0; onChange() }, ms) }
+    rest = { ms, untilMs: readTimeMs() + ms }
   }
 
   function endRest () {
-    clearTimeout(rest.timer)
-    rest = { ms: 0, until: 0 }
+    rest = { ms: 0, untilMs: 0 }
   }
 
-  async function download (segment) {
-    const controller = new AbortController()
-    const { signal } = controller
-    const stopMeter = meter.begin()
-    underWay.set(segment.key, { controller, stopMeter })
+  /** When this one arrives first, those that it races are taken for dead. */
+  async function download ({ segment, urgency }, raced = []) {
+    const own = { key: segment.key, controller: new AbortController(), stopMeter: meter.begin() }
+    const { signal } = own.controller
+    underWay.push(own)
+    const { encoded, waitedMs, error } = await fetchSegment(segment, { signal, urgency }).catch(error => ({ error }))
+    if (signal.aborted) return
 
-    try {
-      const { encoded } = await fetchSegment(segment, { signal })
-      if (signal.aborted) return
-      stopMeter(segment.expectedBytes)
-      onBytes(segment, encoded)
+    underWay = underWay.filter(other => other !== own)
+    own.stopMeter(error ? 0 : segment.expectedBytes, waitedMs)
+    stop(other => other.key === own.key || raced.includes(other))
+    if (error?.isTransient) {
+      restAfter(error, segment)
+    } else if (error) {
+      onRefusal(error, segment)
+    } else {
+      onAudio(segment, encoded)
       endRest()
-    } catch (error) {
-      if (signal.aborted) return
-      stopMeter()
-      if (error.isTransient) restAfterOutage()
-      else onRefusal(segment)
     }
-    underWay.delete(segment.key)
     onChange()
   }
 
-  function abort (isUnwanted) {
-    for (const [key, { controller, stopMeter }] of underWay) {
-      if (!isUnwanted(key)) continue
-      controller.abort()
-      stopMeter()
-      underWay.delete(key)
-    }
+  /** The first download of the segment goes on, in case the network is only slow. An earlier second one is given up. */
+  function raceIfLate (load) {
+    const { segment, urgency } = load
+    const [original, second] = underWay.filter(({ key }) => key === segment.key)
+    const name = `${segment.key}/${urgency <= VITAL}`
+    if (!original || first?.name !== name) first = { name, sinceMs: readTimeMs() }
+
+    const expectedMs = 1000 * segment.expectedBytes * (underWay.length - (second ? 1 : 0)) / meter.bytesPerSecond()
+    if (urgency === AHEAD || isWholeFile(segment) || readTimeMs() - first.sinceMs < Math.max(PATIENCE_MS, 2 * expectedMs)) return
+
+    first.sinceMs = readTimeMs()
+    stop(other => other === second)
+    download(load, [...underWay])
   }
 
   /** What the sound depends on has the network to itself. Of that, what is not needed at once comes one by one. */
@@ -67,21 +87,18 @@ export function createDownloads ({ fetchSegment, meter, onBytes, onRefusal, onCh
     const pressing = missing.filter(({ urgency }) => urgency <= VITAL)
     const allowed = pressing.length ? pressing : missing
     const keys = new Set(allowed.map(({ segment }) => segment.key))
-    abort(key => !keys.has(key))
-    if (Date.now() < rest.until) return
+    stop(({ key }) => !keys.has(key))
+    if (allowed.length) raceIfLate(allowed[0])
+    else first = null
+    if (readTimeMs() < rest.untilMs) return
 
     function hasTurn (load) {
       if (load.urgency === URGENT) return true
       if (load.urgency === VITAL) return load === pressing.find(({ segment }) => segment.versionId === load.segment.versionId)
-      return underWay.size < AT_ONCE[load.urgency] && underWay.size * load.segment.expectedBytes < meter.bytesPerSecond() * BUSY_SECONDS
+      return underWay.length < AT_ONCE[load.urgency] && underWay.length * load.segment.expectedBytes < meter.bytesPerSecond() * BUSY_SECONDS
     }
-    for (const load of allowed) if (!underWay.has(load.segment.key) && hasTurn(load)) download(load.segment)
+    for (const load of allowed) if (hasTurn(load) && !underWay.some(({ key }) => key === load.segment.key)) download(load)
   }
 
-  function distrust (versionId) {
-    abort(key => isOfVersion(key, versionId))
-    endRest()
-  }
-
-  return { want, distrust, endRest }
+  return { want, endRest, abort: matches => stop(({ key }) => matches(key)), isWaiting: () => first !== null }
 }

@@ -1,36 +1,23 @@
-import { RAMP_FRAMES, PLAYBACK_RATE, toSeconds } from './frames.js'
-import { releaseSource } from './release-source.js'
-
-const HOLD_FRAMES = 1024
-
-/** A straight line from 0 to 1, and then a stretch of 1 to loop. */
-export function createRampBuffer (context) {
-  const samples = Float32Array.from({ length: RAMP_FRAMES + HOLD_FRAMES }, (_, frame) => Math.min(frame / RAMP_FRAMES, 1))
-  const buffer = context.createBuffer(1, samples.length, PLAYBACK_RATE)
-  buffer.getChannelData(0).set(samples)
-  return buffer
-}
+import { toSeconds } from './frames.js'
+import { createRamp, RISING } from './ramp.js'
+import { cancelSource } from './release-source.js'
 
 /**
- * The part of the output that one choice has, as a signal for gains to follow: its own ramp, less that of the next signal.
+ * The level for one choice's gains to follow: its own ramp, less the ramp of the signal that takes over from it.
  *
  * ```
  * ramp ─► rise ─┬─► level ─► the gains
  *               └─► inverse ─► the level of the signal before
  * ```
  */
-export function createFadeSignal ({ output, rampBuffer }) {
+export function createFadeSignal (output) {
   const { context, frameBias } = output
   // The phone's engine otherwise works in its input's own buffer, which spoils it for a second reader.
   const createStage = gain => output.createGain({ gain, channelCount: 1, channelCountMode: 'explicit' })
   const [rise, inverse, level, silence] = [1, -1, 1, 0].map(createStage)
-  const ramp = context.createBufferSource()
+  const ramp = createRamp(context, RISING)
   const gains = new Set()
 
-  ramp.buffer = rampBuffer
-  ramp.loop = true
-  ramp.loopStart = toSeconds(RAMP_FRAMES + HOLD_FRAMES / 2)
-  ramp.loopEnd = rampBuffer.duration
   rise.connect(level)
   rise.connect(inverse)
   // A ramp moves only while it is rendered, and the gain of a version that has ended is not.
@@ -57,8 +44,7 @@ export function createFadeSignal ({ output, rampBuffer }) {
 
   function dispose () {
     unplug()
-    ramp.stop()
-    releaseSource(ramp)
+    cancelSource(ramp)
     for (const stage of [rise, inverse, level, silence]) stage.disconnect()
   }
 

@@ -4,7 +4,9 @@ export { PLAYBACK_RATE }
 
 export const toFrames = ms => Math.round(ms * PLAYBACK_RATE / 1000)
 
-export const toMs = frames => Math.floor(frames * 1000 / PLAYBACK_RATE)
+export const toExactMs = frames => frames * 1000 / PLAYBACK_RATE
+
+export const toMs = frames => Math.floor(toExactMs(frames))
 
 export const toSeconds = frames => frames / PLAYBACK_RATE
 

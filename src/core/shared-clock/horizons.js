@@ -2,6 +2,12 @@ import { toFrames } from './frames.js'
 
 // How far ahead of the playhead each thing is done, in frames.
 
+/** A muted version that joins a run starts this far ahead. Nobody hears it yet, so it has time to spare for a slow processor. */
+export const JOIN = toFrames(40)
+
+/** With less than this scheduled, the run's last fade may be under way, and nothing more is chained on. */
+export const DRY = toFrames(100)
+
 /** The clock stops, with a fade, when less than this of the audible version is scheduled. It must outlast two pulses. */
 export const STALL = toFrames(250)
 
@@ -19,3 +25,6 @@ export const SCHEDULE_AUDIBLE = toFrames(4000)
 export const FETCH_MUTED = toFrames(8000)
 
 export const FETCH_AUDIBLE = toFrames(30000)
+
+/** Behind the playhead, this much of the audible version is the last to be forgotten. */
+export const JUST_HEARD = toFrames(30000)

@@ -1,3 +1,2 @@
 export { PLAYBACK_RATE, toFrames } from './frames.js'
 export { createSharedClock } from './shared-clock.js'
-export { audibleLane } from './timeline.js'

@@ -1,12 +1,16 @@
 import { toSeconds } from './frames.js'
 import { audibleLane } from './timeline.js'
 
-/** The rest of the network is for getting ahead, and for its ups and downs. */
-const USABLE_SHARE = 0.85
+/** The rest of the network's speed is for getting ahead, and for its ups and downs. */
+const USABLE_PART = 0.85
+
+const bytesPerSecondOf = lane => (lane.rendition?.bytes ?? 0) / toSeconds(lane.frames)
+
+export const isTooSlowFor = (lane, bytesPerSecond) => Boolean(lane) && bytesPerSecondOf(lane) > bytesPerSecond
 
 /**
- * Sorts a span's prepared versions by how likely each is to be heard next, and splits them where the network runs out.
- * Sharing a slow network among all of them would leave none ready.
+ * Sorts a span's playable versions by how likely each is to be heard next, and splits them where the network's speed
+ * runs out. Dividing a slow network among all of them would leave none ready.
  *
  * @param {import('./timeline.js').Span} span
  * @param {import('./timeline.js').Choice} options.choice
@@ -15,14 +19,14 @@ const USABLE_SHARE = 0.85
  */
 export function rationLanes (span, { choice, heard, bytesPerSecond }) {
   const audible = audibleLane(span, choice)
-  const history = [...heard, audible?.versionId]
-  const recency = lane => history.lastIndexOf(lane.versionId)
+  const history = [...heard, audible?.id]
+  const recency = lane => history.lastIndexOf(lane.id)
   const lanes = span.lanes.filter(lane => lane.rendition).reverse().sort((a, b) => recency(b) - recency(a))
 
   let demand = 0
   const carried = lanes.filter(lane => {
-    demand += (lane.rendition.bytes ?? 0) / toSeconds(lane.frames) / bytesPerSecond
-    return demand <= USABLE_SHARE || lane === audible
+    demand += bytesPerSecondOf(lane) / bytesPerSecond
+    return demand <= USABLE_PART || lane === audible
   })
   return { carried, others: lanes.slice(carried.length) }
 }

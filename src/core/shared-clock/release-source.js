@@ -3,3 +3,8 @@ export function releaseSource (source) {
   source.disconnect()
   source.buffer = null
 }
+
+export function cancelSource (source) {
+  source.stop()
+  releaseSource(source)
+}

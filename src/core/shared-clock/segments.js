@@ -1,16 +1,20 @@
+import { toOwnFrame } from '../../../rules/song-time.js'
+import { framesAhead } from './stretches.js'
+import { audibleLane } from './timeline.js'
+
 /**
  * @typedef {object} Segment The unit that is fetched, decoded and given to a source node.
  * @property {string} key
  * @property {string} versionId
  * @property {string} profile
  * @property {?number} index Null for a whole file.
- * @property {number} start First frame, counted from the start of the song.
- * @property {number} end The frame after the last.
+ * @property {number} start Its first frame, in the version's own time.
+ * @property {number} end The frame after its last.
  * @property {number} marginFrames Extra frames on each side of the decoded audio, never played.
- * @property {number} expectedBytes Its share of the rendition's size.
+ * @property {number} expectedBytes Its part of the rendition's size.
  */
 
-function segmentOf ({ versionId, frames, rendition: { profile, bytes, segments } }, index) {
+function segmentOf ({ id: versionId, frames, rendition: { profile, bytes, segments } }, index) {
   const length = segments?.frames ?? frames
   const start = index * length
   const end = Math.min(start + length, frames)
@@ -27,15 +31,27 @@ function segmentOf ({ versionId, frames, rendition: { profile, bytes, segments }
   }
 }
 
-/** A lane's segments that hold the frames from `from` up to `to`. None while it has no rendition. */
-export function segmentsBetween (lane, from, to) {
-  const end = Math.min(to, lane.frames)
-  if (!lane.rendition || from >= end) return []
+const ownFrames = (lane, from, to) => ({ start: Math.max(toOwnFrame(lane, from), 0), end: Math.min(toOwnFrame(lane, to), lane.frames) })
 
-  const length = lane.rendition.segments?.frames ?? lane.frames
-  const first = Math.floor(from / length)
-  return Array.from({ length: Math.ceil(end / length) - first }, (_, offset) => segmentOf(lane, first + offset))
+/** Whether a lane has any audio from one song frame up to another. */
+export function soundsBetween (lane, from, to) {
+  const { start, end } = ownFrames(lane, from, to)
+  return start < end
 }
+
+/** A lane's segments from one song frame up to another. None while it has no rendition. */
+export function segmentsBetween (lane, from, to) {
+  if (!lane?.rendition || !soundsBetween(lane, from, to)) return []
+
+  const { start, end } = ownFrames(lane, from, to)
+  const length = lane.rendition.segments?.frames ?? lane.frames
+  const first = Math.floor(start / length)
+  return Array.from({ length: Math.ceil(end / length) - first }, (_, step) => segmentOf(lane, first + step))
+}
+
+/** The segments that are heard in the `length` frames after a cue. */
+export const audibleSegments = (cue, length) =>
+  framesAhead(cue, length).flatMap(({ span, from, to }) => segmentsBetween(audibleLane(span, cue.choice), from, to))
 
 export const decodedFrames = ({ start, end, marginFrames }) => end - start + 2 * marginFrames
 

@@ -1,12 +1,15 @@
-import { createDeck } from './deck.js'
-import { PLAYBACK_RATE, toMs } from './frames.js'
 import { createBandwidthMeter } from './bandwidth-meter.js'
-import { segmentsAt } from './moments.js'
-import { rationLanes } from './rationing.js'
+import { createCommands } from './commands.js'
+import { createDeck } from './deck.js'
+import { PLAYBACK_RATE } from './frames.js'
+import { createLoader } from './loader.js'
+import { momentAt } from './moments.js'
 import { createSegmentCache } from './segment-cache.js'
 import { IDLE, readStatus } from './status.js'
 import { createTransport } from './transport.js'
-import { planLoads } from './load-plan.js'
+
+/** A paused output gives no pulse, so downloads that may need another try are looked at this often. */
+const PAUSED_PULSE_MS = 250
 
 /**
  * @typedef {object} Output The audio device.
@@ -14,119 +17,117 @@ import { planLoads } from './load-plan.js'
  * @property {number} leadFrames How far ahead of the clock a source's start must be planned to reach the audio thread in time.
  * @property {number} frameBias Added to a source's start frame and offset: 0.5 where the engine truncates them.
  * @property {function(GainOptions): GainNode} createGain The engine's own GainNode constructor, on this context.
- * @property {function(function): Promise} start Runs the context, and calls back ten times a second until `stop`.
+ * @property {function({byteLength: number}): Promise<AudioBuffer>} decode Decodes what `fetchSegment` gave, and leaves it whole.
+ * @property {function(): number} delayFrames How long a rendered frame takes to be heard.
+ * @property {function(function, function(Error)): Promise} start Runs the context. It gives a pulse to the first function
+ *   ten times a second until `stop`, and calls the second if it stops unasked.
  * @property {function} stop
+ *
+ * @typedef {object} LoadCommands
+ * @property {function({shown?: object[], listed?: object[]})} expect Moments to decode and to fetch ahead, most likely first.
+ * @property {function(boolean)} setComparing While false, only the audible version is loaded.
+ * @property {function(string)} retry Fetches a version afresh. `play` tries everything that has failed.
+ * @property {function} reconnect The network is back, so downloads need not wait for their next try.
+ * @property {function} forget Drops all downloaded audio.
  */
 
 /**
- * Plays a timeline of spans with all versions on one clock. docs/playback.md describes the design.
- *
- * Commands: `load(spans, moment?, label?)`, `update(spans)`, `play()`, `pause()`, `select(versionId)`, `seek(moment)`, which
- * moves at once, and `jump(moment)`, which plays on until the moment is loaded.
+ * Plays a timeline of spans with all versions on one clock. docs/playback.md describes the design and its words.
  *
  * @param {Output} options.output
  * @param {function} options.fetchSegment See downloads.js.
  * @param {function(): number} options.readTimeMs A steady clock that, unlike the audio clock, also runs while paused.
  * @param {function(import('./status.js').Status)} options.onStatus Called when the status has changed.
- * @param {function(number)} options.onPosition Called when the position, in milliseconds of the song, has changed.
- * @param {function(Error)} options.onError Called when the output would not start; the clock is then paused.
+ * @param {function({ms: number, songMs: number})} options.onPosition Called when the position being heard has changed.
+ * @param {function(Error)} options.onError Gets every audio error, with a `kind`: 'segment', or 'output' when the clock has paused.
+ * @returns {import('./commands.js').Commands & LoadCommands & {now: function, heldBytes: function, close: function}}
  */
 export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus, onPosition, onError }) {
   const { context } = output
   if (context.sampleRate !== PLAYBACK_RATE) throw new Error(`The audio context runs at ${context.sampleRate} Hz, not ${PLAYBACK_RATE}`)
 
   const meter = createBandwidthMeter(readTimeMs)
-  const cache = createSegmentCache({ output, fetchSegment, meter, onChange: refill })
-  const deck = createDeck({ output, cache, meter, onPulse: refill, onError: giveUp })
+  const cache = createSegmentCache({
+    output, fetchSegment, meter, readTimeMs, onChange: () => refill(), onError: (cause, { key }) => reportError(cause, { kind: 'segment', segmentKey: key })
+  })
+  const deck = createDeck({ output, cache, meter, onPulse: () => refill(), onFailure: giveUp })
   const transport = createTransport({ context, deck })
-  const heard = new Set()
-  let expected = { shown: [], listed: [] }
-  let listedCache = {}
-  let reported = { status: JSON.stringify(IDLE), ms: null }
+  const commands = createCommands({ transport, deck })
+  const loader = createLoader({ transport, deck, cache, meter })
+  let reported = { status: JSON.stringify(IDLE) }
+  let timer
 
-  /** A song can have thousands of comments, so their segments are worked out only when something they depend on changes. */
-  function listedSegments (spans, choice) {
-    if (listedCache.spans !== spans || listedCache.moments !== expected.listed) {
-      listedCache = { spans, moments: expected.listed, segments: segmentsAt(spans, expected.listed, choice) }
-    }
-    return listedCache.segments
+  /** The phone's engine also rejects with plain text. */
+  function reportError (cause, details) {
+    onError(Object.assign(new Error(cause?.message ?? cause), { cause, isTransient: Boolean(cause?.isTransient) }, details))
   }
 
-  /** While paused there is time to load every version. */
-  function ration (span) {
-    const bytesPerSecond = transport.isPlaying() ? meter.bytesPerSecond() : Infinity
-    return rationLanes(span, { choice: transport.playhead().choice, heard, bytesPerSecond })
-  }
-
-  function currentPlan () {
-    const playhead = transport.playhead()
-    if (!playhead) return new Map()
-
-    heard.delete(playhead.choice.versionId)
-    heard.add(playhead.choice.versionId)
-    return planLoads({
-      playhead,
-      awaited: transport.awaited(),
-      shown: segmentsAt(transport.spans(), expected.shown, playhead.choice),
-      listed: listedSegments(transport.spans(), playhead.choice),
-      ration,
-      isScheduled: segment => deck.run?.holds(segment),
-      sourceBytes: deck.heldBytes()
-    })
-  }
-
-  /** @returns {?import('./moments.js').Moment} Where the audio clock is. */
+  /** @returns {?import('./moments.js').Moment} What is being heard, which is behind the clock by the output's delay. */
   function now () {
-    const playhead = transport.playhead()
-    return playhead && { spanId: playhead.place.spanId, ms: toMs(playhead.place.frame), versionId: playhead.choice.versionId }
+    const heard = transport.playhead(deck.run ? output.delayFrames() : 0)
+    return heard && momentAt(heard.place, heard.choice)
   }
 
+  /** A listener may give a command, so what was reported is noted before it is called. */
   function report () {
-    const status = readStatus({ transport, deck, cache, ration })
+    const status = readStatus({ transport, deck, cache, meter, ration: loader.ration })
+    const { ms = 0, songMs = 0 } = now() ?? {}
     const previous = reported
-    const current = { status: JSON.stringify(status), ms: now()?.ms ?? 0 }
-    reported = current
+    reported = { status: JSON.stringify(status), ms, songMs }
 
-    if (current.status !== previous.status) onStatus(status)
-    if (reported.ms !== previous.ms) onPosition(reported.ms)
+    if (reported.status !== previous.status) onStatus(status)
+    if (reported.ms !== previous.ms || reported.songMs !== previous.songMs) onPosition({ ms: reported.ms, songMs: reported.songMs })
   }
 
-  /** The one step that every command, pulse and finished load leads to. */
-  function refill () {
-    deck.dropSilent()
-    transport.advance()
-    if (!transport.isPlaying()) deck.powerOffIfSilent()
-    cache.want(currentPlan())
+  function loadAndReport () {
+    const { isPlaying } = transport.wanted
+    if (!isPlaying) deck.powerOffIfSilent()
+    loader.load()
+    clearTimeout(timer)
+    if (!isPlaying && cache.isWaiting()) timer = setTimeout(() => refill(), PAUSED_PULSE_MS)
     report()
   }
 
+  /** The one step that every command, pulse and finished load leads to. */
+  function refill (command) {
+    try {
+      command?.()
+      transport.advance()
+      deck.dropSilent()
+    } catch (error) {
+      return giveUp(error)
+    }
+    loadAndReport()
+  }
+
+  /** The output has stopped or one of its nodes has thrown, so nothing that was scheduled can be trusted to sound. */
   function giveUp (error) {
-    transport.commands.pause()
-    refill()
-    onError(error)
+    const errors = [error, ...deck.abandon()]
+    commands.pause()
+    transport.advance()
+    loadAndReport()
+    for (const cause of errors.reverse()) reportError(cause, { kind: 'output' })
   }
 
   function close () {
-    transport.commands.load([])
-    deck.close()
-    cache.close()
+    for (const cause of deck.abandon()) reportError(cause, { kind: 'output' })
+    commands.load([])
+    deck.powerOffIfSilent()
+    loader.load()
+    cache.clear()
+    clearTimeout(timer)
   }
 
-  const commands = {
-    ...transport.commands,
-    retry: cache.retry,
-    /** The network is back, so downloads need not wait for their next try. */
-    reconnect: cache.endRest,
-    /** Moments to decode ahead (`shown`) and to fetch ahead (`listed`), most likely first. */
-    expect: moments => { expected = { ...expected, ...moments } }
+  function play () {
+    cache.retryAll()
+    commands.play()
   }
-  const thenRefill = command => (...args) => {
-    command(...args)
-    refill()
-  }
+
+  const { expect, setComparing } = loader
+  const all = { ...commands, play, expect, setComparing, retry: cache.retry, reconnect: cache.retryAll, forget: cache.clear }
 
   return {
-    ...Object.fromEntries(Object.entries(commands).map(([name, command]) => [name, thenRefill(command)])),
+    ...Object.fromEntries(Object.entries(all).map(([name, command]) => [name, (...args) => refill(() => command(...args))])),
     now,
     close,
     /** Decoded audio held, the sources' copies included. */

@@ -1,61 +1,60 @@
-import { RAMP_FRAMES } from './frames.js'
+import { toOwnFrame, toSongFrame } from '../../../rules/song-time.js'
+import { versionOrLatest } from '../../../rules/songs.js'
 
 /**
  * @typedef {object} Lane One version within a span.
- * @property {string} versionId
+ * @property {string} id The version's.
  * @property {string} label
- * @property {number} frames The version's length. It is silent from there on.
+ * @property {number} frames The version's length. It is silent before and after.
+ * @property {number} [offsetFrames] See rules/song-time.js.
  * @property {?{profile: string, bytes: ?number, segments: ?{frames: number, marginFrames: number}}} rendition
- *   Null until prepared. Without `segments`, the whole file is one segment.
+ *   Null until it can be played. Without `segments`, the whole file is one segment.
  *
- * @typedef {object} Span A stretch of one song, or a silence when it has no lanes. A timeline is an array of them.
+ * @typedef {object} Span A song or a part of one, or a silence when it has no lanes.
  * @property {string} id
- * @property {number} from First frame, counted from the start of the song.
- * @property {number} to The frame after the last.
+ * @property {string} songId
+ * @property {number} from Its first song frame.
+ * @property {number} to The song frame after its last.
  * @property {Lane[]} lanes Oldest version first.
  * @property {boolean} [cutIn] It starts in the middle of the music, and so fades in.
  * @property {boolean} [cutOut] It ends in the middle of the music, and so fades out.
  *
- * @typedef {{spanId: string, frame: number}} Place
+ * @typedef {object} Timeline All that decides what follows what. A change makes a new one.
+ * @property {Span[]} spans
+ * @property {?{span: Span, from: number, to: number}} loop The song frames to repeat.
+ * @property {?string} lastSpanId A span at whose end playback stops, though others follow.
+ *
+ * @typedef {{span: Span, frame: number}} Place A song frame.
  *
  * @typedef {{versionId: ?string, label: ?string}} Choice The version to hear, and the label that carries to other songs.
+ *
+ * @typedef {{timeline: Timeline, place: Place, choice: Choice}} Cue Somewhere to play from, and the version to hear there.
  */
 
 export const findSpan = (spans, spanId) => spans.find(span => span.id === spanId)
 
-export const spanAfter = (spans, spanId) => spans[spans.findIndex(span => span.id === spanId) + 1]
+export const spanAfter = (spans, { id }) => spans[spans.findIndex(span => span.id === id) + 1]
 
-export const startOf = span => ({ spanId: span.id, frame: span.from })
+export const findLane = (span, versionId) => span.lanes.find(lane => lane.id === versionId)
 
-export const placeIn = (span, frame) => ({ spanId: span.id, frame: Math.min(Math.max(frame, span.from), span.to) })
+export const audibleLane = (span, choice) => versionOrLatest(span.lanes, choice)
 
-/** The chosen version, else the one with the chosen label, else the latest. */
-export function audibleLane ({ lanes }, { versionId, label }) {
-  return lanes.find(lane => lane.versionId === versionId) ??
-    lanes.find(lane => lane.label === label) ??
-    lanes[lanes.length - 1]
-}
+export const choiceOf = lane => lane && { versionId: lane.id, label: lane.label }
 
-/** Where playback from a place really begins: the next span, when nothing is left of this one. */
-export function firstPlayable (spans, place) {
-  const span = findSpan(spans, place.spanId)
-  const next = spanAfter(spans, place.spanId)
-  const end = span.cutOut ? span.to - RAMP_FRAMES : span.to
-  return place.frame >= end && next ? firstPlayable(spans, startOf(next)) : placeIn(span, place.frame)
-}
+export const placeIn = (span, frame) => ({ span, frame: Math.min(Math.max(frame, span.from), span.to) })
 
-/** The `length` frames that follow a place, as one stretch for each span that they touch. */
-export function stretchesFrom (spans, place, length) {
-  const stretches = []
-  let index = spans.findIndex(span => span.id === place.spanId)
-  let left = length
+/** A song begins on the audible version's first frame. */
+export const startOf = (span, choice) => placeIn(span, toSongFrame(audibleLane(span, choice), 0))
 
-  while (left > 0 && spans[index]) {
-    const span = spans[index++]
-    const from = stretches.length ? span.from : place.frame
-    const to = Math.min(span.to, from + left)
-    stretches.push({ span, from, to })
-    left -= to - from
-  }
-  return stretches
+export const isOutsideLoop = ({ loop }, { span, frame }) =>
+  Boolean(loop) && (span.id !== loop.span.id || frame < loop.from || frame > loop.to)
+
+/**
+ * The same place in newer spans, or nothing when its span has gone. Where the offsets have changed, the audible version
+ * keeps its own time and the others move.
+ */
+export function carryPlace ({ span: older, frame }, spans, choice) {
+  const span = findSpan(spans, older.id)
+  const lane = audibleLane(older, choice)
+  return span && placeIn(span, toSongFrame(findLane(span, lane?.id) ?? lane, toOwnFrame(lane, frame)))
 }

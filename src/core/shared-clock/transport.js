@@ -1,160 +1,112 @@
 import { currentFrame } from './frames.js'
-import { chooseVersion, cueAt } from './moments.js'
-import { audibleLane, findSpan, firstPlayable, placeIn, spanAfter, startOf } from './timeline.js'
+import { audibleLane, carryPlace, startOf } from './timeline.js'
 
 /**
- * What the listener has asked for (timeline, place, version, playing or not), and the steps that bring the deck there.
- * Commands only record the wish; `advance` acts on it as far as the loaded audio allows.
+ * @typedef {object} Wanted What the listener has asked for. Commands only change this, and `advance` acts on it.
+ * @property {import('./timeline.js').Timeline} timeline
+ * @property {?import('./timeline.js').Place} place Where playback is, while no run knows better.
+ * @property {import('./timeline.js').Choice} choice
+ * @property {boolean} isPlaying
+ * @property {?{place: import('./timeline.js').Place, choice: import('./timeline.js').Choice}} move
+ *   Where to go once that is loaded, while the run plays on.
+ * @property {?import('./timeline.js').Choice} nextChoice A version to switch to once it has joined the run.
  */
-export function createTransport ({ context, deck }) {
-  let spans = []
-  let place = null
-  let choice = { versionId: null, label: null }
-  let isPlaying = false
-  /** A cue to go to once it is loaded, while the run plays on. */
-  let move = null
-  /** A version to switch to once it has joined the run. */
-  let nextChoice = null
 
-  const heardSpans = () => deck.run?.spans() ?? spans
-  const heardPlace = () => deck.run?.placeAt(currentFrame(context)) ?? place
-  const heardSpan = () => findSpan(heardSpans(), heardPlace().spanId)
-  const playhead = () => ({ spans: heardSpans(), place: heardPlace(), choice })
-  /** The run plays an older timeline, such as the other profile. */
-  const isStale = () => heardSpans() !== spans
+/** Brings the deck to what is wanted, as far as the loaded audio allows. */
+export function createTransport ({ context, deck }) {
+  /** @type {Wanted} */
+  const wanted = {
+    timeline: { spans: [], loop: null, lastSpanId: null },
+    place: null,
+    choice: { versionId: null, label: null },
+    isPlaying: false,
+    move: null,
+    nextChoice: null
+  }
+  /** What the run has scheduled is not what is wanted, as after a change of profile, so a new run must take its place. */
+  let isStale = false
+
+  /** @returns {?import('./timeline.js').Cue} What is being rendered, or was `delayFrames` ago. */
+  function playhead (delayFrames = 0) {
+    const { timeline, place, choice } = wanted
+    if (!deck.run) return place && { timeline, place, choice }
+    return { timeline: deck.run.timeline(), place: deck.run.placeAt(currentFrame(context) - delayFrames), choice }
+  }
+
+  /** A place in the wanted timeline, or its start when that span has gone. */
+  function carried (place) {
+    const { timeline: { spans }, choice } = wanted
+    return (place && carryPlace(place, spans, choice)) ?? (spans[0] ? startOf(spans[0], choice) : null)
+  }
+
+  const cueOf = ({ place, choice }) => ({ timeline: wanted.timeline, place, choice })
+  /** For a run that takes over at a context frame, without a jump. */
+  const takeOverAt = frame => cueOf({ place: carried(deck.run.placeAt(frame)), choice: wanted.nextChoice ?? wanted.choice })
 
   function halt () {
-    if (deck.run) place = deck.stop()
-    const span = place && findSpan(spans, place.spanId)
-    if (span) place = placeIn(span, place.frame)
+    wanted.place = carried(deck.run ? deck.stop() : wanted.place)
   }
 
-  function arrive (cue) {
-    place = cue.place
-    choice = cue.choice
-    move = null
-    nextChoice = null
+  function arrive ({ place, choice }) {
+    Object.assign(wanted, { place, choice, move: null, nextChoice: null })
   }
 
-  function load (timeline, moment, label = null) {
-    const carried = { versionId: null, label }
-    halt()
-    spans = timeline
-    isPlaying = false
-    arrive((moment && cueAt(spans, moment, carried)) ?? { place: spans[0] ? startOf(spans[0]) : null, choice: carried })
-  }
-
-  function update (timeline) {
-    if (!place || !findSpan(timeline, heardPlace().spanId)) return load(timeline)
-
-    spans = timeline
-    const target = move && findSpan(spans, move.place.spanId)
-    move = target ? { ...move, spans, place: placeIn(target, move.place.frame) } : null
-    if (deck.run) deck.run.adopt(spans, choice)
-    else halt()
-  }
-
-  function play () {
-    if (!place) return
-    const span = heardSpan()
-    if (!deck.run && place.frame >= span.to && !spanAfter(spans, span.id)) place = startOf(span)
-    isPlaying = true
-    deck.powerOn()
-  }
-
-  function pause () {
-    isPlaying = false
-    halt()
-  }
-
-  function select (versionId) {
-    nextChoice = (place && chooseVersion(heardSpan(), versionId)) ?? null
-    move = null
-    takeNextChoice()
-  }
-
-  function seek (moment) {
-    const cue = cueAt(spans, moment, choice)
-    if (!cue) return
-    move = cue
-    nextChoice = null
-    if (!deck.isLoaded(cue)) halt()
-  }
-
-  function jump (moment) {
-    move = cueAt(spans, moment, nextChoice ?? choice) ?? null
-    nextChoice = null
-    // Playing on from the very end would move an album to its next song.
-    if (move && move.place.frame >= findSpan(spans, moment.spanId).to) pause()
+  /** Starts a run if its audio is loaded, and says whether it did. */
+  function startAt (cue, cueAt = () => cue) {
+    if (!deck.isLoaded(cue) || !deck.start(cueAt)) return false
+    arrive(cue)
+    return true
   }
 
   function takeNextChoice () {
-    if (!nextChoice || (deck.run && !deck.run.covers(nextChoice))) return
-    choice = nextChoice
-    nextChoice = null
-    deck.run?.switchTo(choice)
-  }
-
-  /** Starts at a cue if it is loaded. `placeAt` gives the place for a start that must line up with the run playing. */
-  function startAt (cue, placeAt = () => cue.place) {
-    const startPlace = frame => {
-      const start = placeAt(frame)
-      return firstPlayable(spans, findSpan(spans, start.spanId) ? start : cue.place)
-    }
-    if (deck.isLoaded(cue) && deck.start({ spans, choice: cue.choice, startPlace })) arrive(cue)
-  }
-
-  /** The playhead in the newest timeline, while the run plays an older one. */
-  function freshCue () {
-    const here = heardPlace()
-    const span = findSpan(spans, here.spanId)
-    return span && { spans, place: placeIn(span, here.frame), choice: nextChoice ?? choice }
+    const { nextChoice } = wanted
+    if (!nextChoice || (deck.run && !deck.run.canSwitchTo(nextChoice))) return
+    Object.assign(wanted, { choice: nextChoice, nextChoice: null })
+    deck.run?.switchTo(nextChoice)
   }
 
   function keepRunning () {
     const { run } = deck
-    place = heardPlace()
-    if (run.hasEnded()) return pause()
-    if (run.hasRunDry()) return halt()
+    wanted.place = playhead().place
+    if (run.hasEnded(wanted.choice) && !isStale) wanted.isPlaying = false
+    if (run.hasEnded(wanted.choice) || run.hasRunDry()) return halt()
 
-    run.releasePlayed()
-    run.fillAudible(choice)
     takeNextChoice()
-    if (!run.covers(choice)) halt()
+    run.releasePlayed()
+    const isSwitchBarred = Boolean(wanted.nextChoice) && run.covers(wanted.nextChoice)
+    isStale = !run.adopt(wanted.timeline, wanted.choice) || isSwitchBarred
+    if (!run.keepUp(wanted.choice)) halt()
+  }
+
+  /** Starts a run from silence, or in place of a stale one, and says whether it did. */
+  function startIfDue () {
+    if (deck.run) return isStale && !wanted.move && startAt(takeOverAt(currentFrame(context)), takeOverAt)
+
+    takeNextChoice()
+    if (wanted.move) arrive(wanted.move)
+    return wanted.isPlaying && deck.wouldLast(playhead()) && startAt(playhead())
   }
 
   function advance () {
-    if (deck.run && move) startAt(move)
+    if (deck.run && wanted.move) startAt(cueOf(wanted.move))
     if (deck.run) keepRunning()
-    if (place && !findSpan(spans, place.spanId)) load(spans)
-    if (!place) return
-
-    if (!deck.run) {
-      takeNextChoice()
-      if (move) arrive(move)
-      if (isPlaying && deck.wouldLast(playhead())) startAt(playhead())
-    } else if (isStale() && !move) {
-      startAt(freshCue(), deck.run.placeAt)
-    }
-    deck.run?.fillMuted(choice)
+    if (!wanted.place) return
+    if (startIfDue()) keepRunning()
+    deck.run?.fillMuted(wanted.choice)
+    // The version that was waited for may just have joined.
+    if (deck.run && wanted.nextChoice) keepRunning()
 
     // Naming the version being heard keeps it audible when a newer one is imported.
-    const versionId = audibleLane(heardSpan(), choice)?.versionId ?? null
-    if (versionId !== choice.versionId) choice = { ...choice, versionId }
+    const versionId = audibleLane(playhead().place.span, wanted.choice)?.id ?? null
+    if (versionId !== wanted.choice.versionId) wanted.choice = { ...wanted.choice, versionId }
   }
 
   /** The cues whose audio somebody is waiting for. */
   function awaited () {
-    return [move, nextChoice && { ...playhead(), choice: nextChoice }, isStale() && freshCue()].filter(Boolean)
+    const { move, nextChoice } = wanted
+    if (move) return [cueOf(move)]
+    return [nextChoice && { ...playhead(), choice: nextChoice }, deck.run && isStale && takeOverAt(currentFrame(context))].filter(Boolean)
   }
 
-  return {
-    commands: { load, update, play, pause, select, seek, jump },
-    advance,
-    awaited,
-    playhead: () => place && playhead(),
-    spans: () => spans,
-    move: () => move,
-    isPlaying: () => isPlaying
-  }
+  return { wanted, playhead, halt, arrive, advance, awaited }
 }

@@ -1,13 +1,13 @@
 import { BLOCK_FRAMES, currentFrame, decodedBytes, toSeconds } from './frames.js'
-import { releaseSource } from './release-source.js'
+import { cancelSource, releaseSource } from './release-source.js'
 
 /**
- * One version sounding within one span: a chain of sources, one a segment, into the version's own gain, which
+ * One version sounding within one stretch: a chain of sources, one a segment, into the version's own gain, which
  * rests at zero until the crossfader drives it.
- * `shift` turns a frame of the song into a frame of the context.
+ * `shift` turns a frame of the version's own time into a frame of the context.
  */
-export function createVoice ({ output, destination, span, shift }) {
-  const { context, leadFrames, frameBias } = output
+export function createVoice ({ output, destination, shift }) {
+  const { context, frameBias } = output
   const node = output.createGain({ gain: 0 })
   let sources = []
   // The context frames for which the chain is unbroken.
@@ -16,24 +16,24 @@ export function createVoice ({ output, destination, span, shift }) {
 
   node.connect(destination)
 
-  /** Chains a segment on at its own time, or joins it in the middle when that time is too near. */
-  function append (segment, buffer) {
+  /**
+   * Chains on the part of a segment between two context frames. It starts no sooner than `leadFrames` from now, and
+   * so may join in the middle.
+   */
+  function append (segment, buffer, { from, to, leadFrames }) {
     const source = context.createBufferSource()
     source.buffer = buffer
 
-    const start = Math.max(Math.max(segment.start, span.from) + shift, currentFrame(context) + leadFrames)
-    const end = Math.min(segment.end, span.to) + shift
+    const start = Math.max(segment.start + shift, from, currentFrame(context) + leadFrames)
+    const end = Math.min(segment.end + shift, to)
     if (start >= end) return releaseSource(source)
 
     const offset = start - shift - segment.start + segment.marginFrames
     source.connect(node)
     source.start(toSeconds(start + frameBias), toSeconds(offset + frameBias), toSeconds(end - start))
 
-    // A start that the audio thread has reached, in the block it may be rendering now, would play late for good.
-    if (currentFrame(context) + BLOCK_FRAMES > start) {
-      source.stop()
-      return releaseSource(source)
-    }
+    // The audio thread may be rendering the block after the clock's time. A source that it has passed would play late for good.
+    if (currentFrame(context) + BLOCK_FRAMES > start) return cancelSource(source)
 
     if (start !== until) since = start
     until = end
@@ -41,15 +41,12 @@ export function createVoice ({ output, destination, span, shift }) {
   }
 
   function releasePlayed (now) {
-    for (const chained of sources) if (chained.end < now) releaseSource(chained.source)
-    sources = sources.filter(chained => chained.end >= now)
+    for (const { source, end } of sources) if (end < now) releaseSource(source)
+    sources = sources.filter(({ end }) => end >= now)
   }
 
   function dispose () {
-    for (const { source } of sources) {
-      source.stop()
-      releaseSource(source)
-    }
+    for (const { source } of sources) cancelSource(source)
     sources = []
     node.disconnect()
   }
@@ -61,9 +58,10 @@ export function createVoice ({ output, destination, span, shift }) {
     dispose,
     isEmpty: () => sources.length === 0,
     isPast: segment => segment.start + shift < until,
-    holds: segment => sources.some(chained => chained.key === segment.key),
+    holds: segment => sources.some(({ key }) => key === segment.key),
+    until: () => until,
     /** The context frame up to which it sounds without a break from `frame`. */
     reachFrom: frame => since <= frame ? Math.max(frame, until) : frame,
-    heldBytes: () => sources.reduce((sum, chained) => sum + chained.bytes, 0)
+    heldBytes: () => sources.reduce((sum, { bytes }) => sum + bytes, 0)
   }
 }

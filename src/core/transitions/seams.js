@@ -1,5 +1,6 @@
+import { versionOrLatest } from '../../../rules/songs.js'
 import { framesOf, playableSongs } from '../playback/spans.js'
-import { audibleLane, toFrames } from '../shared-clock/index.js'
+import { toFrames } from '../shared-clock/index.js'
 
 export const SEAM_SECONDS = { min: 3, max: 30 }
 
@@ -16,7 +17,7 @@ export function listSeams (songs) {
  * @returns {import('../playback/spans.js').Excerpt[]}
  */
 export function seamExcerpts (songs, { tailSeconds, headSeconds, gap }, label) {
-  const versionOf = song => audibleLane({ lanes: song.versions }, { versionId: null, label })
+  const versionOf = song => versionOrLatest(song.versions, { label })
 
   return listSeams(songs).flatMap(({ index, from: before, to: after }) => {
     const excerpt = (part, song, from, to) => ({

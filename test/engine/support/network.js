@@ -4,6 +4,7 @@ import { cutSegment } from './songs.js'
 /**
  * The network, in the rig's time. An answer begins `delay(segment)` seconds after its request, and all that have
  * begun share `bytesPerSecond` equally. A test may replace these, and `answer`, at any time.
+ * A request made while it `isDropping` is never answered.
  */
 export function createNetwork (device, lanes) {
   let waiting = []
@@ -12,12 +13,13 @@ export function createNetwork (device, lanes) {
   const network = {
     requests: [],
     delay: () => 0,
+    isDropping: false,
     bytesPerSecond: Infinity,
     answer: segment => cutSegment(lanes.get(`${segment.versionId}/${segment.profile}`), segment),
 
     fetchSegment: (segment, options) => new Promise(resolve => {
       network.requests.push({ segment, ...options })
-      waiting.push({ segment, ...options, since: device.frame(), bytesLeft: segment.expectedBytes, resolve })
+      if (!network.isDropping) waiting.push({ segment, ...options, since: device.frame(), bytesLeft: segment.expectedBytes, resolve })
     }),
 
     deliver () {

@@ -33,7 +33,7 @@ export async function openRig (engine, { seconds, stepBlocks = 1, frameBias, ...
   const network = createNetwork(device, lanes)
   const decodes = []
 
-  const rig = { device, network, statuses: [], status: null, starts: [], decoded: [], mostHeldBytes: 0, isBusy: false }
+  const rig = { device, network, output, errors: [], statuses: [], status: null, starts: [], decoded: [], mostHeldBytes: 0, isBusy: false }
 
   watch(context, 'createBufferSource', source => watch(source, 'start', (_, [when, offset]) => !source.loop && rig.starts.push({ when, offset })))
   watch(output, 'decode', decode => decodes.push(decode.then(buffer => { rig.decoded.push(new WeakRef(buffer)) }, () => {})))
@@ -44,7 +44,7 @@ export async function openRig (engine, { seconds, stepBlocks = 1, frameBias, ...
     readTimeMs: () => 1000 * device.frame() / RATE,
     onStatus: status => rig.statuses.push(rig.status = status),
     onPosition: () => {},
-    onError: error => { throw error }
+    onError: error => rig.errors.push(error)
   })
 
   async function settle () {
@@ -71,7 +71,7 @@ export async function openRig (engine, { seconds, stepBlocks = 1, frameBias, ...
 
   /** Makes the songs' audio available, and gives them back. */
   function serve (spans) {
-    for (const lane of spans.flatMap(span => span.lanes)) lanes.set(`${lane.versionId}/${lane.rendition?.profile}`, lane)
+    for (const lane of spans.flatMap(span => span.lanes)) lanes.set(`${lane.id}/${lane.rendition?.profile}`, lane)
     return spans
   }
 
@@ -82,9 +82,11 @@ export async function openRig (engine, { seconds, stepBlocks = 1, frameBias, ...
     await wait(0.1)
   }
 
-  /** All that was rendered. Its `between(from, to)` takes the rig's frames. */
+  /** All that was rendered. Its `between(from, to)` takes the rig's frames. It throws an output's error that is left in `rig.errors`. */
   async function finish () {
     clock.close()
+    const outputError = rig.errors.find(({ kind }) => kind === 'output')
+    if (outputError) throw outputError
     const { left, right } = await device.finish()
     const between = (from, to) => ({ from, left: left.subarray(from, to), right: right.subarray(from, to) })
     return { ...between(0), between }

@@ -1,5 +1,6 @@
 // Songs whose samples are functions, cut into segments as the backend cuts them.
 
+import { songExtent } from '../../../rules/song-time.js'
 import { LSB, RATE, RULER_PERIOD, rulerMark, toFrames } from '../../support/recording-samples.js'
 
 export const SEGMENT_FRAMES = 2 * RATE
@@ -31,20 +32,24 @@ export const rendition = (profile, frames) => ({
 
 /**
  * A whole song as a span. Version ids are the song's id and the label, as in `songB`.
- * @param {Object<string, {seconds?: number, left?: function, right?: function}>} versions By label; rulers by default.
+ * @param {Object<string, {seconds?: number, offsetFrames?: number, left?: function, right?: function}>} versions By label; rulers by default.
  */
 export function song (versions, { id = 'song', seconds = 60, profile = 'high' } = {}) {
   const lanes = Object.entries(versions).map(([label, version]) => {
+    const { offsetFrames = 0 } = version
     const frames = toFrames(version.seconds ?? seconds)
-    return { versionId: id + label, label, frames, rendition: rendition(profile, frames), sound: { ...ruler(label), ...version } }
+    return { id: id + label, label, frames, offsetFrames, rendition: rendition(profile, frames), sound: { ...ruler(label), ...version } }
   })
-  return { id, from: 0, to: Math.max(0, ...lanes.map(lane => lane.frames)), lanes }
+  return { id, songId: id, ...songExtent(lanes), lanes }
 }
 
 /** A song with a ruler for each letter. */
 export const rulers = (labels, options) => song(Object.fromEntries([...labels].map(label => [label, {}])), options)
 
 export const moment = (seconds, label, spanId = 'song') => ({ spanId, ms: Math.round(seconds * 1000), versionId: label ? spanId + label : null })
+
+/** What `clock.now()` gives there, in a version with no offset. */
+export const heardAt = (seconds, label) => ({ ...moment(seconds, label), songId: 'song', songMs: seconds * 1000 })
 
 function floatWavHeader (frames) {
   const header = Buffer.alloc(44)

@@ -1,4 +1,4 @@
-// Downloads share one link, so every version that is fetched slows the others.
+// Downloads compete for the network, so every version that is fetched slows the others.
 
 import assert from 'node:assert/strict'
 import { it } from 'node:test'
@@ -14,7 +14,7 @@ const LABELS = 'ABCDEFGHIJKL'
 
 const readyIn = ({ versionStates }) => Object.keys(versionStates).filter(id => versionStates[id] === 'ready').map(id => id.at(-1)).join('')
 
-/** Plays version A over a link with room for `carries` versions. */
+/** Plays version A over a network with room for `carries` versions. */
 async function playOver (engine, { carries, roundTripMs = 40, versionCount = 6 }) {
   const rig = await openRig(engine, { seconds: 30, stepBlocks: 16 })
   Object.assign(rig.network, { bytesPerSecond: carries * VERSION_BYTES_PER_SECOND, delay: () => roundTripMs / 1000 })
@@ -22,14 +22,14 @@ async function playOver (engine, { carries, roundTripMs = 40, versionCount = 6 }
   return rig
 }
 
-onBothEngines('a link too slow for every version', engine => {
-  it('never stalls the audible one, on any link that could carry it alone', async () => {
-    const link = fc.record({
+onBothEngines('a network too slow for every version', engine => {
+  it('never stalls the audible one, on any network that could carry it alone', async () => {
+    const network = fc.record({
       carries: fc.integer({ min: 13, max: 60 }).map(tenths => tenths / 10),
       roundTripMs: fc.integer({ min: 20, max: 250 }),
       versionCount: fc.integer({ min: 2, max: LABELS.length })
     })
-    await fc.assert(fc.asyncProperty(link, async options => {
+    await fc.assert(fc.asyncProperty(network, async options => {
       const rig = await playOver(engine, options)
       await rig.wait(14)
 
@@ -39,7 +39,7 @@ onBothEngines('a link too slow for every version', engine => {
     }), { seed: 1, numRuns: 8, unbiased: true, endOnFailure: true })
   })
 
-  it('does not stall it when a fast link suddenly slows', async () => {
+  it('does not stall it when a fast network suddenly slows', async () => {
     const rig = await playOver(engine, { carries: 50 })
     await rig.wait(0.4)
     rig.network.bytesPerSecond = 1.3 * VERSION_BYTES_PER_SECOND

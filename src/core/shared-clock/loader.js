@@ -1,0 +1,63 @@
+import { JUST_HEARD, START } from './horizons.js'
+import { planLoads } from './load-plan.js'
+import { cueAt } from './moments.js'
+import { rationLanes } from './rationing.js'
+import { audibleSegments, segmentsBetween } from './segments.js'
+import { audibleLane } from './timeline.js'
+
+/** The segments needed to start at each of the moments, in their order and without repeats. */
+function segmentsAt (moments, { timeline, choice }) {
+  const segments = moments.map(moment => cueAt(timeline, moment, choice)).flatMap(cue => cue ? audibleSegments(cue, START) : [])
+  return [...new Map(segments.map(segment => [segment.key, segment])).values()]
+}
+
+/** Tells the cache what to hold, from where playback is and where the next tap may lead. */
+export function createLoader ({ transport, deck, cache, meter }) {
+  const { wanted } = transport
+  const heard = new Set()
+  let expected = { shown: [], listed: [] }
+  let listedFor = {}
+  let isComparing = true
+
+  /** A song can have thousands of comments, so their segments are worked out only when they or the spans change. */
+  function listedSegments () {
+    const { spans } = wanted.timeline
+    if (listedFor.spans !== spans || listedFor.moments !== expected.listed) {
+      listedFor = { spans, moments: expected.listed, segments: segmentsAt(expected.listed, wanted) }
+    }
+    return listedFor.segments
+  }
+
+  /** While paused there is time to load every version. */
+  function ration (span) {
+    const bytesPerSecond = wanted.isPlaying ? meter.bytesPerSecond() : Infinity
+    const { carried, others } = rationLanes(span, { choice: wanted.choice, heard, bytesPerSecond })
+    return isComparing ? { carried, others } : { carried: carried.filter(lane => lane === audibleLane(span, wanted.choice)), others: [] }
+  }
+
+  function load () {
+    const playhead = transport.playhead()
+    if (!playhead) return cache.want(new Map())
+
+    const { place: { span, frame }, choice } = playhead
+    heard.delete(choice.versionId)
+    heard.add(choice.versionId)
+    cache.touch(segmentsBetween(audibleLane(span, choice), frame - JUST_HEARD, frame))
+    cache.want(planLoads({
+      playhead,
+      awaited: transport.awaited(),
+      shown: isComparing ? segmentsAt(expected.shown, wanted) : [],
+      listed: isComparing ? listedSegments() : [],
+      ration,
+      isScheduled: (segment, step) => deck.run?.holds(segment, step),
+      sourceBytes: deck.heldBytes()
+    }))
+  }
+
+  return {
+    load,
+    ration,
+    expect: moments => { expected = { ...expected, ...moments } },
+    setComparing: isOn => { isComparing = isOn }
+  }
+}
