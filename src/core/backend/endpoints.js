@@ -28,7 +28,9 @@ export const endpoints = {
 
   listComments: ({ songId, since, projectId }) => get(path`/songs/${songId}/comments` + query({ since }), { projectId }),
   postComment: ({ projectId, ...fields }) => post('/comments', fields, { projectId }),
-  editComment: ({ id, body, projectId }) => ({ method: 'PATCH', path: path`/comments/${id}`, body: { body }, projectId }),
+  editComment: ({ id, projectId, ...fields }) => ({ method: 'PATCH', path: path`/comments/${id}`, body: fields, projectId }),
+  withdrawComment: ({ projectId, ...fields }) => post('/comments/withdraw', fields, { projectId }),
+  getCommentChecksum: ({ songId, before, projectId }) => get(path`/songs/${songId}/comment-checksum` + query({ before }), { projectId }),
   setReaction: ({ id, emoji, on, projectId }) => on
     ? post(path`/comments/${id}/reactions`, { emoji }, { projectId })
     : { method: 'DELETE', path: path`/comments/${id}/reactions/${emoji}`, projectId },
