@@ -12,6 +12,7 @@ export {
   selectRows,
   selectSheetFilter,
   selectSheetSongId,
+  selectSongEndMs,
   selectStampedThreads,
   selectThreads,
   selectUnsentCount

@@ -12,13 +12,18 @@ import { commentsActions } from './slice'
 import { keepStored } from './stored-comments'
 import { pickStamp } from './threads'
 
-function * goTo ({ payload: { key } }) {
+function * goTo ({ payload: { key, isStep } }) {
   // A reply can be announced before its thread has been fetched.
   yield call(waitUntil, state => selectComment(state, key)?.momentKey || !selectHeldSong(state, songIdOf(key))?.isLoading)
   const momentKey = (yield select(selectComment, key))?.momentKey
   if (!momentKey) return
   const { projectId, songId, versionId, timestampMs } = yield select(selectComment, momentKey)
-  yield put(playbackActions.goToStamp({ projectId, songId, versionId, timestampMs, commentKey: momentKey }))
+  yield put(playbackActions.goToStamp({ projectId, songId, versionId, timestampMs, commentKey: momentKey, isStep }))
+}
+
+function * goToTime ({ payload: { key, timestampMs, endMs } }) {
+  const { projectId, songId, subjectVersionId, momentKey } = yield select(selectComment, key)
+  yield put(playbackActions.goToStamp({ projectId, songId, versionId: subjectVersionId, timestampMs, endMs, commentKey: momentKey }))
 }
 
 function * listStamps (listed) {
@@ -50,6 +55,7 @@ function * resumeMarkers () {
 
 export function * commentsSaga () {
   yield takeLatest(commentsActions.goTo.type, goTo)
+  yield takeEvery(commentsActions.goToTime.type, goToTime)
   yield takeEvery(commentsActions.rowsShown.type, showStamps)
   yield takeEvery([commentsActions.wentLive.type, backendActions.foregrounded.type], resumeMarkers)
   yield fork(watchDraft)

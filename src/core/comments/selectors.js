@@ -3,15 +3,20 @@ import { shallowEqual } from 'react-redux'
 import { selectUser } from '@core/account'
 import { selectPlayback, selectPositionMs } from '@core/playback'
 import { selectSong } from '@core/projects'
+import { songExtentMs, stampSongMs } from '@rules/song-time'
+import { isPlayable } from '@rules/songs'
 import { songIdOf } from './comment-key'
 import { EMPTY_DRAFT, hasText } from './draft-reducers'
 import { holdsText, queuedMarker } from './outbox-reducers'
-import { buildThreads, bySongOrder, hasStamp, pickStamp } from './threads'
+import { buildThreads, bySongOrder, pickStamp, stampedIn } from './threads'
 
 const HEARD_FOR_MS = 8000
 /** Replay starts ahead of the pinned comment, which is already the one being listened for. */
 const PINNED_LEAD_MS = 3500
+/** The position is in whole milliseconds, and an offset is not. */
+const ROUNDING_MS = 1
 const NOTHING = {}
+const NO_VERSIONS = []
 
 export const selectHeldSongs = state => state.comments.songs
 export const selectHeldSong = (state, songId) => state.comments.songs[songId]
@@ -21,7 +26,10 @@ export const selectPlayerSongId = state => selectPlayback(state).songId
 export const selectSheetSongId = state => state.comments.sheet?.songId ?? null
 export const selectSheetFilter = state => state.comments.sheet?.filter ?? 'all'
 export const selectDraft = (state, songId) => state.comments.drafts[songId] ?? EMPTY_DRAFT
-export const selectUnsentCount = state => selectOutbox(state).filter(holdsText).length
+
+/** The comments and edits that are on their way or have failed: of one song, or of all if none is named. */
+export const selectUnsentCount = (state, songId) =>
+  selectOutbox(state).filter(entry => holdsText(entry) && (!songId || entry.songId === songId)).length
 
 /** Why the song's comments could not be fetched, or null. */
 export const selectLoadError = (state, songId) => selectHeldSong(state, songId)?.error ?? null
@@ -54,17 +62,18 @@ export const selectThreads = createSelector(
     (state, songId) => selectHeldSong(state, songId)?.byKey ?? NOTHING,
     (state, songId) => selectHeldSong(state, songId)?.lastSeenAt,
     selectSongOutbox,
-    selectUser
+    selectUser,
+    (state, songId) => selectSong(state, songId)?.versions ?? NO_VERSIONS,
+    (state, songId) => selectSong(state, songId)?.deletedVersions
   ],
-  (byKey, lastSeenAt, outbox, user) => user ? buildThreads({ byKey, lastSeenAt, outbox, user }) : []
+  (byKey, lastSeenAt, outbox, user, versions, deletedVersions) =>
+    user ? buildThreads({ versions, deletedVersions }, { byKey, lastSeenAt, outbox, user }) : []
 )
 
 const selectAllRows = createSelector([selectThreads], threads => threads.flat())
 
-export const selectStampedThreads = createSelector(
-  [selectAllRows],
-  rows => rows.filter(row => hasStamp(row) && !row.deleted).sort(bySongOrder)
-)
+/** The song's stamped comments in the order of the music, each with its `replies`, oldest first. */
+export const selectStampedThreads = createSelector([selectThreads], threads => threads.flatMap(stampedIn).sort(bySongOrder))
 
 export const selectNewCount = createSelector([selectAllRows], rows => rows.filter(row => row.isNew).length)
 
@@ -105,17 +114,33 @@ const selectRowsByKey = createSelector([selectAllRows], rows => new Map(rows.map
 
 export const selectComment = (state, key) => selectRowsByKey(state, songIdOf(key)).get(key)
 
+/** Where the song ends in a version's own time, or in the audible one's if none is named. Null if it cannot be played. */
+export function selectSongEndMs (state, songId, versionId) {
+  const song = selectSong(state, songId)
+  if (!song || !isPlayable(song)) return null
+  const start = { versionId: versionId ?? selectPlayback(state).versionId, timestampMs: 0 }
+  return songExtentMs(song.versions).toMs - stampSongMs(song, start)
+}
+
+/** By the true offsets, so that it names the bar being heard also while the song plays as delivered. */
+function selectHeardSongMs (state, songId) {
+  const playback = selectPlayback(state)
+  const song = playback.songId === songId && selectSong(state, songId)
+  return song ? stampSongMs(song, { versionId: playback.versionId, timestampMs: selectPositionMs(state) }) : null
+}
+
+export const selectPinnedKey = state => selectPlayback(state).pinned?.commentKey
+
 /** The key of the thread whose moment is playing: the pinned one while near it, else the last one passed. */
 export const selectHeardThreadKey = createSelector(
-  [selectStampedThreads, selectRowsByKey, selectPlayback, selectPositionMs, (state, songId) => songId],
-  (stamped, rowsByKey, playback, positionMs, songId) => {
-    if (playback.songId !== songId) return null
-    const isHeard = (stamp, leadMs) =>
-      positionMs >= stamp.timestampMs - leadMs && positionMs < stamp.timestampMs + HEARD_FOR_MS
-    const passed = stamped.findLast(row => isHeard(row, 0))
-    const { pinned } = playback
-    const holdsPinned = pinned && isHeard(pinned, PINNED_LEAD_MS) && !(passed?.timestampMs > pinned.timestampMs)
-    return ((holdsPinned && rowsByKey.get(pinned.commentKey)) || passed)?.threadKey ?? null
+  [selectStampedThreads, selectRowsByKey, selectPinnedKey, selectHeardSongMs],
+  (stamped, rowsByKey, pinnedKey, heardMs) => {
+    if (heardMs === null) return null
+    const isHeard = ({ songMs }, leadMs) => heardMs >= songMs - leadMs && heardMs < songMs + HEARD_FOR_MS
+    const passed = stamped.findLast(row => isHeard(row, ROUNDING_MS))
+    const pinned = rowsByKey.get(pinnedKey)
+    const holdsPinned = pinned && isHeard(pinned, PINNED_LEAD_MS) && !(passed?.songMs > pinned.songMs)
+    return (holdsPinned ? pinned : passed)?.threadKey ?? null
   },
   // Every position is a new input, so remembering more than the last would only fill memory.
   { memoize: lruMemoize }

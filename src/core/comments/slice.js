@@ -54,6 +54,7 @@ export const commentsActions = {
   songShown: createAction('comments/songShown'),
   rowsShown: createAction('comments/rowsShown'),
   goTo: createAction('comments/goTo'),
+  goToTime: createAction('comments/goToTime'),
   reload: createAction('comments/reload'),
   send: createAction('comments/send'),
   stampNow: createAction('comments/stampNow'),

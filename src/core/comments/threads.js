@@ -1,9 +1,7 @@
-import { isLater } from './server-time'
+import { stampSongMs } from '@rules/song-time'
+import { rowsOf } from './rows'
 
-const NO_STAMP = { versionId: null, versionLabel: null, timestampMs: null }
-const NO_REACTIONS = []
-
-export const hasStamp = comment => comment.timestampMs !== null
+const hasStamp = comment => comment.timestampMs !== null
 
 export const pickStamp = ({ versionId, timestampMs }) => ({ versionId, timestampMs })
 
@@ -15,65 +13,15 @@ function byAge (a, b) {
   return compareText(a.createdAt, b.createdAt) || compareText(a.key, b.key)
 }
 
-const sortKeyOf = comment => comment.timestampMs ?? Number.MAX_SAFE_INTEGER
+const sortKeyOf = comment => comment.songMs ?? Number.MAX_SAFE_INTEGER
 
 export const bySongOrder = (a, b) => sortKeyOf(a) - sortKeyOf(b) || byAge(a, b)
 
-const deliveryOf = entry => ({ delivery: entry.hasFailed ? 'failed' : 'sending', refusal: entry.refusal })
-
-function savedRow (comment, { user, lastSeenAt }) {
-  const isMine = comment.authorId === user.id
-  return {
-    ...comment,
-    isMine,
-    isGuest: comment.authorId === null,
-    isNew: !isMine && !comment.deleted && isLater(comment.createdAt, lastSeenAt),
-    delivery: null
-  }
-}
-
-const queuedRow = (post, user) => ({
-  ...(post.stamp ?? NO_STAMP),
-  ...deliveryOf(post),
-  key: post.key,
-  id: null,
-  projectId: post.projectId,
-  songId: post.songId,
-  parentKey: post.parent?.key,
-  authorName: user.displayName,
-  body: post.body,
-  createdAt: post.writtenAt,
-  editedAt: null,
-  deleted: false,
-  reactions: NO_REACTIONS,
-  isMine: true,
-  isGuest: false,
-  isNew: false
-})
-
-function withReaction (reactions, { emoji, on }, userId) {
-  const others = reactions.filter(reaction => reaction.userId !== userId || reaction.emoji !== emoji)
-  return on ? [...others, { userId, emoji }] : others
-}
-
-/** The backend's comments with the user's unsent changes laid over them. */
-function rowsOf ({ byKey, outbox, lastSeenAt, user }) {
-  const rows = new Map(Object.values(byKey).map(comment => [comment.key, savedRow(comment, { user, lastSeenAt })]))
-  for (const entry of outbox) {
-    const row = rows.get(entry.key)
-    if (entry.kind === 'post' && !row) rows.set(entry.key, queuedRow(entry, user))
-    if (entry.kind === 'edit' && row) Object.assign(row, deliveryOf(entry), { body: entry.body })
-    if (entry.kind === 'reaction' && row) row.reactions = withReaction(row.reactions, entry, user.id)
-  }
-  return rows
-}
-
 /**
- * A song's threads in song order, general comments last. A thread is an array of rows: its first
- * comment, then the replies by age. Each row has its `threadKey`, and the `momentKey` of the
- * comment whose stamp a tap on it goes to, or null.
+ * A song's threads in the order of the music, general comments last.
+ * @returns {import('./rows').CommentRow[][]} each thread's first comment, then its replies by age
  */
-export function buildThreads (sources) {
+export function buildThreads (song, sources) {
   const rows = rowsOf(sources)
   const keysById = new Map([...rows.values()].map(row => [row.id, row.key]))
   const threads = new Map()
@@ -88,9 +36,17 @@ export function buildThreads (sources) {
     const root = rootOf(row)
     row.threadKey = root.key
     row.momentKey = [row, root].find(hasStamp)?.key ?? null
+    row.subjectVersionId = row.versionId ?? root.versionId
+    row.songMs = stampSongMs(song, row)
     if (!threads.has(root)) threads.set(root, [])
     if (row !== root) threads.get(root).push(row)
   }
 
   return [...threads.keys()].sort(bySongOrder).map(root => [root, ...threads.get(root).sort(byAge)])
+}
+
+/** Each stamped comment of a thread that still stands, with those that follow it as its `replies`. */
+export function stampedIn (thread) {
+  const standing = thread.filter(row => !row.deleted)
+  return standing.flatMap((row, index) => hasStamp(row) ? { ...row, replies: standing.slice(index + 1) } : [])
 }

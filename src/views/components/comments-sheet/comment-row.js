@@ -3,6 +3,7 @@ import { memo } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { shallowEqual, useDispatch } from 'react-redux'
 import { Badge, NewDot } from '@components/badge'
+import { CommentText } from '@components/comment-text'
 import { ErrorText } from '@components/error-text'
 import { IconButton } from '@components/icon-button'
 import { Text, TextLimit } from '@components/text'
@@ -46,7 +47,6 @@ function Row ({ comment, onMenu }) {
 
   const goTo = () => momentKey && dispatch(commentsActions.goTo({ key }))
   const openMenu = () => onMenu({ commentKey: key, page: 'all' })
-  const act = ({ nativeEvent: { actionName } }) => actionName === 'activate' ? goTo() : choices[actionName].onPress()
 
   function openMenuByMouse (event) {
     event.preventDefault()
@@ -74,16 +74,14 @@ function Row ({ comment, onMenu }) {
         )}
         <CommentStamp comment={comment} style={styles.overlapping} />
       </View>
-      <Text
+      <CommentText
+        comment={isRemoved ? { ...comment, body: 'Comment removed' } : comment}
+        actions={{ activate: { onPress: goTo }, ...choices }}
         tone={isRemoved ? 'secondary' : 'text'}
         testID={`body-${comment.id ?? key}`}
         accessibilityHint={momentKey ? 'Goes to this moment' : undefined}
-        accessibilityActions={[{ name: 'activate' }, ...Object.entries(choices).map(([name, { label }]) => ({ name, label }))]}
-        onAccessibilityAction={act}
         style={isRemoved && styles.removed}
-      >
-        {isRemoved ? 'Comment removed' : comment.body}
-      </Text>
+      />
       <ErrorText>{comment.refusal}</ErrorText>
       <TextLimit scale={textScale.bar}>
         <CommentActions comment={comment} choices={choices} isReply={isReply} />
