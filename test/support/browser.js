@@ -5,6 +5,7 @@ import which from 'which'
 import { attachRecorder } from './recording.js'
 
 const PATIENCE_MS = 60_000
+const TAP_GAPS_MS = { single: 1000, double: 200 }
 const PHONE = { width: 390, height: 844 }
 const PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome', 'Chromium', 'Google Chrome']
 const MAC_FOLDERS = ['Chromium', 'Google Chrome'].map(name => `/Applications/${name}.app/Contents/MacOS`)
@@ -24,6 +25,19 @@ export function findChromium () {
   const program = process.env.CHROMIUM_PATH ?? installed.find(Boolean)
   if (!program) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.')
   return program
+}
+
+/**
+ * Runs in the page. A driver taps sooner than a person could look, and on a busy machine later than a finger would
+ * repeat, so taps are dated by a clock of their own, `window.msBetweenTaps` apart.
+ */
+function dateTaps (gapMs) {
+  let now = 0
+  window.msBetweenTaps = gapMs
+  window.addEventListener('pointerdown', () => { now += window.msBetweenTaps }, true)
+  for (const type of ['touchstart', 'touchend', 'mousedown', 'mouseup', 'click']) {
+    window.addEventListener(type, event => Object.defineProperty(event, 'timeStamp', { value: now }), true)
+  }
 }
 
 /**
@@ -49,6 +63,7 @@ export async function openPreview ({ url, width = PHONE.width, height = PHONE.he
     context.setDefaultTimeout(PATIENCE_MS)
     const page = await context.newPage()
     page.on('pageerror', error => errors.push(error))
+    await page.addInitScript(dateTaps, TAP_GAPS_MS.single)
     const recording = record ? await attachRecorder(page) : null
     await prepare?.(page)
     await page.goto(url)
@@ -57,6 +72,16 @@ export async function openPreview ({ url, width = PHONE.width, height = PHONE.he
     await browser.close()
     throw error
   }
+}
+
+/** Taps one place twice in quick succession. `between` waits for what the first tap brings. */
+export async function doubleTap (page, { x, y }, between) {
+  const setGap = gapMs => page.evaluate(gapMs => { window.msBetweenTaps = gapMs }, gapMs)
+  await page.touchscreen.tap(x, y)
+  await between?.()
+  await setGap(TAP_GAPS_MS.double)
+  await page.touchscreen.tap(x, y)
+  await setGap(TAP_GAPS_MS.single)
 }
 
 export async function signIn (page, { email, password }) {

@@ -18,7 +18,7 @@ export function Button ({ label, icon, kind = 'outline', busy = false, disabled,
   const { variant, tone } = LETTERING[kind]
 
   return (
-    <Touchable aria-busy={busy} disabled={disabled || busy} style={[styles.button, styles[kind], style]} {...props}>
+    <Touchable meaning={label} aria-busy={busy} disabled={disabled || busy} style={[styles.button, styles[kind], style]} {...props}>
       {busy && <Spinner tone={tone} />}
       {icon && !busy && <Icon path={icon} size={sizes.smallIcon} tone={tone} />}
       <Text variant={variant} tone={tone} style={styles.label}>{label}</Text>

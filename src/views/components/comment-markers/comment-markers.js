@@ -36,6 +36,7 @@ const Marker = memo(function Marker ({ marker, target, look, onPick, testID }) {
   return (
     <Touchable
       aria-label={`${subject}. ${describeStamp(target.versionLabel, target.timestampMs)}`}
+      meaning='step through its comments'
       testID={testID}
       onPress={() => onPick(target)}
       style={[styles.marker, { left: space.lg + marker.x - sizes.touch / 2 }]}

@@ -12,6 +12,7 @@ export function PlayButton ({ testIDPrefix = '', ...props }) {
       kind='ring'
       icon={isPlaying ? mdiPause : mdiPlay}
       label={isPlaying ? 'Pause' : 'Play'}
+      meaning='play or pause'
       testID={`${testIDPrefix}play-pause`}
       onPress={() => dispatch(playbackActions.togglePlay())}
       {...props}

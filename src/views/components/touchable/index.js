@@ -1,1 +1,2 @@
 export { Touchable } from './touchable'
+export { useTapGuard } from './use-tap-guard'

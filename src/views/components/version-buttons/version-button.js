@@ -34,6 +34,7 @@ export const VersionButton = memo(function VersionButton ({ version, height = si
       role='radio'
       aria-checked={isSelected}
       aria-label={describe(version, loadState)}
+      meaning={action.type}
       testID={`${testIDPrefix}version-${version.label}`}
       instant={instant}
       disabled={isWaiting}

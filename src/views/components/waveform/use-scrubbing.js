@@ -1,13 +1,15 @@
 import { useRef } from 'react'
+import { useTapGuard } from '@components/touchable'
 import { msAt } from './time-axis'
 
 /** Responder props that report the moment under the finger as it moves, and seek once when it lifts. */
 export function useScrubbing ({ axis, onScrub, onSeek }) {
+  const admits = useTapGuard('scrub')
   const leftEdge = useRef(0)
   const msUnder = ({ nativeEvent }) => msAt(nativeEvent.pageX - leftEdge.current, axis)
 
   return {
-    onStartShouldSetResponder: () => true,
+    onStartShouldSetResponder: admits,
     onResponderTerminationRequest: () => false,
     onResponderGrant (event) {
       // Android reports locationX against whichever view the finger has moved over since.

@@ -19,6 +19,7 @@ function FlipButton ({ versions }) {
       instant
       icon={mdiSwapHorizontal}
       label={target ? `Flip to ${target.label}` : 'Flip'}
+      meaning='flip'
       testID='flip'
       disabled={!target}
       onPress={() => dispatch(playbackActions.flip())}
