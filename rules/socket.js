@@ -1,4 +1,4 @@
-/** The codes with which the backend closes a project's socket. */
+/** The codes with which the backend closes a socket. */
 export const CLOSE = {
   goingAway: 1001,
   badMessage: 4400,
@@ -6,4 +6,11 @@ export const CLOSE = {
   notAMember: 4403,
   tooSlow: 4408,
   tooMany: 4429
+}
+
+/** The events that tell an app to fetch something again. `project` comes on a project's socket, the others on the account's. */
+export const CHANGED = {
+  project: 'project.changed',
+  projects: 'projects.changed',
+  links: 'links.changed'
 }

@@ -4,6 +4,7 @@ import { accountActions, accountReducer } from './account'
 import { backendReducer } from './backend'
 import { commentsReducer } from './comments'
 import { linksReducer } from './links'
+import { listsReducer } from './lists'
 import { playbackReducer } from './playback'
 import { projectsReducer } from './projects'
 import { renditionsReducer } from './renditions'
@@ -17,6 +18,7 @@ const combined = combineReducers({
   backend: backendReducer,
   comments: commentsReducer,
   links: linksReducer,
+  lists: listsReducer,
   playback: playbackReducer,
   projects: projectsReducer,
   renditions: renditionsReducer,
