@@ -39,6 +39,9 @@ export const versions = sqliteTable('versions', {
   sampleRate: integer().notNull(),
   // The highest sample at the playback rate; above 1 when the mix passes full scale.
   peak: real().notNull().default(0),
+  // How much later the music comes than in the song's first version. Null until the version has been lined up.
+  offsetFrames: integer(),
+  editFromMs: integer(),
   verdict: text({ enum: ['open', 'approved', 'changes_requested'] }).notNull().default('open'),
   verdictAt: text(),
   sourceName: text().notNull(),
