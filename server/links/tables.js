@@ -4,6 +4,7 @@ import { flag, id, owner, timestamp } from '../database/columns.js'
 
 export const links = sqliteTable('links', {
   id: id(),
+  clientId: text(),
   projectId: owner(projects),
   songId: text().references(() => songs.id, { onDelete: 'cascade' }),
   label: text().notNull(),

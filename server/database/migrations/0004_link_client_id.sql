@@ -1,0 +1,1 @@
+ALTER TABLE `links` ADD `client_id` text;
