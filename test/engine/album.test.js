@@ -69,6 +69,21 @@ onBothEngines('an album', engine => {
     }
   })
 
+  it('opens another song with no pause in between, unless that is at its very end', async () => {
+    const rig = await openRig(engine, { seconds: 1, stepBlocks: 8 })
+    const album = rig.serve([rulers('B'), rulers('C', { id: 'next' })])
+    await rig.play([rulers('A', { id: 'single' })])
+    const since = rig.statuses.length
+    rig.clock.load(album, moment(5), null, true)
+    await rig.wait(0.2)
+    assert.ok(rig.statuses.slice(since).every(status => status.isPlaying))
+    rig.clock.load(album, moment(290), null, true)
+    await rig.wait(0.2)
+
+    assert.equal(rig.status.isPlaying, false)
+    assertHeard(await rig.finish(), 'AB')
+  })
+
   it('stays on the song when a stamp lies at its very end', async () => {
     const rig = await openRig(engine, { seconds: 1, stepBlocks: 2 })
     await rig.play([rulers('A'), rulers('B', { id: 'next' })])

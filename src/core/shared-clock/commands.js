@@ -7,7 +7,8 @@ import { carryPlace, choiceOf, findLane, findSpan, isOutsideLoop, spanAfter, sta
  * @typedef {import('./timeline.js').Span} Span
  *
  * @typedef {object} Commands
- * @property {function(Span[], Moment=, ?string=)} load Opens spans, paused at a moment or their start, with a label to carry.
+ * @property {function(Span[], Moment=, ?string=, boolean=)} load Opens spans at a moment or their start, with a label to
+ *   carry, and plays if told to.
  * @property {function(Span[])} update Newer spans. Playback stays in the span with the same id, at the audible version's own time.
  * @property {function} play
  * @property {function} pause
@@ -20,6 +21,9 @@ import { carryPlace, choiceOf, findLane, findSpan, isOutsideLoop, spanAfter, sta
  * @property {function(?string)} stopAfter Pauses at the end of the span with this id. Play from there goes on.
  */
 
+/** Playing on from there would move an album to its next song. */
+const isAtEnd = cue => !cue.timeline.loop && cue.place.frame >= stretchAt(cue).to
+
 /** @returns {Commands} They record what is wanted, for the transport to act on. */
 export function createCommands ({ transport, deck }) {
   const { wanted, playhead, halt } = transport
@@ -28,11 +32,12 @@ export function createCommands ({ transport, deck }) {
     wanted.timeline = { ...wanted.timeline, ...changes }
   }
 
-  function load (spans, moment, label = null) {
+  function load (spans, moment, label = null, isPlaying = false) {
     const choice = { versionId: null, label }
     pause()
     changeTimeline({ spans, loop: null })
     transport.arrive((moment && cueAt(wanted.timeline, moment, choice)) ?? { place: spans[0] ? startOf(spans[0], choice) : null, choice })
+    if (isPlaying && wanted.place && !isAtEnd(playhead())) play()
   }
 
   function update (spans) {
@@ -78,8 +83,7 @@ export function createCommands ({ transport, deck }) {
 
   function jump (moment) {
     const cue = moveTo(moment, wanted.nextChoice ?? wanted.choice)
-    // Playing on from the very end would move an album to its next song.
-    if (cue && !cue.timeline.loop && cue.place.frame >= stretchAt(cue).to) pause()
+    if (cue && isAtEnd(cue)) pause()
   }
 
   function loop (passage, moment) {

@@ -38,7 +38,7 @@ export function createScheduledStretch ({ output, cache, destination, stretch, s
 
   function voiceFor (lane, onNewGain) {
     if (!voices.has(lane.id)) {
-      voices.set(lane.id, createVoice({ output, destination: node, shift: firstFrameOf(lane) }))
+      voices.set(lane.id, createVoice({ output, destination: node, shift: firstFrameOf(lane), profile: lane.rendition.profile }))
       onNewGain?.(voices.get(lane.id).gain)
     }
     return voices.get(lane.id)
@@ -90,11 +90,15 @@ export function createScheduledStretch ({ output, cache, destination, stretch, s
     dropVoices(voice => voice.isEmpty())
   }
 
+  /** A muted version that is being prepared again keeps what it has. */
   function hasSameAudio ({ span }, choice) {
-    const describe = lane => lane && `${lane.id}/${lane.rendition?.profile}/${firstFrameOf(lane)}`
-    const [before, after] = [stretch.span, span].map(each => audibleLane(each, choice))
-    return before?.id === after?.id && firstFrameOf(before) === firstFrameOf(after) &&
-      [...voices.keys()].every(id => describe(findLane(span, id)) === describe(findLane(stretch.span, id)))
+    const [audible, newAudible] = [stretch.span, span].map(each => audibleLane(each, choice))
+    const isInPlace = (lane, newer) => lane?.id === newer?.id && firstFrameOf(lane) === firstFrameOf(newer)
+    const soundsAlike = (lane, newer) => newer.rendition ? newer.rendition.profile === voices.get(lane.id).profile : lane !== audible
+
+    return isInPlace(audible, newAudible) && [...voices.keys()]
+      .map(id => [findLane(stretch.span, id), findLane(span, id)])
+      .every(lanes => isInPlace(...lanes) && soundsAlike(...lanes))
   }
 
   function canEndAs ({ to, soundsTo, fadesOut }, notBefore) {

@@ -2,7 +2,8 @@ import { RESERVE } from './horizons.js'
 import { momentAt, passageOf } from './moments.js'
 import { isTooSlowFor } from './rationing.js'
 import { audibleSegments } from './segments.js'
-import { audibleLane, choiceOf, findLane, findSpan } from './timeline.js'
+import { framesAhead } from './stretches.js'
+import { audibleLane, choiceOf, findSpan } from './timeline.js'
 
 /**
  * @typedef {object} Status All that the app shows of the clock, apart from the time.
@@ -17,7 +18,8 @@ import { audibleLane, choiceOf, findLane, findSpan } from './timeline.js'
  * @property {boolean} isTooSlow The network cannot carry even the audible version, in the profile that is wanted.
  * @property {?{versionId: string, ms: number}} jump A move that waits for its audio, in that version's own time.
  * @property {?import('./moments.js').Passage} loop
- * @property {?{songId: string, versionId: string, message: string}} failure Audio that is waited for and has failed for good.
+ * @property {string[]} neededVersionIds The versions without which playback cannot start, or a move or switch cannot be made.
+ * @property {?{versionId: string, message: string}} failure Audio that is waited for and has failed for good.
  * @property {Object<string, 'ready'|'loading'|'preparing'|'failed'>} versionStates
  */
 
@@ -33,6 +35,7 @@ export const IDLE = {
   isTooSlow: false,
   jump: null,
   loop: null,
+  neededVersionIds: [],
   failure: null,
   versionStates: {}
 }
@@ -54,13 +57,9 @@ export function readStatus ({ transport, deck, cache, meter, ration }) {
     return (deck.run ? deck.run.covers(cue.choice) : deck.isLoaded(cue)) ? 'ready' : 'loading'
   }
 
-  function readFailure () {
-    const [segment] = (deck.run ? transport.awaited() : [playhead]).flatMap(failedAfter)
-    if (!segment) return null
-    const { songId } = timeline.spans.find(each => findLane(each, segment.versionId)) ?? span
-    return { songId, versionId: segment.versionId, message: cache.failureOf(segment).message }
-  }
-
+  const awaited = deck.run ? transport.awaited() : [playhead]
+  const needed = awaited.flatMap(cue => framesAhead(cue, RESERVE).flatMap(part => audibleLane(part.span, cue.choice)?.id ?? []))
+  const [failed] = awaited.flatMap(failedAfter)
   const versionStates = Object.fromEntries(span.lanes.map(lane => [lane.id, stateOf(lane)]))
 
   return {
@@ -75,7 +74,8 @@ export function readStatus ({ transport, deck, cache, meter, ration }) {
     isTooSlow: isTooSlowFor(audibleLane(findSpan(timeline.spans, span.id) ?? span, choice), meter.bytesPerSecond()),
     jump: move && { versionId: move.choice.versionId, ms: momentAt(move.place, move.choice).ms },
     loop: timeline.loop && passageOf(timeline.loop),
-    failure: readFailure(),
+    neededVersionIds: [...new Set(needed)],
+    failure: failed ? { versionId: failed.versionId, message: cache.failureOf(failed).message } : null,
     versionStates
   }
 }

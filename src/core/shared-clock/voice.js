@@ -6,7 +6,7 @@ import { cancelSource, releaseSource } from './release-source.js'
  * rests at zero until the crossfader drives it.
  * `shift` turns a frame of the version's own time into a frame of the context.
  */
-export function createVoice ({ output, destination, shift }) {
+export function createVoice ({ output, destination, shift, profile }) {
   const { context, frameBias } = output
   const node = output.createGain({ gain: 0 })
   let sources = []
@@ -53,6 +53,7 @@ export function createVoice ({ output, destination, shift }) {
 
   return {
     gain: node.gain,
+    profile,
     append,
     releasePlayed,
     dispose,
