@@ -23,7 +23,8 @@ export const newLink = z.object({
   expiresAt: z.iso.datetime({ offset: true, error: 'Expiry must be a valid date.' })
     .refine(time => !isPast(time), 'Expiry must be in the future.')
     .nullish(),
-  password: z.string()
+  // A phone's keyboard adds a space after a word that it suggests.
+  password: z.string().trim()
     .min(PASSWORD_LENGTH.min, PASSWORD_RULE)
     .max(PASSWORD_LENGTH.max, PASSWORD_RULE)
     .nullish()

@@ -21,9 +21,9 @@ test('today is a valid expiry until its last moment, and yesterday is not', t =>
   assert.deepEqual(faultyFields({ expiresAt: '2030-02-31T00:00:00Z' }), ['expiresAt'])
 })
 
-test('a password has 6 to 64 characters, or is absent', () => {
+test('a password has 6 to 64 characters without the spaces around it, or is absent', () => {
   for (const password of [null, undefined, 'x'.repeat(6), '🎧'.repeat(64)]) assert.deepEqual(faultyFields({ password }), [])
-  for (const password of ['', 'x'.repeat(5), '🎧'.repeat(3), 'x'.repeat(65)]) assert.deepEqual(faultyFields({ password }), ['password'])
+  for (const password of ['', 'x'.repeat(5), ' ferry ', '🎧'.repeat(3), 'x'.repeat(65)]) assert.deepEqual(faultyFields({ password }), ['password'])
 })
 
 test('the single-song scope needs a song, and approval needs commenting', () => {

@@ -9,7 +9,8 @@ const ARGON2_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 }
 // Keyboards differ in how they compose accented letters.
 const normalize = password => password.normalize('NFKC')
 
-export const hashPassword = password => hash(normalize(password), ARGON2_COST)
+/** @param {Uint8Array} [salt] Random unless given. */
+export const hashPassword = (password, salt) => hash(normalize(password), { ...ARGON2_COST, salt })
 
 export const verifyPassword = (passwordHash, password) => verify(passwordHash, normalize(password))
 

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { MAX_LISTED_EVENTS, newLink } from '../../rules/link.js'
+import { MAX_LISTED_EVENTS } from '../../rules/link.js'
 import { requireProject } from '../catalog/index.js'
 import { RATES } from '../http/limits.js'
 import { publicOrigin } from '../http/origin.js'
@@ -7,7 +7,7 @@ import { idParams } from '../http/schemas.js'
 import { listEvents } from './events.js'
 import { guestPath } from './paths.js'
 import { createLink, getLink, listLinks, revokeLink } from './queries.js'
-import { linkEventSchema, linkSchema } from './schemas.js'
+import { linkEventSchema, linkSchema, newLinkSchema } from './schemas.js'
 
 function present (request, { token, passwordHash, ...link }) {
   return { ...link, url: publicOrigin(request) + guestPath(token), hasPassword: passwordHash !== null }
@@ -33,14 +33,20 @@ export async function linkRoutes (app) {
 
   app.post('/projects/:id/links', {
     config: { rateLimit: RATES.writes },
-    schema: { summary: 'Make a link (owner only)', params: idParams, body: newLink, response: { 200: linkSchema } }
+    schema: {
+      summary: 'Make a link (owner only)',
+      description: 'Repeating a `clientId` answers with the link that it made, as it is now. With other fields, that link is revoked and another is made.',
+      params: idParams,
+      body: newLinkSchema,
+      response: { 200: linkSchema }
+    }
   }, async request => {
     const project = ownProject(request, request.params.id)
     return present(request, await createLink(data, project.id, request.body))
   })
 
   app.post('/links/:id/revoke', {
-    schema: { summary: 'End a link for good (owner only)', params: idParams, response: { 200: linkSchema } }
+    schema: { summary: 'End a link for good; repeating it is safe (owner only)', params: idParams, response: { 200: linkSchema } }
   }, async request => present(request, revokeLink(data, ownLink(request).id)))
 
   app.get('/links/:id/events', {

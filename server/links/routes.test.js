@@ -22,6 +22,7 @@ test('a link comes back with its address and flags, and its password is only sto
   assert.deepEqual(link, {
     ...LISTEN_ONLY,
     id,
+    clientId: null,
     projectId: project.id,
     songId,
     canComment: true,
@@ -34,6 +35,32 @@ test('a link comes back with its address and flags, and its password is only sto
   assert.equal(url, `${backend.url}/l/${row.token}`)
   assert.match(row.token, /^[\w-]{32}$/)
   assert.match(row.passwordHash, /^\$argon2id\$/)
+})
+
+test('a Create that is repeated, even at the same moment, gives one link in its true state', async () => {
+  const project = addProject()
+  const create = (where = project) => addLink(backend, owner, where, { clientId: 'form', password: 'harbour', expiresAt: '2999-03-10T23:59:59.999-07:00' })
+  const [first, second] = await Promise.all([create(), create()])
+  assert.deepEqual([second.id, second.url, second.clientId], [first.id, first.url, 'form'])
+
+  await first.revoke()
+  assert.equal((await create()).revoked, true)
+  assert.equal((await listLinks(project)).length, 1)
+  assert.equal((await create(addProject())).revoked, false)
+})
+
+test('a Create that is repeated with other fields leaves one live link, which has them', async () => {
+  const project = addProject()
+  const create = password => addLink(backend, owner, project, { clientId: 'form', password })
+  const unrelated = [await addLink(backend, owner, project), await addLink(backend, owner, project)]
+  const [open, mistyped, meant] = [await create(), await create('harbor'), await create('harbour')]
+  // The first try arrives once more, late.
+  await create()
+
+  const statuses = await Promise.all([...unrelated, open, mistyped, meant].map(async link => (await visit(link).get()).status))
+  assert.deepEqual(statuses, [200, 200, 404, 404, 401])
+  assert.equal((await listLinks(project)).length, 5)
+  assert.equal((await visit(meant).post('/unlock', { password: 'harbour' })).status, 303)
 })
 
 test('addresses follow the public address setting', async t => {

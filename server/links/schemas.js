@@ -1,9 +1,15 @@
 import { z } from 'zod'
-import { time } from '../http/schemas.js'
+import { newLink } from '../../rules/link.js'
+import { identifier, time } from '../http/schemas.js'
 import { linkEvents } from './tables.js'
+
+export const newLinkSchema = newLink.safeExtend({
+  clientId: identifier.nullish().describe('Made by the client, so that a retry is harmless')
+})
 
 export const linkSchema = z.object({
   id: z.string(),
+  clientId: z.string().nullable(),
   projectId: z.string(),
   songId: z.string().nullable().describe('Null for the whole project'),
   label: z.string(),
