@@ -10,6 +10,7 @@ const ACCESS_TOKEN_SECONDS = 15 * 60
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug']
 const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal']
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '[::1]']
+const PROVIDERS_WITH_CHOOSER = ['accounts.google.com', 'login.microsoftonline.com']
 const PROVIDER_VARIABLES = ['OIDC_ISSUER', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET']
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address', abort: true })
@@ -42,11 +43,13 @@ function readProvider (values) {
 
   const missing = PROVIDER_VARIABLES.filter(name => !values[name])
   if (missing.length > 0) throw new Refusal(400, `Provider login also needs ${missing.join(' and ')}.`)
+  const { hostname } = new URL(values.OIDC_ISSUER)
   return {
-    name: values.OIDC_NAME ?? new URL(values.OIDC_ISSUER).hostname,
+    name: values.OIDC_NAME ?? hostname,
     issuer: values.OIDC_ISSUER,
     clientId: values.OIDC_CLIENT_ID,
-    clientSecret: values.OIDC_CLIENT_SECRET
+    clientSecret: values.OIDC_CLIENT_SECRET,
+    hasAccountChooser: PROVIDERS_WITH_CHOOSER.includes(hostname)
   }
 }
 

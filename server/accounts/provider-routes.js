@@ -88,7 +88,7 @@ export async function providerRoutes (app) {
     try {
       return sendBack(reply, returnTo, 'code', await finishLogin(request))
     } catch (error) {
-      request.log.warn({ err: error }, 'a provider login failed')
+      request.log.warn({ err: error, providerSaid: error.error }, 'a provider login failed')
       return sendBack(reply, returnTo, 'error', error instanceof Refusal ? error.message : UNFINISHED)
     }
   })

@@ -11,14 +11,19 @@ export async function addLink (backend, owner, project, fields) {
   return { ...link, events, revoke: () => backend.request(owner, 'POST', `/links/${link.id}/revoke`) }
 }
 
+/** Sends the `cookies` of a Map, keeps those of the answer in it, and follows no redirect. */
+export async function fetchWithCookies (cookies, url, { headers, ...init } = {}) {
+  const response = await fetch(url, { redirect: 'manual', headers: { cookie: [...cookies.values()].join('; '), ...headers }, ...init })
+  for (const [pair] of response.headers.getSetCookie().map(line => line.split(';'))) cookies.set(pair.split('=')[0], pair)
+  return response
+}
+
 /** A guest who keeps cookies and posts forms as a browser does. Paths are below the link's address. */
 export function visit (link, ownHeaders) {
   const cookies = new Map()
 
   async function send (path, { headers, ...init }) {
-    const cookie = [...cookies.values()].join('; ')
-    const response = await fetch(link.url + path, { redirect: 'manual', headers: { cookie, ...ownHeaders, ...headers }, ...init })
-    for (const [pair] of response.headers.getSetCookie().map(line => line.split(';'))) cookies.set(pair.split('=')[0], pair)
+    const response = await fetchWithCookies(cookies, link.url + path, { headers: { ...ownHeaders, ...headers }, ...init })
     const bytes = Buffer.from(await response.arrayBuffer())
     return { status: response.status, headers: response.headers, bytes, text: bytes.toString() }
   }
