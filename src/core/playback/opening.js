@@ -3,10 +3,10 @@ import { call, put, select } from 'redux-saga/effects'
 import { BackendError } from '@core/backend'
 import { loadProject } from '@core/projects'
 import { toastsActions } from '@core/toasts'
+import { playableSongs } from '@rules/songs'
 
 import { selectPlayer, selectSpans } from './selectors'
 import { playbackActions } from './slice'
-import { playableSongs } from './spans'
 
 export const NO_VERSIONS = 'This song has no versions to play.'
 

@@ -2,8 +2,9 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import { selectProject } from '@core/projects'
 import { isFailed, isReady, selectRenditions } from '@core/renditions'
+import { playableSongs } from '@rules/songs'
 
-import { durationOf, excerptSpans, playableSongs, songSpans } from './spans'
+import { durationOf, excerptSpans, songSpans } from './spans'
 
 const NO_SONGS = []
 

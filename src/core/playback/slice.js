@@ -85,10 +85,6 @@ const player = createSlice({
       state.backTo = null
     },
 
-    unpin (state) {
-      state.pinned = null
-    },
-
     chooseProfile (state, { payload: { profile } }) {
       state.pickedProfile = profile
       state.profileNotice = null

@@ -1,16 +1,11 @@
-import { toFrames } from '../shared-clock/index.js'
-
-/** A backend with only the spec's fields gives no `frames`. */
-export const framesOf = version => version.frames ?? toFrames(version.durationMs)
+import { framesOf } from '../../../rules/song-time.js'
+import { playableSongs } from '../../../rules/songs.js'
 
 /** A song lasts as long as its longest version. */
 export const durationOf = song => Math.max(0, ...song.versions.map(version => version.durationMs))
 
 const laneOf = (version, renditionOf) =>
   ({ id: version.id, label: version.label, frames: framesOf(version), rendition: renditionOf(version.id) })
-
-/** The songs that can be played, in running order. */
-export const playableSongs = songs => songs.filter(song => song.versions.length).sort((a, b) => a.position - b.position)
 
 /**
  * A timeline of whole songs, back to back. Each span has its song's id and lasts as long as its longest version.

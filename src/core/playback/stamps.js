@@ -2,6 +2,7 @@ import { call, put, select, take } from 'redux-saga/effects'
 
 import { selectSong } from '@core/projects'
 import { toastsActions } from '@core/toasts'
+import { isPlayable, versionOrLatest } from '@rules/songs'
 
 import { findProject, isCurrentSong, loadSongs, NO_VERSIONS } from './opening'
 import { selectPlayer } from './selectors'
@@ -10,13 +11,11 @@ import { durationOf } from './spans'
 
 const REPLAY_LEAD_IN_MS = 3000
 
-const latestOf = song => song.versions[song.versions.length - 1]
-
 const isGone = (song, versionId) => Boolean(versionId) && !song.versions.some(({ id }) => id === versionId)
 
 /** Where a stamp leads: a deleted version gives way to the latest. The clock clamps the time. */
 function momentOf (song, { versionId, timestampMs }) {
-  return { spanId: song.id, ms: timestampMs, versionId: isGone(song, versionId) ? latestOf(song)?.id : versionId }
+  return { spanId: song.id, ms: timestampMs, versionId: versionId && versionOrLatest(song.versions, { versionId })?.id }
 }
 
 const leadInOf = pinned => ({ spanId: pinned.songId, ms: pinned.timestampMs - REPLAY_LEAD_IN_MS })
@@ -25,7 +24,7 @@ export function * goToStamp (clock, { projectId, songId, versionId, timestampMs,
   const project = yield call(findProject, projectId)
   if (!project) return
   const song = project.songs.find(({ id }) => id === songId)
-  if (!song?.versions.length) return yield put(toastsActions.show({ text: NO_VERSIONS }))
+  if (!song || !isPlayable(song)) return yield put(toastsActions.show({ text: NO_VERSIONS }))
 
   const moment = momentOf(song, { versionId, timestampMs })
   const backTo = (yield call(isCurrentSong, songId)) ? clock.now() : null
@@ -41,7 +40,7 @@ export function * goToStamp (clock, { projectId, songId, versionId, timestampMs,
 
   yield put(playbackActions.stampReached({ backTo, pinned: commentKey ? { commentKey, songId, timestampMs } : null }))
   if (isGone(song, versionId)) {
-    yield put(toastsActions.show({ text: `That version was deleted. This is the latest, ${latestOf(song).label}.` }))
+    yield put(toastsActions.show({ text: `That version was deleted. This is the latest, ${versionOrLatest(song.versions).label}.` }))
   }
 }
 
@@ -69,11 +68,11 @@ function * momentsOf ({ songId, stamps }) {
 
 /** Tells the clock where the next tap may lead, so that it loads those moments ahead. */
 export function * expectStamps (clock) {
-  const { stampsListed, stampsShown, stampReached, wentBack, unpin } = playbackActions
+  const { stampsListed, stampsShown, stampReached, wentBack } = playbackActions
   const shownIn = { sheet: [], player: [] }
 
   while (true) {
-    const action = yield take([stampsListed, stampsShown, stampReached, wentBack, unpin].map(({ type }) => type))
+    const action = yield take([stampsListed, stampsShown, stampReached, wentBack].map(({ type }) => type))
     if (stampsListed.match(action)) {
       clock.expect({ listed: yield call(momentsOf, action.payload) })
       continue

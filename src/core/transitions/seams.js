@@ -1,5 +1,5 @@
-import { versionOrLatest } from '../../../rules/songs.js'
-import { framesOf, playableSongs } from '../playback/spans.js'
+import { framesOf } from '../../../rules/song-time.js'
+import { playableSongs, versionOrLatest } from '../../../rules/songs.js'
 import { toFrames } from '../shared-clock/index.js'
 
 export const SEAM_SECONDS = { min: 3, max: 30 }
