@@ -1,7 +1,7 @@
-import { all, call, cancel, delay, fork, getContext, take } from 'redux-saga/effects'
+import { all, cancel, fork, take } from 'redux-saga/effects'
 
 import { accountActions, accountSaga } from './account'
-import { backendSaga, backoffMs, watchDevice } from './backend'
+import { backendSaga, watchDevice } from './backend'
 import { carDisplaySaga } from './car-display'
 import { commentsSaga } from './comments'
 import { linksSaga } from './links'
@@ -12,6 +12,7 @@ import { pushSaga } from './push'
 import { realtimeSaga } from './realtime'
 import { settingsSaga } from './settings'
 import { storageUseSaga } from './storage-use'
+import { supervise } from './supervise'
 import { toastsSaga } from './toasts'
 import { transitionsSaga } from './transitions'
 
@@ -29,19 +30,6 @@ const WHILE_SIGNED_IN = [
   pushSaga,
   lockScreenSaga
 ]
-
-/** A fault in one domain is reported and that domain starts again, so it cannot stop the music or the others. */
-function * supervise (saga) {
-  for (let attempt = 0; ; attempt++) {
-    try {
-      return yield call(saga)
-    } catch (error) {
-      const onError = yield getContext('onError')
-      onError(error)
-      yield delay(backoffMs(attempt))
-    }
-  }
-}
 
 function * runWhileSignedIn () {
   while (true) {

@@ -13,8 +13,10 @@ import { createUserStorage } from './stored'
 export function createStore (device, { onError = console.error } = {}) {
   const tokens = createTokens()
   const runTask = (saga, ...args) => sagas.run(saga, ...args)
+  /** Holds the shared clock from sign-in to sign-out. */
+  const clock = { current: null }
   const sagas = createSagaMiddleware({
-    context: { device, runTask, onError, tokens, userStorage: createUserStorage(device.storage) },
+    context: { device, runTask, onError, tokens, clock, userStorage: createUserStorage(device.storage) },
     onError
   })
   // The default checks walk every waveform on each action, and DevTools would log passwords.

@@ -4,7 +4,7 @@ import { call, delay, getContext, put, select, takeEvery, takeLatest } from 'red
 import { BackendError, endpoints, request } from '@core/backend'
 import { createSharedClock } from '@core/shared-clock'
 
-import { selectPlayer } from './selectors'
+import { selectAudibleLabel, selectPlayer } from './selectors'
 import { playbackActions } from './slice'
 
 /** A wait shorter than this is not worth a spinner. */
@@ -41,8 +41,8 @@ function * showStatus (status) {
   }
 }
 
-/** Opens the device's audio output and the shared clock on it. */
-export function * openClock () {
+/** Opens the device's audio output and the shared clock on it, for as long as `saga(clock)` runs. */
+export function * withClock (saga) {
   const device = yield getContext('device')
   const output = device.openAudioOutput()
   const statuses = channel(buffers.expanding())
@@ -57,15 +57,27 @@ export function * openClock () {
     onError: () => actions.put(playbackActions.outputFailed())
   })
 
-  function * feedStore () {
+  const holder = yield getContext('clock')
+
+  try {
+    holder.current = clock
+    yield put(playbackActions.closed())
     yield takeLatest(statuses, showStatus)
     yield takeEvery(actions, function * (action) { yield put(action) })
-  }
-
-  function close () {
+    yield call(saga, clock)
+  } finally {
+    holder.current = null
     clock.close()
     output.close()
   }
+}
 
-  return { clock, feedStore, close }
+/** What is being heard, read from the audio clock, in the version's own time. Null while no song is open. */
+export function * readMoment () {
+  const moment = (yield getContext('clock')).current?.now()
+  if (!moment) return null
+
+  const { projectId, songId, versionId } = yield select(selectPlayer)
+  const versionLabel = yield select(selectAudibleLabel)
+  return { projectId, songId, versionId, versionLabel, timestampMs: moment.ms }
 }

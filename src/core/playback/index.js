@@ -1,5 +1,6 @@
+export { readMoment } from './clock-service'
 export { chosenLabelIn, findProject } from './opening'
-export { playbackSaga, readMoment } from './sagas'
+export { playbackSaga } from './sagas'
 export { selectCurrentSong, selectIsPreparing, selectPlayback, selectPositionMs } from './selectors'
 export { playbackActions, playbackReducer } from './slice'
 export { durationOf } from './spans'

@@ -1,13 +1,14 @@
-import { call, fork, getContext, put, select, takeEvery, takeLatest } from 'redux-saga/effects'
+import { call, fork, put, select, takeEvery, takeLatest } from 'redux-saga/effects'
 
 import { backendActions } from '@core/backend'
 import { projectsActions } from '@core/projects'
 import { renditionsActions } from '@core/renditions'
+import { contain, supervise } from '@core/supervise'
 
-import { openClock } from './clock-service'
+import { withClock } from './clock-service'
 import { openSong, playExcerpts, playFrom } from './opening'
 import { keepPrepared } from './preparing'
-import { selectAudibleLabel, selectCurrentSong, selectPlayback, selectPlayer, selectSongs, selectSpans } from './selectors'
+import { selectCurrentSong, selectPlayback, selectPlayer, selectSongs, selectSpans } from './selectors'
 import { playbackActions } from './slice'
 import { expectStamps, goBack, goToStamp, replayStamp } from './stamps'
 
@@ -83,37 +84,16 @@ const COMMANDS = {
 }
 
 const runFrom = (table, clock) => function * ({ type, payload }) {
-  yield call(table[type], clock, payload)
+  yield call(contain, table[type], clock, payload)
 }
 
-function * drive (clock, feedStore) {
-  yield fork(feedStore)
+/** A fault in one of these leaves the clock playing and the others running. */
+function * drive (clock) {
   yield takeEvery(Object.keys(COMMANDS), runFrom(COMMANDS, clock))
   yield takeLatest(Object.keys(OPENERS), runFrom(OPENERS, clock))
-  yield fork(expectStamps, clock)
-  yield fork(keepPrepared)
-}
-
-/** The clock of each running store, for `readMoment`. */
-const clocks = new WeakMap()
-
-/** Where playback is now, read from the audio clock. Null while no song is open. */
-export function * readMoment () {
-  const moment = clocks.get(yield getContext('runTask'))?.now()
-  if (!moment) return null
-
-  const { projectId, songId, versionId } = yield select(selectPlayer)
-  const versionLabel = yield select(selectAudibleLabel)
-  return { projectId, songId, versionId, versionLabel, timestampMs: moment.ms }
+  for (const saga of [expectStamps, keepPrepared]) yield fork(supervise, saga, clock)
 }
 
 export function * playbackSaga () {
-  const { clock, feedStore, close } = yield call(openClock)
-  clocks.set(yield getContext('runTask'), clock)
-  try {
-    yield put(playbackActions.closed())
-    yield call(drive, clock, feedStore)
-  } finally {
-    close()
-  }
+  yield call(withClock, drive)
 }
