@@ -1,27 +1,7 @@
 import { combineReducers, createSlice } from '@reduxjs/toolkit'
 
 import { intents } from './actions'
-
-const NOTHING_OPEN = {
-  mode: null,
-  projectId: null,
-  excerpts: null,
-  spanId: null,
-  songId: null,
-  seamIndex: null,
-  versionId: null,
-  chosenLabel: null,
-  flipVersionId: null,
-  heardProfile: null,
-  isPlaying: false,
-  isBuffering: false,
-  isRationed: false,
-  jump: null,
-  versionStates: {},
-  pinned: null,
-  backTo: null,
-  hasOutputFailed: false
-}
+import { NOTHING_OPEN } from './player-state'
 
 /** A wait shows once it has lasted (`isSlow`) and then stays, so that a quick seek makes nothing flicker. */
 function showWaits (state, { isSlow, isBuffering, isRationed, jump, versionStates }) {
@@ -50,7 +30,7 @@ function followSong (state, { songId, versionId }) {
 
 const player = createSlice({
   name: 'playback',
-  /** `profile` is the one that the timeline is built on; it follows `pickedProfile` once that is prepared. */
+  /** @type {import('./player-state').Player} */
   initialState: { ...NOTHING_OPEN, profile: 'standard', pickedProfile: 'standard', profileNotice: null },
   reducers: {
     opened (state, { payload: { mode, projectId, excerpts = null } }) {
@@ -61,7 +41,7 @@ const player = createSlice({
 
     clockReported (state, { payload: status }) {
       const excerpt = state.excerpts?.find(({ id }) => id === status.spanId)
-      followSong(state, { songId: excerpt?.songId ?? status.spanId, versionId: excerpt?.version.id ?? status.versionId })
+      followSong(state, { songId: status.songId, versionId: excerpt?.version.id ?? status.versionId })
       showWaits(state, status)
       state.spanId = status.spanId
       state.seamIndex = excerpt?.seamIndex ?? null

@@ -15,6 +15,7 @@ const laneOf = (version, renditionOf) =>
 export function songSpans (songs, renditionOf) {
   return playableSongs(songs).map(song => ({
     id: song.id,
+    songId: song.id,
     from: 0,
     to: Math.max(...song.versions.map(framesOf)),
     lanes: song.versions.map(version => laneOf(version, renditionOf))
@@ -28,7 +29,7 @@ export function songSpans (songs, renditionOf) {
 
 /** A timeline of excerpts, each faded where it cuts into the music. */
 export function excerptSpans (excerpts, renditionOf) {
-  return excerpts.map(({ id, version, from, to, isSilent }) => isSilent
-    ? { id, from, to, lanes: [] }
-    : { id, from, to, cutIn: from > 0, cutOut: to < framesOf(version), lanes: [laneOf(version, renditionOf)] })
+  return excerpts.map(({ id, songId, version, from, to, isSilent }) => isSilent
+    ? { id, songId, from, to, lanes: [] }
+    : { id, songId, from, to, cutIn: from > 0, cutOut: to < framesOf(version), lanes: [laneOf(version, renditionOf)] })
 }
