@@ -1,35 +1,14 @@
 import { buffers, channel } from 'redux-saga'
-import { call, delay, getContext, put, select, takeEvery, takeLatest } from 'redux-saga/effects'
+import { all, call, delay, getContext, put, select, takeEvery, takeLatest } from 'redux-saga/effects'
 
-import { BackendError, endpoints, request } from '@core/backend'
 import { createSharedClock } from '@core/shared-clock'
 
+import { segmentFetcher } from './fetch-segment'
 import { selectAudibleLabel, selectPlayer } from './selectors'
 import { playbackActions } from './slice'
 
 /** A wait shorter than this is not worth a spinner. */
 const SLOW_MS = 200
-
-/** Returns the failure instead of throwing it: a task that throws counts as a fault of the app. */
-function * download ({ versionId, profile, index }) {
-  const { projectId } = yield select(selectPlayer)
-  // Without a segment list, the route's plain form gives the whole file.
-  const part = index === null ? {} : { profile, segment: index }
-  try {
-    return { audio: yield call(request, endpoints.getAudio({ projectId, versionId, ...part })) }
-  } catch (error) {
-    if (!(error instanceof BackendError)) throw error
-    return { error: Object.assign(error, { isTransient: error.isUnreachable }) }
-  }
-}
-
-const segmentFetcher = runTask => async (segment, { signal }) => {
-  const task = runTask(download, segment)
-  signal.addEventListener('abort', () => task.cancel())
-  const { audio, error } = await task.toPromise()
-  if (!audio) throw error ?? new Error('The download was cancelled')
-  return audio
-}
 
 function * showStatus (status) {
   if (!status.spanId) return yield put(playbackActions.closed())
@@ -43,32 +22,37 @@ function * showStatus (status) {
 
 /** Opens the device's audio output and the shared clock on it, for as long as `saga(clock)` runs. */
 export function * withClock (saga) {
-  const device = yield getContext('device')
-  const output = device.openAudioOutput()
+  const [device, runTask, onAudioError, holder] = yield all(['device', 'runTask', 'onAudioError', 'clock'].map(name => getContext(name)))
   const statuses = channel(buffers.expanding())
   const actions = channel(buffers.expanding())
+  let output
 
-  const clock = createSharedClock({
-    output,
-    fetchSegment: segmentFetcher(yield getContext('runTask')),
-    readTimeMs: () => performance.now(),
-    onStatus: statuses.put,
-    onPosition: ({ ms }) => actions.put(playbackActions.positionChanged(ms)),
-    onError: () => actions.put(playbackActions.outputFailed())
-  })
-
-  const holder = yield getContext('clock')
+  function onError (error) {
+    onAudioError(error)
+    if (error.kind === 'output') actions.put(playbackActions.outputFailed({ message: error.message }))
+  }
 
   try {
-    holder.current = clock
     yield put(playbackActions.closed())
+    output = device.openAudioOutput()
+    holder.current = createSharedClock({
+      output,
+      fetchSegment: segmentFetcher(runTask),
+      readTimeMs: () => performance.now(),
+      onStatus: statuses.put,
+      onPosition: position => actions.put(playbackActions.positionChanged(position.ms)),
+      onError
+    })
     yield takeLatest(statuses, showStatus)
     yield takeEvery(actions, function * (action) { yield put(action) })
-    yield call(saga, clock)
+    yield call(saga, holder.current)
+  } catch (error) {
+    yield put(playbackActions.outputFailed({ message: error.message }))
+    throw error
   } finally {
+    holder.current?.close()
     holder.current = null
-    clock.close()
-    output.close()
+    output?.close()
   }
 }
 

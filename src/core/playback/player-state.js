@@ -18,7 +18,8 @@
  * @property {boolean} isRationed
  * @property {?{versionId: string, ms: number}} jump
  * @property {Object<string, string>} versionStates
- * @property {boolean} hasOutputFailed
+ * @property {?{versionId: string, message: string}} failure
+ * @property {?string} outputFailure Why the output stopped, until it plays again.
  *
  * What the listener has done in this song:
  * @property {?string} flipVersionId The version heard before this one.
@@ -49,5 +50,6 @@ export const NOTHING_OPEN = {
   versionStates: {},
   pinned: null,
   backTo: null,
-  hasOutputFailed: false
+  failure: null,
+  outputFailure: null
 }

@@ -63,7 +63,7 @@ export const selectPlayback = createSelector(
     const labelOf = versionId => labelIn(song, versionId)
     const awaitedId = jump?.versionId ?? player.versionId
     const hasFailed = versionStates[awaitedId] === 'failed'
-    const outputError = player.hasOutputFailed ? 'The audio output could not start. Tap play to try again.' : null
+    const outputError = player.outputFailure && `The audio output failed (${player.outputFailure}). Tap play to try again.`
 
     return {
       mode,
@@ -75,7 +75,7 @@ export const selectPlayback = createSelector(
       isPlaying: player.isPlaying,
       isBuffering: player.isBuffering && !hasFailed,
       isRationed: player.isRationed,
-      error: hasFailed ? `Version ${labelOf(awaitedId)} could not be loaded.` : outputError,
+      error: hasFailed ? `Version ${labelOf(awaitedId)} could not be loaded. ${player.failure?.message ?? ''}`.trim() : outputError,
       hasPrevious: mode === 'album' && songs.indexOf(song) > 0,
       hasNext: mode === 'album' && songs.indexOf(song) < songs.length - 1,
       excerpts: player.excerpts,

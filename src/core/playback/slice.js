@@ -48,11 +48,12 @@ const player = createSlice({
       state.chosenLabel = status.chosenLabel
       state.heardProfile = status.profile
       state.isPlaying = status.isPlaying
-      if (status.isPlaying) state.hasOutputFailed = false
+      state.failure = status.failure
+      if (status.isPlaying) state.outputFailure = null
     },
 
-    outputFailed (state) {
-      state.hasOutputFailed = true
+    outputFailed (state, { payload: { message } }) {
+      state.outputFailure = message
     },
 
     stampReached (state, { payload: { pinned, backTo } }) {
