@@ -5,13 +5,13 @@ import { backendSaga, watchDevice } from './backend'
 import { carDisplaySaga } from './car-display'
 import { commentsSaga } from './comments'
 import { linksSaga } from './links'
+import { listsSaga } from './lists'
 import { lockScreenSaga } from './lock-screen'
 import { playbackSaga } from './playback'
 import { projectsSaga } from './projects'
 import { pushSaga } from './push'
 import { realtimeSaga } from './realtime'
 import { settingsSaga } from './settings'
-import { storageUseSaga } from './storage-use'
 import { supervise } from './supervise'
 import { toastsSaga } from './toasts'
 import { transitionsSaga } from './transitions'
@@ -20,7 +20,6 @@ const WHILE_SIGNED_IN = [
   backendSaga,
   toastsSaga,
   settingsSaga,
-  storageUseSaga,
   projectsSaga,
   playbackSaga,
   transitionsSaga,
@@ -42,6 +41,7 @@ function * runWhileSignedIn () {
 
 export function * rootSaga () {
   yield fork(watchDevice)
+  yield fork(supervise, listsSaga)
   yield fork(runWhileSignedIn)
   yield fork(supervise, carDisplaySaga)
   yield fork(supervise, accountSaga)
