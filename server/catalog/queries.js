@@ -40,10 +40,14 @@ function selectVersions (data, projectId) {
   return data.db.select(getTableColumns(versions))
     .from(versions)
     .innerJoin(songs, eq(songs.id, versions.songId))
-    .where(and(eq(songs.projectId, projectId), isNull(versions.deletedAt)))
+    .where(eq(songs.projectId, projectId))
     .orderBy(versions.ordinal)
     .all()
+    .map(version => ({ ...version, name: version.sourceName, offsetFrames: version.offsetFrames ?? 0 }))
 }
+
+const withVersions = (song, all) =>
+  ({ ...song, versions: all.filter(version => !version.deletedAt), deletedVersions: all.filter(version => version.deletedAt) })
 
 function summarize (project, projectSongs) {
   const countOf = verdict => projectSongs.filter(song => song.verdict === verdict).length
@@ -75,6 +79,6 @@ export function describeProject (data, userId, project) {
   const versionsOf = groupBy(selectVersions(data, project.id), 'songId')
   return {
     ...summarize(project, projectSongs),
-    songs: projectSongs.map(song => ({ ...song, versions: versionsOf(song.id) }))
+    songs: projectSongs.map(song => withVersions(song, versionsOf(song.id)))
   }
 }

@@ -37,8 +37,23 @@ test('a version shows nothing about how it is stored', async () => {
   const owner = await backend.addUser()
   const { songs: [song] } = await get(owner, `/projects/${backend.addProject(owner).id}`)
   assert.deepEqual(Object.keys(song.versions[0]).sort(), [
-    'createdAt', 'durationMs', 'frames', 'id', 'label', 'sampleRate', 'songId', 'verdict', 'verdictAt', 'waveformPeaks'
+    'createdAt', 'durationMs', 'editFromMs', 'frames', 'id', 'label', 'name', 'offsetFrames', 'sampleRate', 'songId',
+    'verdict', 'verdictAt', 'waveformPeaks'
   ])
+})
+
+test('a version has its name, offset and edit, and a deleted one keeps its offset', async () => {
+  const owner = await backend.addUser()
+  const { id, songs: [{ versions: [a, b] }] } = backend.addProject(owner, {
+    labels: ['A', 'B', 'C'], offsets: { B: 72_000, C: -21_600 }, names: { C: 'Radio edit.wav' }, edits: { C: 68_000 }
+  })
+  data.db.update(versions).set({ offsetFrames: null }).where(eq(versions.id, a.id)).run()
+  markDeleted(b)
+
+  const { songs: [song] } = await get(owner, `/projects/${id}`)
+  assert.deepEqual(song.versions.map(({ name, offsetFrames, editFromMs }) => [name, offsetFrames, editFromMs]),
+    [['A.wav', 0, null], ['Radio edit.wav', -21_600, 68_000]])
+  assert.deepEqual(song.deletedVersions, [{ id: b.id, label: 'B', offsetFrames: 72_000 }])
 })
 
 test('new comments are counted for each song and each member apart', async () => {

@@ -15,7 +15,7 @@ export function readProject (data, userId, projectId) {
   return projectSchema.parse(describeProject(data, userId, requireProject(data, userId, projectId)))
 }
 
-function insertSong ({ db }, { projectId, position, labels, durationMs }) {
+function insertSong ({ db }, { projectId, position, labels, durationMs, offsets = {}, names = {}, edits = {} }) {
   const title = `Song ${position}`
   const song = db.insert(songs).values({ projectId, position, title, sourceName: title }).returning().get()
   labels.forEach((label, ordinal) => db.insert(versions).values({
@@ -25,14 +25,19 @@ function insertSong ({ db }, { projectId, position, labels, durationMs }) {
     durationMs,
     frames: durationMs * FRAMES_PER_MS,
     sampleRate: 48_000,
-    sourceName: `${label}.wav`,
+    offsetFrames: offsets[label] ?? 0,
+    editFromMs: edits[label],
+    sourceName: names[label] ?? `${label}.wav`,
     sourceHash: randomUUID(),
     bytes: 0,
     waveformPeaks
   }).run())
 }
 
-/** Makes a project from rows alone, with no audio behind it. */
+/**
+ * Makes a project from rows alone, with no audio behind it.
+ * `offsets` (in frames), `names` and `edits` (in milliseconds) go by label: `{ offsets: { B: 72_000 } }`.
+ */
 export function insertProject (data, owner, options = {}) {
   const { title = `Project ${randomUUID()}`, songCount = 1, labels = ['A', 'B'], durationMs = 180_000, members = [] } = options
   return transact(data, () => {
@@ -42,7 +47,7 @@ export function insertProject (data, owner, options = {}) {
       { projectId, userId: owner.id, role: 'owner' },
       ...members.map(member => ({ projectId, userId: member.id, role: 'collaborator' }))
     ]).run()
-    for (let position = 1; position <= songCount; position++) insertSong(data, { projectId, position, labels, durationMs })
+    for (let position = 1; position <= songCount; position++) insertSong(data, { ...options, projectId, position, labels, durationMs })
     return readProject(data, owner.id, projectId)
   })
 }
