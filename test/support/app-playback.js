@@ -29,6 +29,7 @@ export function withDelivery (secondsByFile) {
 export async function startPlayer ({ backend, owner, project }) {
   const app = await startApp({ backend, user: owner })
   await app.openProject(project)
+  app.dispatch(playbackActions.versionButtonsShown({ place: 'player', isShown: true }))
 
   const playback = () => app.select(selectPlayback)
   const untilPlayback = check => app.until(Object.assign(() => check(playback()), { toString: () => String(check) }))

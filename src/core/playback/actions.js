@@ -16,9 +16,11 @@ const NAMES = [
   'goToStamp',
   'replayStamp',
   'goBack',
+  'toggleLoop',
   'stampsListed',
-  'stampsShown'
+  'stampsShown',
+  'versionButtonsShown'
 ]
 
-/** What the listener asks for. No reducer handles these, so the sound changes before any view hears of it. */
+/** What the listener asks for, and what is within reach of a tap. No reducer handles these, so the sound changes before any view hears of it. */
 export const intents = Object.fromEntries(NAMES.map(name => [name, createAction(`playback/${name}`)]))

@@ -33,7 +33,7 @@ test('an album plays on into its next song', async () => {
   const [first, second] = studio.project.songs
   await app.open(first)
 
-  app.dispatch(playbackActions.seek({ positionMs: 29_400 }))
+  app.dispatch(playbackActions.seek({ songMs: 29_400 }))
   app.dispatch(playbackActions.play())
 
   await app.untilPlayback(({ songId }) => songId === second.id)

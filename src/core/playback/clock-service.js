@@ -4,7 +4,7 @@ import { all, call, delay, getContext, put, select, takeEvery, takeLatest } from
 import { createSharedClock } from '@core/shared-clock'
 
 import { segmentFetcher } from './fetch-segment'
-import { selectAudibleLabel, selectPlayer } from './selectors'
+import { selectAudibleVersion, selectPlayer } from './selectors'
 import { playbackActions } from './slice'
 
 /** A wait shorter than this is not worth a spinner. */
@@ -40,7 +40,7 @@ export function * withClock (saga) {
       fetchSegment: segmentFetcher(runTask),
       readTimeMs: () => performance.now(),
       onStatus: statuses.put,
-      onPosition: position => actions.put(playbackActions.positionChanged(position.ms)),
+      onPosition: position => actions.put(playbackActions.positionChanged(position)),
       onError
     })
     yield takeLatest(statuses, showStatus)
@@ -62,6 +62,6 @@ export function * readMoment () {
   if (!moment) return null
 
   const { projectId, songId, versionId } = yield select(selectPlayer)
-  const versionLabel = yield select(selectAudibleLabel)
+  const versionLabel = (yield select(selectAudibleVersion))?.label ?? null
   return { projectId, songId, versionId, versionLabel, timestampMs: moment.ms }
 }

@@ -1,29 +1,34 @@
 import { call, put, select } from 'redux-saga/effects'
 
-import { BackendError } from '@core/backend'
+import { attempt } from '@core/backend'
 import { loadProject } from '@core/projects'
+import { selectDefaultProfile } from '@core/settings'
 import { toastsActions } from '@core/toasts'
 import { playableSongs } from '@rules/songs'
 
-import { selectPlayer, selectSpans } from './selectors'
+import { selectPickedLabel, selectPlayer, selectSpans } from './selectors'
 import { playbackActions } from './slice'
 
 export const NO_VERSIONS = 'This song has no versions to play.'
 
 /** The project, or nothing after telling the user why. */
 export function * findProject (projectId) {
-  try {
-    return yield call(loadProject, projectId)
-  } catch (error) {
-    if (!(error instanceof BackendError)) throw error
-    yield put(toastsActions.show({ text: error.message }))
-  }
+  const { answer: project, error } = yield attempt(loadProject, projectId)
+  if (error) yield put(toastsActions.show({ text: error.message }))
+  return project
 }
 
-/** Puts a project's songs on the clock, paused at a moment. */
-export function * loadSongs (clock, project, moment, label) {
-  yield put(playbackActions.opened({ mode: project.type, projectId: project.id }))
-  clock.load(yield select(selectSpans), moment, label)
+/** Puts a project's songs, or excerpts of them, on the clock. Without a `label` or a `profile` the defaults apply. */
+export function * load (clock, { moment, label = null, profile, isPlaying, ...opened }) {
+  profile ??= yield select(selectDefaultProfile)
+  yield put(playbackActions.opened({ ...opened, spanId: moment.spanId, label, profile }))
+  clock.load(yield select(selectSpans), moment, label, isPlaying)
+}
+
+/** What was picked by hand while listening to a project carries to its album and its seams. */
+function selectPicks (state, projectId) {
+  const player = selectPlayer(state)
+  return { label: selectPickedLabel(state, projectId), profile: player.projectId === projectId ? player.pickedProfile : null }
 }
 
 export function * isCurrentSong (songId) {
@@ -31,24 +36,21 @@ export function * isCurrentSong (songId) {
   return player.songId === songId && !player.excerpts
 }
 
-/** The label picked while listening to this project, which carries to its album and its seams. */
-export function * chosenLabelIn (projectId) {
-  const player = yield select(selectPlayer)
-  return player.projectId === projectId ? player.chosenLabel : null
-}
+export const startOf = ({ id }) => ({ spanId: id, ms: 0 })
 
 export function * openSong (clock, { projectId, songId }) {
   if (yield call(isCurrentSong, songId)) return
 
   const project = yield call(findProject, projectId)
-  if (project && playableSongs(project.songs).some(({ id }) => id === songId)) {
-    return yield call(loadSongs, clock, project, { spanId: songId, ms: 0 })
-  }
+  const song = project && playableSongs(project.songs).find(({ id }) => id === songId)
+  if (song) return yield call(load, clock, { mode: project.type, projectId, moment: startOf(song) })
+
   // The Player is about to show, and must not show another song in this one's place.
   clock.load([])
   if (project) yield put(toastsActions.show({ text: NO_VERSIONS }))
 }
 
+/** Plays from a song onwards, or the whole project if none is named. */
 export function * playFrom (clock, { projectId, songId }) {
   const project = yield call(findProject, projectId)
   if (!project) return
@@ -57,16 +59,12 @@ export function * playFrom (clock, { projectId, songId }) {
   const first = playableSongs(project.songs).find(song => song.position >= position)
   if (!first) return yield put(toastsActions.show({ text: NO_VERSIONS }))
 
-  const label = songId ? null : yield call(chosenLabelIn, projectId)
-  yield call(loadSongs, clock, project, { spanId: first.id, ms: 0 }, label)
-  clock.play()
+  const picks = songId ? {} : yield select(selectPicks, projectId)
+  yield call(load, clock, { ...picks, mode: project.type, projectId, moment: startOf(first), isPlaying: true })
 }
 
-export function * playExcerpts (clock, { projectId, excerpts, seamIndex, isPaused }) {
-  const label = yield call(chosenLabelIn, projectId)
+export function * playExcerpts (clock, { projectId, excerpts, seamIndex, isPlaying }) {
   const first = excerpts.find(excerpt => excerpt.seamIndex === seamIndex) ?? excerpts[0]
-
-  yield put(playbackActions.opened({ mode: 'transitions', projectId, excerpts }))
-  clock.load(yield select(selectSpans), first && { spanId: first.id, ms: 0 }, label)
-  if (!isPaused) clock.play()
+  const picks = yield select(selectPicks, projectId)
+  yield call(load, clock, { ...picks, mode: 'transitions', projectId, excerpts, moment: startOf(first), isPlaying })
 }

@@ -1,87 +1,73 @@
-import { buffers, channel } from 'redux-saga'
-import { call, put, select, takeEvery, takeLatest } from 'redux-saga/effects'
+import { call, put, race, select, take, takeEvery } from 'redux-saga/effects'
 
-import { describeFailure, isFailed, isReady, prepareRenditions, renditionsActions, selectRenditions } from '@core/renditions'
-import { selectDefaultProfile, settingsActions } from '@core/settings'
+import { followRenditions, lacksRoom, renditionsActions, requestRenditions } from '@core/renditions'
+import { settingsActions } from '@core/settings'
 import { toFrames } from '@core/shared-clock'
+import { followState } from '@core/watch-state'
+import { toOwnMs } from '@rules/song-time'
 
-import { selectPlayer, selectSpans } from './selectors'
+import { selectPlayedRenditions, selectPlayer, selectSpans } from './selectors'
 import { playbackActions } from './slice'
 
 /** While playing, at least this much of what follows the current span is prepared. */
 const AHEAD_FRAMES = toFrames(30_000)
 
-const versionIdsOf = spans => spans.flatMap(span => span.lanes.map(lane => lane.versionId))
+const selectCurrentSpan = state => selectSpans(state).find(({ id }) => id === selectPlayer(state).spanId)
 
-/** The versions to prepare: those of the current span, and those about to follow. */
-function selectNeeded (state) {
-  const { spanId, isPlaying } = selectPlayer(state)
-  const spans = selectSpans(state)
-  const index = spans.findIndex(span => span.id === spanId)
-  if (index < 0) return { current: [], coming: [] }
+/** They wait for the current span's answers, so that the song being heard has the first claim on storage. */
+function selectComingSpans (state) {
+  const { isPlaying, profile, pickedProfile } = selectPlayer(state)
+  const [spans, current] = [selectSpans(state), selectCurrentSpan(state)]
+  const isDue = isPlaying && profile === pickedProfile && current?.lanes.every(({ id }) => selectPlayedRenditions(state)[id])
 
   const coming = []
   let frames = 0
-  for (const span of isPlaying ? spans.slice(index + 1) : []) {
+  for (const span of isDue ? spans.slice(spans.indexOf(current) + 1) : []) {
     if (frames >= AHEAD_FRAMES) break
     coming.push(span)
     frames += span.to - span.from
   }
-  return { current: versionIdsOf([spans[index]]), coming: versionIdsOf(coming) }
+  return coming
 }
 
-function * areReady (versionIds, profile) {
-  const renditions = yield select(selectRenditions, profile)
-  return versionIds.every(id => isReady(renditions[id]))
-}
+/** Names the renditions that some spans need. Requests under way are given up only when this changes. */
+const nameNeed = (state, spans) => spans.flatMap(span => span?.lanes ?? []).map(({ id }) => `${id}/${selectPlayer(state).pickedProfile}`).join()
 
-/** The timeline changes profile only when every version has it, so that Standard is never compared with High. */
-function * prepare () {
+/** The spans change profile only when every version has it, so that Standard is never compared with High. */
+function * prepareCurrent (clock) {
   const { projectId, versionId, profile, pickedProfile } = yield select(selectPlayer)
-  const { current, coming } = yield select(selectNeeded)
-  const audibleFirst = [...current.filter(id => id === versionId), ...current.filter(id => id !== versionId)]
-  const takePicked = put(playbackActions.profileTaken({ profile: pickedProfile }))
-  const isChanging = pickedProfile !== profile
+  const { lanes } = yield select(selectCurrentSpan)
+  const { songMs } = clock.now()
+  const wanted = [...lanes]
+    .sort((a, b) => (b.id === versionId) - (a.id === versionId))
+    .map(lane => ({ projectId, versionId: lane.id, profile: pickedProfile, atMs: Math.max(0, Math.floor(toOwnMs(lane, songMs))) }))
 
-  if (isChanging && !(yield call(areReady, [versionId], profile))) return yield takePicked
-
-  yield call(prepareRenditions, { projectId, versionIds: audibleFirst, profile: pickedProfile })
-  if (!isChanging) yield call(prepareRenditions, { projectId, versionIds: coming, profile })
-  else if (yield call(areReady, current, pickedProfile)) yield takePicked
+  const refusal = yield call(requestRenditions, wanted)
+  if (pickedProfile !== profile) yield put(playbackActions.profileTaken({ profile: refusal ? profile : pickedProfile, refusal }))
+  else if (lacksRoom(refusal) && profile !== 'standard') yield put(playbackActions.profileTaken({ profile: 'standard', refusal }))
+  yield call(followRenditions, wanted)
 }
 
-/** A profile that cannot be had gives way to the one playing, and High without room gives way to Standard. */
-function * reportFailure ({ payload: { rendition } }) {
-  const { profile, pickedProfile } = yield select(selectPlayer)
-  if (!isFailed(rendition) || rendition.profile !== pickedProfile) return
-
-  yield put(playbackActions.profileNoticed({ text: describeFailure(rendition) }))
-  if (pickedProfile !== profile) yield put(playbackActions.profileTaken({ profile }))
-  else if (rendition.state === 'failed_quota') yield put(playbackActions.profileTaken({ profile: 'standard' }))
+function * prepareComing () {
+  const { projectId, profile } = yield select(selectPlayer)
+  for (const { lanes } of yield select(selectComingSpans)) {
+    const ask = profile => call(requestRenditions, lanes.map(({ id }) => ({ projectId, versionId: id, profile })))
+    if (lacksRoom(yield ask(profile)) && profile !== 'standard') yield ask('standard')
+  }
 }
 
 function * pickDefault ({ payload }) {
   if (payload?.defaultProfile) yield put(playbackActions.chooseProfile({ profile: payload.defaultProfile }))
 }
 
-/** Preparing starts over when what is needed has changed, or when the user asks again. */
-export function * keepPrepared () {
-  const { chooseProfile, clockReported, opened, profileTaken, retryVersion } = playbackActions
-  const restarts = channel(buffers.sliding(1))
-  let lastNeed
-
-  function * restartIfChanged (action) {
-    const { profile, pickedProfile } = yield select(selectPlayer)
-    const need = JSON.stringify([profile, pickedProfile, yield select(selectNeeded)])
-    if (need === lastNeed && !retryVersion.match(action)) return
-
-    lastNeed = need
-    yield put(restarts, action)
-  }
-
-  yield takeLatest(restarts, prepare)
-  yield takeEvery([chooseProfile, clockReported, opened, profileTaken, retryVersion].map(({ type }) => type), restartIfChanged)
-  yield takeEvery(renditionsActions.received.type, reportFailure)
+/** Has the backend prepare what is being heard and what follows it. Retry starts the asking over. */
+export function * keepPrepared (clock) {
   yield takeEvery([settingsActions.change.type, settingsActions.restored.type], pickDefault)
-  yield put(chooseProfile({ profile: yield select(selectDefaultProfile) }))
+  while (true) {
+    yield race([
+      take(renditionsActions.retried.type),
+      call(followState, state => nameNeed(state, [selectCurrentSpan(state)]), need => need && prepareCurrent(clock)),
+      call(followState, state => nameNeed(state, selectComingSpans(state)), prepareComing)
+    ])
+  }
 }

@@ -43,7 +43,7 @@ test('the profile changes only once every version of the song has it', async () 
   app.dispatch(playbackActions.chooseProfile({ profile: 'high' }))
   await app.until(state => state.renditions.high[audible.id]?.state === 'ready')
   expect(app.select(selectIsPreparing)).toBe(true)
-  expect(app.playback()).toMatchObject({ profile: 'standard', pickedProfile: 'high' })
+  expect(app.playback()).toMatchObject({ profile: 'standard', pendingProfile: 'high' })
 
   release()
   await app.untilPlayback(({ profile }) => profile === 'high')
@@ -59,7 +59,7 @@ test('a default of High with no room falls back to Standard and says why', async
 
   expect(await app.untilPlayback(({ profileNotice }) => profileNotice))
     .toBe('Your account has no room for the High profile. Free space on the website or keep using Standard.')
-  expect(app.playback()).toMatchObject({ profile: 'standard', pickedProfile: 'standard', error: null })
+  expect(app.playback()).toMatchObject({ profile: 'standard', pendingProfile: null, error: null })
 })
 
 test('with no room for Standard, the message names Standard and the version offers Retry', async () => {

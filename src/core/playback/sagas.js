@@ -1,24 +1,25 @@
 import { call, fork, put, select, takeEvery, takeLatest } from 'redux-saga/effects'
 
 import { backendActions } from '@core/backend'
-import { projectsActions } from '@core/projects'
-import { renditionsActions } from '@core/renditions'
+import { renditionsActions, selectHasFailures } from '@core/renditions'
 import { contain, supervise } from '@core/supervise'
 
 import { withClock } from './clock-service'
-import { openSong, playExcerpts, playFrom } from './opening'
+import { openSong, playExcerpts, playFrom, startOf } from './opening'
+import { expectStamps, streamForComparing } from './prefetching'
 import { keepPrepared } from './preparing'
-import { selectCurrentSong, selectPlayback, selectPlayer, selectSongs, selectSpans } from './selectors'
+import { findVersion, selectCurrentSong, selectPlayer, selectSongs } from './selectors'
+import { selectFlipVersionId } from './shown'
 import { playbackActions } from './slice'
-import { expectStamps, goBack, goToStamp, replayStamp } from './stamps'
+import { goBack, goToStamp, replayStamp, stopForLateNotes, toggleLoop } from './stamps'
+import { followTimeline } from './timeline'
 
-/** Playing also tries again whatever has failed to load. */
+/** Playing also tries again whatever has failed. */
 function * play (clock) {
+  const { failure } = yield select(selectPlayer)
   clock.play()
-  const { versionStates } = yield select(selectPlayback)
-  for (const versionId of Object.keys(versionStates)) {
-    if (versionStates[versionId] === 'failed') yield put(playbackActions.retryVersion({ versionId }))
-  }
+  if (failure) yield call(retryVersion, clock, failure)
+  else if (yield select(selectHasFailures)) yield put(renditionsActions.retried({}))
 }
 
 function * togglePlay (clock) {
@@ -28,32 +29,42 @@ function * togglePlay (clock) {
 }
 
 function * skip (clock, step) {
+  const { songId } = yield select(selectPlayer)
   const songs = yield select(selectSongs)
-  const song = songs[songs.indexOf(yield select(selectCurrentSong)) + step]
-  if (song) clock.seek({ spanId: song.id, ms: 0 })
+  const song = songs[songs.findIndex(({ id }) => id === songId) + step]
+  if (song) clock.seek(startOf(song))
 }
 
+function * selectVersion (clock, { versionId }) {
+  clock.select(versionId)
+  const version = findVersion(yield select(selectCurrentSong), versionId)
+  if (version) yield put(playbackActions.versionPicked({ versionId, label: version.label }))
+}
+
+/** A flip to the pinned note's own version is only a look back. Any other is a pick, which moves a letter picked before. */
 function * flip (clock) {
-  const { flipVersionId } = yield select(selectPlayback)
-  if (flipVersionId) clock.select(flipVersionId)
+  const versionId = yield select(selectFlipVersionId)
+  if (!versionId) return
+  clock.select(versionId)
+
+  const { pinned, pickedLabel } = yield select(selectPlayer)
+  const { label } = findVersion(yield select(selectCurrentSong), versionId)
+  if (versionId !== pinned?.versionId) yield put(playbackActions.versionPicked({ versionId, label: pickedLabel && label }))
 }
 
-function * seek (clock, { positionMs }) {
+function * seek (clock, { songMs }) {
   const { spanId } = yield select(selectPlayer)
-  clock.seek({ spanId, ms: positionMs })
+  clock.seek({ spanId, songMs })
 }
 
 function * retryVersion (clock, { versionId }) {
   clock.retry(versionId)
-  yield put(playbackActions.profileNoticed({ text: null }))
-}
-
-function * updateTimeline (clock) {
-  if ((yield select(selectPlayer)).mode) clock.update(yield select(selectSpans))
+  yield put(renditionsActions.retried({ versionId }))
 }
 
 function * leaveLostProject (clock, { projectId }) {
   if ((yield select(selectPlayer)).projectId === projectId) clock.load([])
+  clock.forget()
 }
 
 /** These may have to wait for their project, and the latest request wins. */
@@ -70,15 +81,13 @@ const COMMANDS = {
   [playbackActions.togglePlay.type]: togglePlay,
   [playbackActions.previousSong.type]: clock => skip(clock, -1),
   [playbackActions.nextSong.type]: clock => skip(clock, 1),
-  [playbackActions.selectVersion.type]: (clock, { versionId }) => clock.select(versionId),
+  [playbackActions.selectVersion.type]: selectVersion,
   [playbackActions.flip.type]: flip,
   [playbackActions.seek.type]: seek,
   [playbackActions.retryVersion.type]: retryVersion,
   [playbackActions.replayStamp.type]: replayStamp,
   [playbackActions.goBack.type]: goBack,
-  [playbackActions.profileTaken.type]: updateTimeline,
-  [projectsActions.received.type]: updateTimeline,
-  [renditionsActions.received.type]: updateTimeline,
+  [playbackActions.toggleLoop.type]: toggleLoop,
   [backendActions.reconnected.type]: clock => clock.reconnect(),
   [backendActions.accessLost.type]: leaveLostProject
 }
@@ -91,7 +100,7 @@ const runFrom = (table, clock) => function * ({ type, payload }) {
 function * drive (clock) {
   yield takeEvery(Object.keys(COMMANDS), runFrom(COMMANDS, clock))
   yield takeLatest(Object.keys(OPENERS), runFrom(OPENERS, clock))
-  for (const saga of [expectStamps, keepPrepared]) yield fork(supervise, saga, clock)
+  for (const saga of [followTimeline, keepPrepared, expectStamps, streamForComparing, stopForLateNotes]) yield fork(supervise, saga, clock)
 }
 
 export function * playbackSaga () {

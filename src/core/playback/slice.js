@@ -1,64 +1,42 @@
 import { combineReducers, createSlice } from '@reduxjs/toolkit'
 
+import { renditionsActions } from '@core/renditions'
+
 import { intents } from './actions'
-import { NOTHING_OPEN } from './player-state'
-
-/** A wait shows once it has lasted (`isSlow`) and then stays, so that a quick seek makes nothing flicker. */
-function showWaits (state, { isSlow, isBuffering, isRationed, jump, versionStates }) {
-  state.isBuffering = isBuffering && (isSlow || state.isBuffering)
-  state.isRationed = isRationed && (isSlow || state.isRationed)
-  state.jump = isSlow || state.jump ? jump : null
-
-  const shown = Object.entries(versionStates).map(([id, latest]) =>
-    [id, latest === 'loading' && !isSlow && state.versionStates[id] === 'ready' ? 'ready' : latest])
-  if (JSON.stringify(shown) !== JSON.stringify(Object.entries(state.versionStates))) {
-    state.versionStates = Object.fromEntries(shown)
-  }
-}
-
-function followSong (state, { songId, versionId }) {
-  if (songId !== state.songId) {
-    state.flipVersionId = null
-    state.backTo = null
-    if (state.pinned?.songId !== songId) state.pinned = null
-  } else if (versionId !== state.versionId) {
-    state.flipVersionId = state.versionId
-  }
-  state.songId = songId
-  state.versionId = versionId
-}
+import { clockReported } from './clock-reported'
+import { NEW_SONG, NOTHING_OPEN } from './player-state'
 
 const player = createSlice({
   name: 'playback',
-  /** @type {import('./player-state').Player} */
-  initialState: { ...NOTHING_OPEN, profile: 'standard', pickedProfile: 'standard', profileNotice: null },
+  initialState: NOTHING_OPEN,
   reducers: {
-    opened (state, { payload: { mode, projectId, excerpts = null } }) {
-      Object.assign(state, { mode, projectId, excerpts, pinned: null, backTo: null, profileNotice: null })
+    /** The song stays the old one until the clock reports, so that the lock screen is never empty in between. */
+    opened (state, { payload: { mode, projectId, excerpts = null, spanId, label, profile } }) {
+      Object.assign(state, NEW_SONG, { mode, projectId, excerpts, pickedLabel: label, pickedProfile: profile, profile })
+      if (spanId !== state.spanId) state.spanId = null
     },
 
-    closed: state => ({ ...state, ...NOTHING_OPEN }),
-
-    clockReported (state, { payload: status }) {
-      const excerpt = state.excerpts?.find(({ id }) => id === status.spanId)
-      followSong(state, { songId: status.songId, versionId: excerpt?.version.id ?? status.versionId })
-      showWaits(state, status)
-      state.spanId = status.spanId
-      state.seamIndex = excerpt?.seamIndex ?? null
-      state.chosenLabel = status.chosenLabel
-      state.heardProfile = status.profile
-      state.isPlaying = status.isPlaying
-      state.failure = status.failure
-      if (status.isPlaying) state.outputFailure = null
+    excerptsChanged (state, { payload: { excerpts } }) {
+      state.excerpts = excerpts
     },
+
+    closed: () => NOTHING_OPEN,
+
+    clockReported,
 
     outputFailed (state, { payload: { message } }) {
       state.outputFailure = message
     },
 
+    versionPicked (state, { payload: { versionId, label } }) {
+      Object.assign(state, { pickedVersionId: versionId, pickedLabel: label, flipsToNote: false })
+    },
+
     stampReached (state, { payload: { pinned, backTo } }) {
       // Tapping the pinned comment again keeps the way back to where the listener came from.
       if (!state.backTo || pinned?.commentKey !== state.pinned?.commentKey) state.backTo = backTo
+      if (!pinned?.isStep) state.pickedVersionId = null
+      state.flipsToNote = Boolean(state.pickedVersionId)
       state.pinned = pinned
     },
 
@@ -66,29 +44,28 @@ const player = createSlice({
       state.backTo = null
     },
 
+    toggleLineUp (state) {
+      state.isLinedUp = !state.isLinedUp
+    },
+
     chooseProfile (state, { payload: { profile } }) {
-      state.pickedProfile = profile
-      state.profileNotice = null
+      Object.assign(state, { pickedProfile: profile, refusal: null })
     },
 
-    profileTaken (state, { payload: { profile } }) {
-      state.profile = profile
-      state.pickedProfile = profile
-    },
-
-    profileNoticed (state, { payload: { text } }) {
-      state.profileNotice = text
+    profileTaken (state, { payload: { profile, refusal = null } }) {
+      Object.assign(state, { profile, pickedProfile: profile, refusal })
     }
-  }
+  },
+  extraReducers: builder => builder.addCase(renditionsActions.retried, state => { state.refusal = null })
 })
 
 const position = createSlice({
   name: 'position',
-  initialState: 0,
+  initialState: { ms: 0, songMs: 0 },
   reducers: { positionChanged: (_, { payload }) => payload }
 })
 
 export const playbackActions = { ...intents, ...player.actions, ...position.actions }
 
 /** Time is kept apart from the player, so that only the readout and the playhead redraw as it passes. */
-export const playbackReducer = combineReducers({ player: player.reducer, positionMs: position.reducer })
+export const playbackReducer = combineReducers({ player: player.reducer, position: position.reducer })

@@ -1,4 +1,4 @@
-import { framesOf } from '../../../rules/song-time.js'
+import { framesOf, songExtent } from '../../../rules/song-time.js'
 import { playableSongs } from '../../../rules/songs.js'
 
 /** A song lasts as long as its longest version. */
@@ -8,17 +8,16 @@ const laneOf = (version, renditionOf) =>
   ({ id: version.id, label: version.label, frames: framesOf(version), rendition: renditionOf(version.id) })
 
 /**
- * A timeline of whole songs, back to back. Each span has its song's id and lasts as long as its longest version.
+ * Whole songs, back to back, with their versions lined up. A span's id is its song's.
  *
- * @param {function(string): ?object} renditionOf The ready rendition of a version, or null.
+ * @param {function(string): ?object} renditionOf A version's rendition, or null until it can be played.
  */
 export function songSpans (songs, renditionOf) {
   return playableSongs(songs).map(song => ({
     id: song.id,
     songId: song.id,
-    from: 0,
-    to: Math.max(...song.versions.map(framesOf)),
-    lanes: song.versions.map(version => laneOf(version, renditionOf))
+    ...songExtent(song.versions),
+    lanes: song.versions.map(version => ({ ...laneOf(version, renditionOf), offsetFrames: version.offsetFrames }))
   }))
 }
 
@@ -27,7 +26,7 @@ export function songSpans (songs, renditionOf) {
  *   Frames of one version, or a silence.
  */
 
-/** A timeline of excerpts, each faded where it cuts into the music. */
+/** Excerpts as delivered, each faded where it cuts into the music. */
 export function excerptSpans (excerpts, renditionOf) {
   return excerpts.map(({ id, songId, version, from, to, isSilent }) => isSilent
     ? { id, songId, from, to, lanes: [] }

@@ -1,85 +1,82 @@
-import { call, put, select, take } from 'redux-saga/effects'
+import { call, put, select } from 'redux-saga/effects'
 
-import { selectSong } from '@core/projects'
 import { toastsActions } from '@core/toasts'
+import { followState } from '@core/watch-state'
+import { toOwnMs } from '@rules/song-time'
 import { isPlayable, versionOrLatest } from '@rules/songs'
 
-import { findProject, isCurrentSong, loadSongs, NO_VERSIONS } from './opening'
-import { selectPlayer } from './selectors'
+import { destinationOf, passageAround, stampMoment, stampPassage } from './destinations'
+import { findProject, isCurrentSong, load, NO_VERSIONS } from './opening'
+import { findVersion, selectAudibleVersion, selectCurrentSong, selectListening, selectPickedLabel, selectPlayer } from './selectors'
 import { playbackActions } from './slice'
-import { durationOf } from './spans'
 
-const REPLAY_LEAD_IN_MS = 3000
-
-const isGone = (song, versionId) => Boolean(versionId) && !song.versions.some(({ id }) => id === versionId)
-
-/** Where a stamp leads: a deleted version gives way to the latest. The clock clamps the time. */
-function momentOf (song, { versionId, timestampMs }) {
-  return { spanId: song.id, ms: timestampMs, versionId: versionId && versionOrLatest(song.versions, { versionId })?.id }
+/** Gives the stamp of the place that was left. */
+function * moveInSong (clock, stamp) {
+  const { song, ...listening } = yield select(selectListening)
+  const { moment, passage } = destinationOf(song, stamp, listening)
+  const { versionId, ms } = clock.now()
+  if (passage) clock.loop(passage, moment)
+  else clock.jump(moment)
+  return { versionId, timestampMs: ms }
 }
 
-const leadInOf = pinned => ({ spanId: pinned.songId, ms: pinned.timestampMs - REPLAY_LEAD_IN_MS })
+function * openAt (clock, project, song, stamp) {
+  const { moment, passage } = destinationOf(song, stamp, {})
+  const { isPlaying } = yield select(selectPlayer)
+  const label = yield select(selectPickedLabel, project.id)
+  yield call(load, clock, { mode: project.type, projectId: project.id, moment, label, isPlaying })
+  if (passage) clock.loop(passage)
+  return null
+}
 
-export function * goToStamp (clock, { projectId, songId, versionId, timestampMs, commentKey }) {
+export function * goToStamp (clock, { projectId, songId, commentKey, ...tapped }) {
   const project = yield call(findProject, projectId)
   if (!project) return
   const song = project.songs.find(({ id }) => id === songId)
   if (!song || !isPlayable(song)) return yield put(toastsActions.show({ text: NO_VERSIONS }))
 
-  const moment = momentOf(song, { versionId, timestampMs })
-  const backTo = (yield call(isCurrentSong, songId)) ? clock.now() : null
-  if (backTo) {
-    clock.jump(moment)
-  } else {
-    const { isPlaying } = yield select(selectPlayer)
-    yield call(loadSongs, clock, project, moment)
-    if (isPlaying) clock.play()
-    // As a jump, a stamp past the song's end stays there instead of playing into the next song.
-    clock.jump(moment)
-  }
+  const { versionId, pickedVersionId } = yield select(selectPlayer)
+  const stamp = { ...tapped, versionId: tapped.versionId ?? versionOrLatest(song.versions, { versionId }).id }
+  const backTo = yield (yield call(isCurrentSong, songId)) ? call(moveInSong, clock, stamp) : call(openAt, clock, project, song, stamp)
+  yield put(playbackActions.stampReached({ backTo, pinned: commentKey ? { ...stamp, commentKey, songId } : null }))
 
-  yield put(playbackActions.stampReached({ backTo, pinned: commentKey ? { commentKey, songId, timestampMs } : null }))
-  if (isGone(song, versionId)) {
+  const staysOnPick = stamp.isStep && pickedVersionId
+  if (!staysOnPick && !findVersion(song, stamp.versionId)) {
     yield put(toastsActions.show({ text: `That version was deleted. This is the latest, ${versionOrLatest(song.versions).label}.` }))
   }
 }
 
-export function * replayStamp (clock) {
-  const { pinned } = yield select(selectPlayer)
-  if (!pinned) return
+export const replayMoment = (song, pinned) => ({ spanId: song.id, songMs: stampPassage(song, pinned).fromSongMs })
 
-  const song = yield select(selectSong, pinned.songId)
-  const timestampMs = Math.min(pinned.timestampMs, durationOf(song))
-  clock.jump(leadInOf({ ...pinned, timestampMs }))
-  clock.play()
+export function * replayStamp (clock) {
+  const { song, pinned } = yield select(selectListening)
+  if (!pinned) return
+  clock.jump(replayMoment(song, pinned))
+  yield put(playbackActions.play())
 }
 
 export function * goBack (clock) {
-  const { backTo } = yield select(selectPlayer)
+  const { song, backTo } = yield select(selectListening)
   if (!backTo) return
-  clock.jump(backTo)
+  clock.jump(stampMoment(song, backTo))
   yield put(playbackActions.wentBack())
 }
 
-function * momentsOf ({ songId, stamps }) {
-  const song = yield select(selectSong, songId ?? (yield select(selectPlayer)).songId)
-  return song ? stamps.map(stamp => momentOf(song, stamp)) : []
+export function * toggleLoop (clock) {
+  const { song, pinned, isLooping } = yield select(selectListening)
+  if (isLooping) clock.endLoop()
+  else if (song) clock.loop(pinned ? stampPassage(song, pinned) : passageAround(clock.now()))
 }
 
-/** Tells the clock where the next tap may lead, so that it loads those moments ahead. */
-export function * expectStamps (clock) {
-  const { stampsListed, stampsShown, stampReached, wentBack } = playbackActions
-  const shownIn = { sheet: [], player: [] }
+/** The song, while its pinned note's passage reaches the end of the version being heard. */
+function selectSongToStopAfter (state) {
+  const { pinned, songId } = selectPlayer(state)
+  const version = selectAudibleVersion(state)
+  if (!pinned || !version) return null
+  return toOwnMs(version, stampPassage(selectCurrentSong(state), pinned).toSongMs) >= version.durationMs ? songId : null
+}
 
-  while (true) {
-    const action = yield take([stampsListed, stampsShown, stampReached, wentBack].map(({ type }) => type))
-    if (stampsListed.match(action)) {
-      clock.expect({ listed: yield call(momentsOf, action.payload) })
-      continue
-    }
-
-    if (stampsShown.match(action)) shownIn[action.payload.place] = yield call(momentsOf, action.payload)
-    const { pinned, backTo } = yield select(selectPlayer)
-    clock.expect({ shown: [...shownIn.sheet, pinned && leadInOf(pinned), backTo, ...shownIn.player].filter(Boolean) })
-  }
+/** An album that played on would take a note near the end away before it could be read. */
+export function * stopForLateNotes (clock) {
+  yield call(followState, selectSongToStopAfter, clock.stopAfter)
 }

@@ -47,7 +47,7 @@ test('a stamp at zero seeks, and one without a version keeps the version', async
 
 test('Back undoes a jump, also after the same comment is tapped twice', async () => {
   const [app, song] = await openFirstSong()
-  app.dispatch(playbackActions.seek({ positionMs: 30_000 }))
+  app.dispatch(playbackActions.seek({ songMs: 30_000 }))
   app.dispatch(stamp(song, 'B', 10_000))
   app.dispatch(stamp(song, 'B', 10_000))
   expect(app.playback().backTo).toEqual({ label: 'C', positionMs: 30_000 })
@@ -91,7 +91,7 @@ test('a moment that is not loaded is announced while the music plays on, and a s
   expect(await app.untilPlayback(({ pendingStamp }) => pendingStamp)).toEqual({ label: 'B', timestampMs: 54_000 })
   expect(app.playback()).toMatchObject({ versionId: song.versions[2].id, isPlaying: true, isBuffering: false })
 
-  app.dispatch(playbackActions.seek({ positionMs: 4000 }))
+  app.dispatch(playbackActions.seek({ songMs: 4000 }))
   await app.untilPlayback(({ pendingStamp }) => !pendingStamp)
   expect(app.playback().versionId).toBe(song.versions[2].id)
 })

@@ -1,8 +1,14 @@
 import { PROFILE_NAMES } from '@rules/words'
 
-export function describeFailure ({ profile, state }) {
-  if (state !== 'failed_quota') return `The ${PROFILE_NAMES[profile]} profile could not be prepared.`
+import { lacksRoom } from './selectors'
 
-  const remedy = profile === 'high' ? 'Free space on the website or keep using Standard.' : 'Free space on the website.'
-  return `Your account has no room for the ${PROFILE_NAMES[profile]} profile. ${remedy}`
+/** Why a rendition cannot be had. Storage is the project owner's, whoever is listening. */
+export function describeFailure (rendition, { role }) {
+  const name = PROFILE_NAMES[rendition.profile]
+  if (!lacksRoom(rendition)) return [`The ${name} profile could not be prepared.`, rendition.message].filter(Boolean).join(' ')
+
+  const otherwise = rendition.profile === 'high' ? ' or keep using Standard' : ''
+  return role === 'collaborator'
+    ? `The project owner's account has no room for the ${name} profile. Ask them to free space${otherwise}.`
+    : `Your account has no room for the ${name} profile. Free space on the website${otherwise}.`
 }

@@ -1,4 +1,4 @@
 export { describeFailure } from './failure-text'
-export { prepareRenditions } from './sagas'
-export { isFailed, isReady, selectRenditions } from './selectors'
+export { followRenditions, requestRenditions } from './sagas'
+export { canPlay, isFailed, isPreparing, lacksRoom, selectHasFailures, selectRenditions } from './selectors'
 export { renditionsActions, renditionsReducer } from './slice'

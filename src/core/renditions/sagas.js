@@ -1,44 +1,60 @@
 import { all, call, delay, put, race, select, take } from 'redux-saga/effects'
 
-import { backendActions, BackendError, backoffMs, endpoints, request } from '@core/backend'
+import { attempt, backendActions, backoffMs, endpoints, request } from '@core/backend'
 
-import { isFailed, isReady, selectRenditions } from './selectors'
+import { canPlay, isFailed, isPreparing, selectRenditions } from './selectors'
 import { renditionsActions } from './slice'
 
-const POLL_MS = 200
+const POLL_MS = { whileSilent: 200, whilePlayable: 1000 }
+/** A request that fails is made this often before anyone is told. */
+const TRIES = 3
 
-function * fetchRendition ({ projectId, versionId, profile }) {
-  for (let attempt = 0; ; attempt++) {
-    try {
-      return yield call(request, endpoints.requestRendition({ projectId, versionId, profile }))
-    } catch (error) {
-      if (!(error instanceof BackendError)) throw error
-      if (!error.isUnreachable) return { versionId, profile, state: 'failed' }
-      yield race([delay(backoffMs(attempt)), take(backendActions.reconnected.type)])
+/** @typedef {{projectId: string, versionId: string, profile: string, atMs?: number}} Wanted `atMs` is where the listener is. */
+
+const selectKnown = (state, { versionId, profile }) => selectRenditions(state, profile)[versionId]
+
+/** Waits out an outage, however long. */
+function * post (wanted) {
+  const { versionId, profile } = wanted
+  for (let outages = 0; ; outages++) {
+    // Versions are compared in one profile, so High is of no use unless the whole song has it.
+    const { answer, error } = yield attempt(request, endpoints.requestRendition({ ...wanted, wholeSong: profile === 'high' }))
+    if (!error?.isUnreachable) return answer ?? { versionId, profile, state: 'failed', message: error.message }
+    yield race([delay(backoffMs(outages)), take(backendActions.reconnected.type)])
+  }
+}
+
+function * ask (wanted, tries = 1) {
+  const rendition = yield call(post, wanted)
+  if (rendition.state === 'failed' && tries > 1) return yield call(ask, wanted, tries - 1)
+  yield put(renditionsActions.received({ projectId: wanted.projectId, rendition }))
+}
+
+/** Polls one at a time, for as long as `isPending`. A poll does not claim that the listener is still at `atMs`. */
+function * poll (list, isPending, everyMs) {
+  for (const { atMs, ...wanted } of list) {
+    while (isPending(yield select(selectKnown, wanted))) {
+      yield delay(everyMs)
+      yield call(ask, wanted)
     }
   }
 }
 
-/** Asks for a rendition, and says whether it has settled. */
-function * ask (wanted) {
-  const rendition = yield call(fetchRendition, wanted)
-  yield put(renditionsActions.received({ projectId: wanted.projectId, rendition }))
-  return isReady(rendition) || isFailed(rendition)
+/**
+ * Asks for renditions, and returns when each can be played or has failed. Gives the first failure, if any.
+ * The first goes ahead alone, so that its audio is not queued behind the other requests.
+ *
+ * @param {Wanted[]} list
+ */
+export function * requestRenditions (list) {
+  const [first, ...others] = yield select(state => list.filter(wanted => !canPlay(selectKnown(state, wanted))))
+  if (first) yield call(ask, first, TRIES)
+  yield all(others.map(wanted => call(ask, wanted, TRIES)))
+  yield call(poll, list, rendition => !canPlay(rendition) && !isFailed(rendition), POLL_MS.whileSilent)
+  return yield select(state => list.map(wanted => selectKnown(state, wanted)).find(isFailed))
 }
 
-/**
- * Has the backend prepare one profile of some versions, and returns when each is ready or has failed.
- * The backend takes a song's versions in the order asked, so the first goes ahead alone and only the one in turn is polled.
- */
-export function * prepareRenditions ({ projectId, versionIds, profile }) {
-  const known = yield select(selectRenditions, profile)
-  const missing = versionIds.filter(id => !isReady(known[id])).map(versionId => ({ projectId, versionId, profile }))
-  if (!missing.length) return
-
-  const [first, ...others] = missing
-  const settled = [yield call(ask, first), ...yield all(others.map(wanted => call(ask, wanted)))]
-
-  for (const wanted of missing.filter((_, index) => !settled[index])) {
-    while (!(yield call(ask, wanted))) yield delay(POLL_MS)
-  }
+/** Learns when renditions are whole, so that a later wait for the network is not put down to preparing. */
+export function * followRenditions (list) {
+  yield call(poll, list, isPreparing, POLL_MS.whilePlayable)
 }

@@ -1,45 +1,62 @@
-import { call, put, select, takeEvery, takeLatest } from 'redux-saga/effects'
+import { call, fork, put, select, takeEvery, takeLatest } from 'redux-saga/effects'
 
-import { chosenLabelIn, findProject, playbackActions, selectPlayback } from '@core/playback'
+import { findProject, playbackActions, readMoment, selectCurrentSong, selectPlayback } from '@core/playback'
 import { projectsActions } from '@core/projects'
+import { toFrames } from '@core/shared-clock'
 import { readStored, writeStored } from '@core/stored'
+import { followState } from '@core/watch-state'
 
-import { seamExcerpts } from './seams'
-import { selectTransitionSettings } from './selectors'
+import { selectExcerpts, selectTransitionSettings } from './selectors'
 import { transitionsActions } from './slice'
 
 const STORED_AS = 'transitions'
 
-function * excerptsOf (projectId) {
-  const project = yield call(findProject, projectId)
-  if (!project) return []
-  return seamExcerpts(project.songs, yield select(selectTransitionSettings), yield call(chosenLabelIn, projectId))
+function * loadSeams ({ projectId, seamIndex, isPlaying }) {
+  const excerpts = yield select(selectExcerpts, projectId)
+  if (excerpts.length) yield put(playbackActions.playExcerpts({ projectId, excerpts, seamIndex, isPlaying }))
 }
 
-function * play ({ payload: { projectId, seamIndex } }) {
-  const excerpts = yield call(excerptsOf, projectId)
-  if (excerpts.length) yield put(playbackActions.playExcerpts({ projectId, excerpts, seamIndex }))
+function * play ({ payload }) {
+  if (yield call(findProject, payload.projectId)) yield call(loadSeams, { ...payload, isPlaying: true })
 }
 
-const outline = excerpts => JSON.stringify(excerpts.map(({ version, from, to }) => [version.id, from, to]))
-
-/** New settings or a new version apply at once, from the start of the seam being heard. */
-function * refit () {
-  const { mode, projectId, seamIndex, isPlaying, excerpts: heard } = yield select(selectPlayback)
-  if (mode !== 'transitions') return
-
-  const excerpts = yield call(excerptsOf, projectId)
-  if (outline(excerpts) === outline(heard)) return
-  yield put(playbackActions.playExcerpts({ projectId, excerpts, seamIndex, isPaused: !isPlaying }))
-}
-
-function * save () {
+/** New settings apply at once, from the start of the seam being heard. */
+function * applySettings () {
+  const playback = yield select(selectPlayback)
+  if (playback.excerpts) yield call(loadSeams, playback)
   yield call(writeStored, STORED_AS, yield select(selectTransitionSettings))
+}
+
+/** Imports and deletions change the excerpts around the one being heard, which plays on while its version exists. */
+function * followProject ({ payload: { project } }) {
+  const { projectId, excerpts: loaded, excerptId } = yield select(selectPlayback)
+  const heard = loaded?.find(({ id }) => id === excerptId)
+  if (!heard || project.id !== projectId) return
+
+  const canPlayOn = (yield select(selectCurrentSong))?.versions.some(({ id }) => id === heard.version.id)
+  const excerpts = (yield select(selectExcerpts, projectId))
+    .map(excerpt => canPlayOn && excerpt.id === heard.id ? { ...heard, seamIndex: excerpt.seamIndex } : excerpt)
+  yield put(playbackActions.excerptsChanged({ excerpts }))
+}
+
+function selectIsPausedInLastExcerpt (state) {
+  const { excerpts, excerptId, isPlaying } = selectPlayback(state)
+  return !isPlaying && excerpts?.at(-1)?.id === excerptId
+}
+
+/** After the last seam, Play starts from the first, whether on screen or on the lock screen. */
+function * rewindAtEnd (isPausedInLastExcerpt) {
+  if (!isPausedInLastExcerpt) return
+  const { projectId, excerpts } = yield select(selectPlayback)
+  // The position is rounded down to a millisecond.
+  const hasEnded = toFrames((yield call(readMoment)).timestampMs + 1) > excerpts.at(-1).to
+  if (hasEnded) yield call(loadSeams, { projectId, isPlaying: false })
 }
 
 export function * transitionsSaga () {
   yield takeLatest(transitionsActions.play.type, play)
-  yield takeLatest([transitionsActions.change.type, projectsActions.received.type], refit)
-  yield takeEvery(transitionsActions.change.type, save)
+  yield takeEvery(transitionsActions.change.type, applySettings)
+  yield takeEvery(projectsActions.received.type, followProject)
+  yield fork(followState, selectIsPausedInLastExcerpt, rewindAtEnd)
   yield put(transitionsActions.restored(yield call(readStored, STORED_AS)))
 }
