@@ -10,32 +10,57 @@ jest.mock('@core/playback', () => ({
   ...jest.requireActual('@core/playback'),
   selectPlayback: state => state.playback,
   selectPositionMs: state => state.positionMs,
+  selectSongPositionMs: state => state.songPositionMs ?? state.positionMs,
   selectCurrentSong: state => state.song,
   selectIsPreparing: state => state.isPreparing
 }))
 jest.mock('@core/comments', () => ({
   ...jest.requireActual('@core/comments'),
   selectStampedThreads: state => state.threads,
-  selectNewCount: state => state.newCount
+  selectNewCount: state => state.newCount,
+  selectUnsentCount: state => state.unsentCount,
+  selectSheetSongId: state => state.sheetSongId,
+  selectSongEndMs: state => state.song.versions[0].durationMs
 }))
-jest.mock('@core/projects', () => ({ ...jest.requireActual('@core/projects'), selectProject: state => state.project }))
+jest.mock('@core/projects', () => ({
+  ...jest.requireActual('@core/projects'),
+  selectProject: state => state.project,
+  selectSong: state => state.project.songs[0]
+}))
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 }
 /** One point of the time axis is one second of the song. */
 const AXIS_WIDTH = 300
 const SONG_MS = 300_000
 
-export const makeVersion = (label, fields) =>
-  ({ id: label.toLowerCase(), label, verdict: 'open', durationMs: SONG_MS, waveformPeaks: Array(200).fill(0.5), ...fields })
+export const makeVersion = (label, fields) => ({
+  id: label.toLowerCase(),
+  label,
+  createdAt: '2026-03-09T12:00:00',
+  verdict: 'open',
+  durationMs: SONG_MS,
+  waveformPeaks: Array(200).fill(0.5),
+  ...fields
+})
 
-export const makeThread = (key, label, seconds) =>
-  ({ key, versionId: label.toLowerCase(), versionLabel: label, timestampMs: seconds * 1000, authorName: 'Artist', body: `Note ${key}` })
+export const makeThread = (key, label, seconds, fields) => ({
+  key,
+  songId: 'song',
+  versionId: label.toLowerCase(),
+  versionLabel: label,
+  timestampMs: seconds * 1000,
+  songMs: seconds * 1000,
+  authorName: 'Artist',
+  body: `Note ${key}`,
+  replies: [],
+  ...fields
+})
 
-function makeState ({ versions = ['A', 'B', 'C'].map(label => makeVersion(label)), type = 'single', playback, ...rest }) {
+function makeState ({ versions = ['A', 'B', 'C'].map(label => makeVersion(label)), type = 'single', project, playback, ...rest }) {
   const song = { id: 'song', projectId: 'project', position: 1, title: 'Slow Wake', versions }
   return {
     song,
-    project: { id: 'project', title: 'Night Ferry', type, songs: [song] },
+    project: { id: 'project', title: 'Night Ferry', type, songs: [song], ...project },
     positionMs: 0,
     threads: [],
     newCount: 0,
@@ -44,8 +69,8 @@ function makeState ({ versions = ['A', 'B', 'C'].map(label => makeVersion(label)
       projectId: 'project',
       songId: 'song',
       versionId: 'a',
-      durationMs: SONG_MS,
-      pickedProfile: 'standard',
+      isLinedUp: true,
+      profile: 'standard',
       versionStates: {},
       ...playback
     },

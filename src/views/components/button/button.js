@@ -8,6 +8,7 @@ import { colors, sizes, space } from '@styles'
 const LETTERING = {
   outline: { variant: 'button', tone: 'text' },
   primary: { variant: 'button', tone: 'inverse' },
+  selected: { variant: 'button', tone: 'inverse' },
   danger: { variant: 'button', tone: 'error' },
   link: { variant: 'link', tone: 'accent' },
   quiet: { variant: 'label', tone: 'secondary' }
@@ -34,5 +35,6 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, textAlign: 'center' },
   outline: { ...box, borderColor: colors.outline },
   primary: { ...box, borderColor: colors.accent, backgroundColor: colors.accent },
+  selected: { ...box, borderColor: colors.selected, backgroundColor: colors.selected },
   danger: { ...box, borderColor: colors.error }
 })

@@ -1,1 +1,1 @@
-export { selectPreparation, selectWait } from './select-wait'
+export { selectHindrance, selectWait } from './select-wait'

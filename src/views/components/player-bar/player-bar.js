@@ -8,21 +8,18 @@ import { PositionReadout } from '@components/position-readout'
 import { Text } from '@components/text'
 import { Touchable } from '@components/touchable'
 import { xOf } from '@components/waveform'
-import { selectCurrentSong, selectPlayback, selectPositionMs } from '@core/playback'
+import { selectCurrentSong, selectPlayback, selectSongPositionMs } from '@core/playback'
 import { selectProject } from '@core/projects'
+import { songExtentMs } from '@rules/song-time'
 import { colors, sizes, space, textScale } from '@styles'
 
 const PROGRESS_STEPS = 400
 const PROGRESS_HEIGHT = 3
 const lettering = { numberOfLines: 1, maxFontSizeMultiplier: textScale.bar }
 
-function selectProgress (state) {
-  const axis = { width: PROGRESS_STEPS, durationMs: selectPlayback(state).durationMs }
-  return Math.round(xOf(selectPositionMs(state), axis)) / PROGRESS_STEPS
-}
-
-function Progress () {
-  const progress = useSelector(selectProgress)
+function Progress ({ song }) {
+  const axis = { width: PROGRESS_STEPS, ...songExtentMs(song.versions) }
+  const progress = useSelector(state => Math.round(xOf(selectSongPositionMs(state), axis)) / PROGRESS_STEPS)
 
   return (
     <View style={styles.track}>
@@ -45,7 +42,7 @@ function NowPlaying ({ song }) {
 
   return (
     <View role='region' aria-label='Now playing'>
-      <Progress />
+      <Progress song={song} />
       <View style={styles.controls}>
         <Touchable
           accessibilityHint={isSeam ? 'Opens Transitions' : 'Opens the player'}

@@ -24,6 +24,8 @@ test.each([
   ['Version A', { project: { title: 'Slow Wake' } }],
   ['Version A · Night Ferry', { isPreparing: true }],
   ['Preparing…', { isPreparing: true, playback: { isBuffering: true } }],
+  ['Offline', { playback: { isOffline: true, isBuffering: true } }],
+  ['No sound.', { playback: { error: 'No sound.' } }],
   ['Loading at 2:14…', { playback: { pendingStamp: { label: null, timestampMs: 134_000 } } }]
 ])('under the title it says "%s"', (text, state) => {
   showScreen(<PlayerBar />, state)

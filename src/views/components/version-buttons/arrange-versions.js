@@ -19,3 +19,18 @@ export function arrangeVersions ({ count, width, screenHeight }) {
 
   return { showsWords, columns: Math.ceil(count / rows), buttonHeight: isTall ? TALL_BUTTON : sizes.touch }
 }
+
+/** Sizes the buttons of a single line. One that overflows shows some whole and one by half, which says that it scrolls. */
+export function arrangeStrip ({ count, width }) {
+  const overflows = count * sizes.touch > width
+  const inSight = overflows ? Math.round(width / sizes.touch) - 0.5 : count
+  return { overflows, buttonWidth: Math.max(width / inSight, sizes.touch) }
+}
+
+/** Where such a line scrolls to show a button. It stays put if the button can be seen, so none moves under a finger. */
+export function offsetToReveal ({ index, buttonWidth, width, offset }) {
+  const left = index * buttonWidth - offset
+  const seen = Math.min(left + buttonWidth, width - left)
+  if (seen > buttonWidth / 4) return offset
+  return Math.max(0, index - Math.floor(width / buttonWidth / 2)) * buttonWidth
+}

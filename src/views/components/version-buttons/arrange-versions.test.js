@@ -1,5 +1,5 @@
 import { sizes } from '@styles'
-import { arrangeVersions } from './arrange-versions'
+import { arrangeStrip, arrangeVersions, offsetToReveal } from './arrange-versions'
 
 const SMALL = { width: 296, screenHeight: 568 }
 const USUAL = { width: 366, screenHeight: 844 }
@@ -18,6 +18,21 @@ test('no button is smaller than a thumb, however many there are', () => {
     for (let count = 1; count <= 60; count++) {
       const { columns, buttonHeight } = arrangeVersions({ count, ...screen })
       expect(Math.min(screen.width / columns, buttonHeight)).toBeGreaterThanOrEqual(sizes.touch)
+    }
+  }
+})
+
+test('a single line shows its selected button, and cuts none to a sliver', () => {
+  for (const count of [3, 6, 26]) {
+    for (let width = 150; width <= 300; width++) {
+      const { buttonWidth } = arrangeStrip({ count, width })
+      for (const index of [0, count >> 1, count - 1]) {
+        const offset = Math.min(offsetToReveal({ index, buttonWidth, width, offset: 0 }), count * buttonWidth - width)
+        const seen = Array.from({ length: count }, (_, at) => Math.min((at + 1) * buttonWidth - offset, offset + width - at * buttonWidth))
+
+        expect(seen[index]).toBeGreaterThan(20)
+        expect(seen.filter(points => points > 1e-6 && points < 20)).toEqual([])
+      }
     }
   }
 })

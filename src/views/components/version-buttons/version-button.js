@@ -12,10 +12,10 @@ import { colors, sizes, space, textScale } from '@styles'
 // The buttons keep their size and place at every text size, so their lettering grows only so far.
 const lettering = { maxFontSizeMultiplier: textScale.control, numberOfLines: 1 }
 
-const SPOKEN_STATES = { loading: 'loading', preparing: 'preparing', failed: 'failed to load, retry' }
+const SPOKEN_STATES = { loading: 'loading', preparing: 'preparing', offline: 'not loaded, offline', failed: 'failed to load, retry' }
 
-const describe = ({ label, verdict }, loadState) =>
-  [`Version ${label}`, VERDICTS[verdict].spoken, SPOKEN_STATES[loadState]].filter(Boolean).join(', ')
+const describe = ({ label, name, verdict }, loadState) =>
+  [`Version ${label}`, VERDICTS[verdict].spoken, name, SPOKEN_STATES[loadState]].filter(Boolean).join(', ')
 
 /** `verdictAs` is 'word' (under the button), 'icon' (inside it) or absent. */
 export const VersionButton = memo(function VersionButton ({ version, height = sizes.touch, verdictAs, instant, testIDPrefix, style }) {
@@ -37,7 +37,7 @@ export const VersionButton = memo(function VersionButton ({ version, height = si
       meaning={action.type}
       testID={`${testIDPrefix}version-${version.label}`}
       instant={instant}
-      disabled={isWaiting}
+      disabled={isWaiting || loadState === 'offline'}
       onPress={() => dispatch(action({ versionId: version.id }))}
       style={[verdictAs === 'icon' ? styles.tight : styles.spaced, style]}
     >

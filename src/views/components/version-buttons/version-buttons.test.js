@@ -27,13 +27,13 @@ test("a screen reader's activation chooses a version, also straight after a tap"
   expect(sent(playbackActions.selectVersion).map(({ versionId }) => versionId)).toEqual(['b', 'b', 'c'])
 })
 
-test('each button shows and speaks its verdict, and the audible one is checked', () => {
+test('each button shows and speaks its verdict, speaks its name, and the audible one is checked', () => {
   showScreen(<VersionButtons />, {
-    versions: [makeVersion('A', { verdict: 'changes_requested' }), makeVersion('B', { verdict: 'approved' })]
+    versions: [makeVersion('A', { verdict: 'changes_requested' }), makeVersion('B', { verdict: 'approved', name: 'A cappella.wav' })]
   })
 
   expect(screen.getByRole('radio', { name: 'Version A, changes requested' })).toBeChecked()
-  expect(screen.getByRole('radio', { name: 'Version B, approved' })).not.toBeChecked()
+  expect(screen.getByRole('radio', { name: 'Version B, approved, A cappella.wav' })).not.toBeChecked()
   expect(within(button('B')).getByText('Approved')).toBeOnTheScreen()
 })
 
@@ -47,6 +47,25 @@ test('a version that is loading cannot be chosen, and a failed one offers Retry'
   expect(button('B')).toBeDisabled()
   expect(sent(playbackActions.selectVersion)).toEqual([])
   expect(sent(playbackActions.retryVersion)).toEqual([{ versionId: 'c' }])
+})
+
+test('offline, a version that is not loaded is disabled and does not claim to be loading', () => {
+  showScreen(<VersionButtons />, { playback: { versionStates: { b: 'offline' } } })
+
+  expect(screen.getByRole('radio', { name: 'Version B, open, not loaded, offline' })).toBeDisabled()
+})
+
+test("playback hears that the buttons are on screen, but not under another song's sheet or once they are gone", () => {
+  const { sent, change } = showScreen(<VersionButtons />)
+  const reports = () => sent(playbackActions.versionButtonsShown).map(({ isShown }) => isShown)
+
+  change({ sheetSongId: 'song' })
+  expect(reports()).toEqual([true])
+
+  change({ sheetSongId: 'another' })
+  change({ sheetSongId: null })
+  screen.unmount()
+  expect(reports()).toEqual([true, false, true, false])
 })
 
 test('a compact row that overflows waits for the finger to lift, so that scrolling it never switches', () => {

@@ -3,13 +3,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 import { Verdict } from '@components/verdict'
 import { selectPlayback } from '@core/playback'
+import { versionOrLatest } from '@rules/songs'
 import { sizes, space } from '@styles'
 import { arrangeVersions } from './arrange-versions'
 import { VersionButton } from './version-button'
 
 function SelectedVerdict ({ versions }) {
   const versionId = useSelector(state => selectPlayback(state).versionId)
-  const { label, verdict } = versions.find(({ id }) => id === versionId) ?? versions.at(-1)
+  const { label, verdict } = versionOrLatest(versions, { versionId })
 
   return <Verdict label={label} verdict={verdict} style={styles.verdict} />
 }

@@ -1,45 +1,50 @@
-import { useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { useStore } from 'react-redux'
+import { useSelector } from 'react-redux'
 import { selectPlayback } from '@core/playback'
 import { sizes } from '@styles'
+import { arrangeStrip, offsetToReveal } from './arrange-versions'
 import { VersionButton } from './version-button'
+
+const SCROLL_REPORT_MS = 100
 
 /** One line of buttons. When they overflow it scrolls, and they act on release so that scrolling never switches. */
 export function VersionStrip ({ versions, testIDPrefix }) {
-  const store = useStore()
   const scroller = useRef(null)
-  const [overflows, setOverflows] = useState(false)
+  const offset = useRef(0)
+  const [width, setWidth] = useState(0)
+  const [contentWidth, setContentWidth] = useState(0)
+  const index = useSelector(state => versions.findIndex(({ id }) => id === selectPlayback(state).versionId))
+  const { overflows, buttonWidth } = arrangeStrip({ count: versions.length, width })
+  const isLaidOut = width > 0 && Math.abs(contentWidth - versions.length * buttonWidth) <= sizes.line
 
-  function revealSelected ({ nativeEvent: { layout } }) {
-    const { versionId } = selectPlayback(store.getState())
-    const middle = (versions.findIndex(({ id }) => id === versionId) + 0.5) * sizes.touch
-    scroller.current?.scrollTo({ x: Math.max(0, middle - layout.width / 2), animated: false })
-    setOverflows(versions.length * sizes.touch > layout.width)
-  }
+  useEffect(() => {
+    const x = offsetToReveal({ index, buttonWidth, width, offset: offset.current })
+    if (isLaidOut && x !== offset.current) scroller.current.scrollTo({ x, animated: false })
+  }, [index, buttonWidth, width, isLaidOut])
 
   return (
     <ScrollView
-      key={versions.length}
       ref={scroller}
       horizontal
       role='radiogroup'
       aria-label='Versions'
       bounces={false}
+      snapToInterval={buttonWidth}
       keyboardShouldPersistTaps='always'
-      onLayout={revealSelected}
+      scrollEventThrottle={SCROLL_REPORT_MS}
+      onScroll={({ nativeEvent }) => { offset.current = nativeEvent.contentOffset.x }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onContentSizeChange={width => setContentWidth(width)}
       style={styles.strip}
-      contentContainerStyle={styles.buttons}
     >
       {versions.map(version => (
-        <VersionButton key={version.id} version={version} instant={!overflows} testIDPrefix={testIDPrefix} style={styles.button} />
+        <VersionButton key={version.id} version={version} instant={!overflows} testIDPrefix={testIDPrefix} style={{ width: buttonWidth }} />
       ))}
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  strip: { flex: 1 },
-  buttons: { flexGrow: 1 },
-  button: { flexGrow: 1, width: sizes.touch }
+  strip: { flex: 1 }
 })

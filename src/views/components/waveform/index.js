@@ -1,2 +1,2 @@
-export { xOf } from './time-axis'
+export { readoutMs, xOf } from './time-axis'
 export { Waveform } from './waveform'

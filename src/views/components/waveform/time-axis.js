@@ -1,8 +1,23 @@
-const clamp = (value, highest) => Math.min(Math.max(value, 0), highest)
+import { toOwnMs } from '@rules/song-time'
 
-/** Where a moment lies on an axis `width` wide that spans the whole song. */
-export const xOf = (ms, { width, durationMs }) => durationMs > 0 ? clamp(ms / durationMs * width, width) : 0
+/**
+ * @typedef {object} TimeAxis The whole song laid across a width, in song time, so a switch moves nothing on it.
+ * @property {number} width
+ * @property {number} fromMs The earliest start of any version.
+ * @property {number} toMs The latest end.
+ */
 
-export const msAt = (x, { width, durationMs }) => width > 0 ? Math.round(clamp(x / width * durationMs, durationMs)) : 0
+export const clampToSong = (songMs, { fromMs, toMs }) => Math.min(Math.max(songMs, fromMs), toMs)
 
-export const clampToSong = (ms, { durationMs }) => clamp(ms, durationMs)
+/** What the readout shows at a place on the axis: the version's own time, which waits at zero until it starts. */
+export const readoutMs = (version, songMs) => Math.max(0, Math.round(toOwnMs(version, songMs)))
+
+export function xOf (songMs, axis) {
+  const { width, fromMs, toMs } = axis
+  return toMs > fromMs ? (clampToSong(songMs, axis) - fromMs) * width / (toMs - fromMs) : 0
+}
+
+export function songMsAt (x, axis) {
+  const { width, fromMs, toMs } = axis
+  return width > 0 ? clampToSong(Math.round(fromMs + x / width * (toMs - fromMs)), axis) : fromMs
+}

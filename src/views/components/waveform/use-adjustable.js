@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react'
 import { useSelector, useStore } from 'react-redux'
-import { selectPlayback, selectPositionMs } from '@core/playback'
+import { selectPlayback, selectSongPositionMs } from '@core/playback'
 import { formatPosition } from '@rules/time'
-import { clampToSong } from './time-axis'
+import { clampToSong, readoutMs } from './time-axis'
 
 const STEP_MS = 5000
 const LONGEST_TICK_MS = 2000
@@ -12,13 +12,13 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 /** The position after the last pause or jump. A screen reader would read out every change of a ticking one. */
 function useSettledPosition () {
   const store = useStore()
-  const [settledMs, setSettledMs] = useState(() => selectPositionMs(store.getState()))
+  const [settledMs, setSettledMs] = useState(() => selectSongPositionMs(store.getState()))
 
   useEffect(() => {
-    let previousMs = selectPositionMs(store.getState())
+    let previousMs = selectSongPositionMs(store.getState())
     return store.subscribe(() => {
       const state = store.getState()
-      const positionMs = selectPositionMs(state)
+      const positionMs = selectSongPositionMs(state)
       const isTick = selectPlayback(state).isPlaying && positionMs >= previousMs && positionMs - previousMs < LONGEST_TICK_MS
       if (!isTick) setSettledMs(positionMs)
       previousMs = positionMs
@@ -29,13 +29,13 @@ function useSettledPosition () {
 }
 
 /** Props that make the waveform a slider for screen readers and the keyboard. */
-export function useAdjustable ({ axis, onSeek }) {
+export function useAdjustable ({ version, axis, onSeek }) {
   const store = useStore()
   const settledMs = useSettledPosition()
   const isPlaying = useSelector(state => selectPlayback(state).isPlaying)
-  const place = `${formatPosition(settledMs)} of ${formatPosition(axis.durationMs)}`
+  const place = `${formatPosition(readoutMs(version, settledMs))} of ${formatPosition(readoutMs(version, axis.toMs))}`
 
-  const step = name => onSeek(clampToSong(selectPositionMs(store.getState()) + STEPS[name] * STEP_MS, axis))
+  const step = name => onSeek(clampToSong(selectSongPositionMs(store.getState()) + STEPS[name] * STEP_MS, axis))
 
   return {
     accessible: true,
@@ -44,8 +44,8 @@ export function useAdjustable ({ axis, onSeek }) {
     tabIndex: 0,
     'aria-label': 'Position',
     'aria-valuemin': 0,
-    'aria-valuemax': Math.round(axis.durationMs),
-    'aria-valuenow': Math.round(clampToSong(settledMs, axis)),
+    'aria-valuemax': Math.round(axis.toMs - axis.fromMs),
+    'aria-valuenow': Math.round(clampToSong(settledMs, axis) - axis.fromMs),
     'aria-valuetext': isPlaying ? `Playing from ${place}` : place,
     accessibilityActions: ACTIONS,
     onAccessibilityAction: ({ nativeEvent }) => step(nativeEvent.actionName),

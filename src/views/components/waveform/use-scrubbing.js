@@ -1,12 +1,12 @@
 import { useRef } from 'react'
 import { useTapGuard } from '@components/touchable'
-import { msAt } from './time-axis'
+import { songMsAt } from './time-axis'
 
 /** Responder props that report the moment under the finger as it moves, and seek once when it lifts. */
 export function useScrubbing ({ axis, onScrub, onSeek }) {
   const admits = useTapGuard('scrub')
   const leftEdge = useRef(0)
-  const msUnder = ({ nativeEvent }) => msAt(nativeEvent.pageX - leftEdge.current, axis)
+  const msUnder = ({ nativeEvent }) => songMsAt(nativeEvent.pageX - leftEdge.current, axis)
 
   return {
     onStartShouldSetResponder: admits,

@@ -1,3 +1,4 @@
+import { songExtentMs } from '@rules/song-time'
 import { xOf } from './time-axis'
 
 export const BAR_WIDTH = 2
@@ -9,12 +10,15 @@ const THINNEST = 1
  * An SVG path of upright bars for one version on the song's axis. Full scale is the full height,
  * whatever the version's own loudest peak, so that a quieter version looks quieter.
  */
-export function waveformPath ({ waveformPeaks: peaks, durationMs }, axis, height) {
-  const length = xOf(durationMs, axis)
-  const peakAt = x => x * peaks.length / length
+export function waveformPath (version, axis, height) {
+  const peaks = version.waveformPeaks
+  const { fromMs, toMs } = songExtentMs([version])
+  const [start, end] = [xOf(fromMs, axis), xOf(toMs, axis)]
+  const peakAt = x => Math.max(0, x - start) * peaks.length / (end - start)
   const bars = []
 
-  for (let x = 0; x < length; x += BAR_PITCH) {
+  // Every version's bars stand on one grid, so a switch changes only their heights.
+  for (let x = Math.round(start / BAR_PITCH) * BAR_PITCH; x < end; x += BAR_PITCH) {
     const loudest = Math.max(0, ...peaks.slice(Math.floor(peakAt(x)), Math.ceil(peakAt(x + BAR_PITCH))))
     const bar = Math.max(THINNEST, Math.min(loudest, 1) * height)
     bars.push(`M${x + BAR_WIDTH / 2} ${((height - bar) / 2).toFixed(1)}v${bar.toFixed(1)}`)

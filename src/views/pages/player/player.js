@@ -4,21 +4,32 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 import { Notice } from '@components/notice'
-import { TextLimit } from '@components/text'
+import { Text, TextLimit } from '@components/text'
 import { VersionButtons } from '@components/version-buttons'
 import { selectCurrentSong, selectPlayback } from '@core/playback'
 import { selectProject } from '@core/projects'
 import { Page } from '@layouts/page'
 import { TYPE_NAMES } from '@rules/words'
-import { space, textScale } from '@styles'
+import { textScale } from '@styles'
 import { Notes } from './notes'
 import { ThumbBar } from './thumb-bar'
 import { Timeline } from './timeline'
 import { TopBar } from './top-bar'
 import { Transport } from './transport'
+import { VersionLine } from './version-line'
 
-function describePlace (song, project) {
-  if (project?.type === 'album') return `${project.title} · song ${song.position} of ${project.songs.length}`
+/** A long title gives way to the song's number. */
+function PlaceInAlbum ({ song, project }) {
+  return (
+    <View accessible style={styles.place}>
+      <Text variant='caption' tone='secondary' numberOfLines={1} style={styles.album}>{project.title}</Text>
+      <Text variant='caption' tone='secondary' testID='place-in-album' style={styles.number}>{` · song ${song.position} of ${project.songs.length}`}</Text>
+    </View>
+  )
+}
+
+function subtitleOf (song, project) {
+  if (project?.type === 'album') return <PlaceInAlbum song={song} project={project} />
   return project?.title === song.title ? TYPE_NAMES.single : project?.title
 }
 
@@ -45,8 +56,9 @@ function Controls ({ song, isAlbum }) {
         </TextLimit>
         <Notes songId={song.id} />
       </ScrollView>
-      <View style={{ paddingTop: space.xs, paddingBottom: insets.bottom }}>
+      <View style={{ paddingBottom: insets.bottom }}>
         <TextLimit scale={textScale.control}>
+          <VersionLine songId={song.id} />
           <VersionButtons />
           <Transport isAlbum={isAlbum} />
           <ThumbBar song={song} />
@@ -62,12 +74,15 @@ export function PlayerPage () {
   const project = useSelector(state => song && selectProject(state, song.projectId))
 
   return (
-    <Page title={song?.title ?? 'Player'} subtitle={song && describePlace(song, project)} onBack={() => navigate(-1)}>
+    <Page title={song?.title ?? 'Player'} subtitle={song && subtitleOf(song, project)} onBack={() => navigate(-1)}>
       {song ? <Controls song={song} isAlbum={project?.type === 'album'} /> : <NoSong />}
     </Page>
   )
 }
 
 const styles = StyleSheet.create({
-  upper: { flexGrow: 1 }
+  upper: { flexGrow: 1 },
+  place: { flex: 1, flexDirection: 'row' },
+  album: { flexShrink: 1 },
+  number: { flexShrink: 0 }
 })

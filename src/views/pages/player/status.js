@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { selectPreparation, selectWait } from '@components/playback-wait'
+import { useAnnouncement } from '@components/announcement'
+import { selectHindrance } from '@components/playback-wait'
 import { Text } from '@components/text'
-import { selectPlayback } from '@core/playback'
 import { formatPosition } from '@rules/time'
-
-const selectRationing = state => selectPlayback(state).isRationed ? 'Slow network. Pause to load all.' : null
 
 /** What the player is waiting for, in the place of the song's length. */
 export function Status ({ durationMs }) {
-  const status = useSelector(state => selectWait(state) ?? selectPreparation(state) ?? selectRationing(state))
+  const status = useSelector(selectHindrance)
+  useAnnouncement(status)
 
   return (
     <View style={styles.status}>

@@ -1,15 +1,16 @@
-import { mdiMessage, mdiSwapHorizontal } from '@mdi/js'
-import { StyleSheet, View } from 'react-native'
+import { mdiMessage, mdiRepeat, mdiSwapHorizontal } from '@mdi/js'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
-import { NewDot } from '@components/badge'
+import { Badge, NewDot } from '@components/badge'
 import { Button } from '@components/button'
-import { commentsActions, selectNewCount } from '@core/comments'
+import { commentsActions, selectNewCount, selectUnsentCount } from '@core/comments'
 import { playbackActions, selectPlayback } from '@core/playback'
-import { space, textScale, withTextSize } from '@styles'
+import { space } from '@styles'
 
-const NARROWEST_COMMENTS_BUTTON = 122
+// On a narrower screen the three words need all the room once the text is enlarged.
+const WIDTH_FOR_ICONS = 390
 
-function FlipButton ({ versions }) {
+function FlipButton ({ versions, ...props }) {
   const dispatch = useDispatch()
   const flipVersionId = useSelector(state => selectPlayback(state).flipVersionId)
   const target = versions.find(({ id }) => id === flipVersionId)
@@ -17,47 +18,72 @@ function FlipButton ({ versions }) {
   return (
     <Button
       instant
-      icon={mdiSwapHorizontal}
       label={target ? `Flip to ${target.label}` : 'Flip'}
       meaning='flip'
       testID='flip'
       disabled={!target}
       onPress={() => dispatch(playbackActions.flip())}
-      style={styles.button}
+      {...props}
     />
   )
 }
 
-function CommentsButton ({ songId }) {
+function LoopButton (props) {
   const dispatch = useDispatch()
-  const newCount = useSelector(state => selectNewCount(state, songId))
+  const isLooping = useSelector(state => Boolean(selectPlayback(state).loop))
 
   return (
     <Button
-      icon={mdiMessage}
+      role='switch'
+      aria-checked={isLooping}
+      kind={isLooping ? 'selected' : 'outline'}
+      label='Loop'
+      testID='loop'
+      onPress={() => dispatch(playbackActions.toggleLoop())}
+      {...props}
+    />
+  )
+}
+
+function CommentsButton ({ songId, ...props }) {
+  const dispatch = useDispatch()
+  const newCount = useSelector(state => selectNewCount(state, songId))
+  const unsentCount = useSelector(state => selectUnsentCount(state, songId))
+  const unsent = unsentCount > 0 && `${unsentCount} unsent`
+
+  return (
+    <Button
       label='Comments'
-      aria-label={newCount > 0 ? `Comments, ${newCount} new` : 'Comments'}
+      aria-label={['Comments', newCount > 0 && `${newCount} new`, unsent].filter(Boolean).join(', ')}
       testID='open-comments'
       onPress={() => dispatch(commentsActions.sheetOpened({ songId }))}
-      style={[styles.button, styles.comments]}
+      {...props}
     >
       {newCount > 0 && <NewDot testID='comments-new' />}
+      {unsent && <View style={styles.unsent}><Badge label={unsent} /></View>}
     </Button>
   )
 }
 
-/** The two buttons nearest the thumb. */
+/** The three buttons nearest the thumb. Each keeps its width, whatever it says. */
 export function ThumbBar ({ song }) {
+  const hasIcons = useWindowDimensions().width >= WIDTH_FOR_ICONS
+
   return (
     <View style={styles.bar}>
-      <FlipButton versions={song.versions} />
-      <CommentsButton songId={song.id} />
+      <FlipButton versions={song.versions} icon={hasIcons && mdiSwapHorizontal} style={styles.flip} />
+      <LoopButton icon={hasIcons && mdiRepeat} style={styles.loop} />
+      <CommentsButton songId={song.id} icon={hasIcons && mdiMessage} style={styles.comments} />
     </View>
   )
 }
 
+const button = { gap: space.xs, paddingHorizontal: 0 }
+
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
-  button: { flex: 1, gap: space.xs, paddingHorizontal: space.xxs },
-  comments: { minWidth: withTextSize(NARROWEST_COMMENTS_BUTTON, textScale.control) }
+  flip: { ...button, flex: 10 },
+  loop: { ...button, flex: 7 },
+  comments: { ...button, flex: 13 },
+  unsent: { position: 'absolute', top: -space.md, right: space.sm }
 })

@@ -1,10 +1,13 @@
-import { useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { CommentMarkers, mergeMarkers } from '@components/comment-markers'
 import { PositionReadout } from '@components/position-readout'
-import { Waveform } from '@components/waveform'
+import { readoutMs, Waveform } from '@components/waveform'
+import { commentsActions } from '@core/comments'
 import { playbackActions, selectPlayback } from '@core/playback'
+import { songExtentMs } from '@rules/song-time'
+import { versionOrLatest } from '@rules/songs'
 import { sizes, space } from '@styles'
 import { Status } from './status'
 import { useDecodeAhead } from './use-decode-ahead'
@@ -12,33 +15,34 @@ import { useStamps } from './use-stamps'
 
 const TALLEST_WAVEFORM = 168
 
-/** Markers, waveform and readout on one time axis, as long as the song's longest version. */
+/** Markers and waveform on one axis in song time, over readouts in the audible version's own time. */
 export function Timeline ({ song }) {
   const dispatch = useDispatch()
   const [width, setWidth] = useState(0)
   const [scrubMs, setScrubMs] = useState(null)
   const versionId = useSelector(state => selectPlayback(state).versionId)
-  const durationMs = useSelector(state => selectPlayback(state).durationMs)
-  const { threads, pinned, goTo } = useStamps(song.id)
+  const version = versionOrLatest(song.versions, { versionId })
+  const { threads, pinned } = useStamps(song.id)
+  const goTo = useCallback(({ key }) => dispatch(commentsActions.goTo({ key })), [dispatch])
 
-  const axis = useMemo(() => ({ width, durationMs }), [width, durationMs])
-  const markers = useMemo(() => axis.width > 0 ? mergeMarkers(threads, axis) : [], [threads, axis])
+  const axis = useMemo(() => ({ width, ...songExtentMs(song.versions) }), [width, song.versions])
+  const markers = useMemo(() => axis.width > 0 ? mergeMarkers(threads, song, axis) : [], [threads, song, axis])
   useDecodeAhead(markers, pinned)
 
   return (
     <>
       <CommentMarkers markers={markers} versionId={versionId} pinnedKey={pinned?.thread.key} onPick={goTo} />
       <Waveform
-        version={song.versions.find(({ id }) => id === versionId) ?? song.versions.at(-1)}
+        version={version}
         axis={axis}
         scrubMs={scrubMs}
         onScrub={setScrubMs}
-        onSeek={positionMs => dispatch(playbackActions.seek({ positionMs }))}
+        onSeek={songMs => dispatch(playbackActions.seek({ songMs }))}
         style={styles.waveform}
       />
       <View testID='time-axis' style={styles.readouts} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-        <PositionReadout variant='readout' shownMs={scrubMs} tone={scrubMs === null ? 'text' : 'accent'} />
-        <Status durationMs={durationMs} />
+        <PositionReadout variant='readout' {...(scrubMs !== null && { shownMs: readoutMs(version, scrubMs), tone: 'accent' })} />
+        <Status durationMs={readoutMs(version, axis.toMs)} />
       </View>
     </>
   )

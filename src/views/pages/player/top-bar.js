@@ -6,10 +6,10 @@ import { playbackActions, selectPlayback } from '@core/playback'
 import { formatStamp } from '@rules/time'
 import { sizes, space } from '@styles'
 
-/** The profile picker, and the way back from a jump. */
+/** The profile picker, which marks the profile that is heard, and the way back from a jump. */
 export function TopBar () {
   const dispatch = useDispatch()
-  const pickedProfile = useSelector(state => selectPlayback(state).pickedProfile)
+  const profile = useSelector(state => selectPlayback(state).profile)
   const backTo = useSelector(state => selectPlayback(state).backTo)
 
   return (
@@ -17,7 +17,7 @@ export function TopBar () {
       <ProfileTabs
         label='Profile'
         testIDPrefix='profile-'
-        value={pickedProfile}
+        value={profile}
         onChange={profile => dispatch(playbackActions.chooseProfile({ profile }))}
       />
       <View style={styles.back}>

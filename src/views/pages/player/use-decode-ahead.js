@@ -5,14 +5,16 @@ import { playbackActions } from '@core/playback'
 
 const shown = stamps => playbackActions.stampsShown({ place: 'player', stamps })
 
+const stampOf = (thread, isStep = false) => thread && { versionId: thread.versionId, timestampMs: thread.timestampMs, isStep }
+
 /** Tells playback which moments one tap can reach, the likeliest first, so that they sound at once. */
 export function useDecodeAhead (markers, pinned) {
   const dispatch = useDispatch()
 
   useEffect(() => {
-    const targets = markers.map(marker => targetOf(marker, pinned?.thread.key))
-    const reachable = new Set([pinned?.next, pinned?.thread, pinned?.previous, ...targets].filter(Boolean))
-    dispatch(shown([...reachable].map(({ versionId, timestampMs }) => ({ versionId, timestampMs }))))
+    const targets = markers.map(marker => targetOf(marker, pinned?.thread.key)).filter(thread => thread !== pinned?.thread)
+    const nearby = [stampOf(pinned?.next, true), stampOf(pinned?.thread), stampOf(pinned?.previous, true)]
+    dispatch(shown([...nearby, ...targets.map(thread => stampOf(thread))].filter(Boolean)))
   }, [dispatch, markers, pinned])
 
   useEffect(() => () => { dispatch(shown([])) }, [dispatch])

@@ -1,0 +1,1 @@
+export { PlaybackProblems } from './playback-problems'
