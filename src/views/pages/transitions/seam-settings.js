@@ -5,6 +5,7 @@ import { IconButton } from '@components/icon-button'
 import { Text } from '@components/text'
 import { Toggle } from '@components/toggle'
 import { SEAM_SECONDS, selectTransitionSettings, transitionsActions } from '@core/transitions'
+import { formatLength } from '@rules/words'
 import { hairline, sizes, space, withTextSize } from '@styles'
 
 function Seconds ({ label, hint, value, onChange }) {
@@ -39,7 +40,14 @@ function Seconds ({ label, hint, value, onChange }) {
   )
 }
 
-export function SeamSettings () {
+/** Each song has a gap of its own, though they seldom differ. */
+function describeGaps (seams) {
+  const gaps = seams.map(({ from }) => from.gapAfterMs)
+  const range = new Set([Math.min(...gaps), Math.max(...gaps)])
+  return `${[...range].map(formatLength).join(' to ')} of silence between songs`
+}
+
+export function SeamSettings ({ seams }) {
   const dispatch = useDispatch()
   const { tailSeconds, headSeconds, gap } = useSelector(selectTransitionSettings)
   const change = setting => value => dispatch(transitionsActions.change({ [setting]: value }))
@@ -48,7 +56,7 @@ export function SeamSettings () {
     <View style={styles.settings}>
       <Seconds label='Tail' hint='End of each song' value={tailSeconds} onChange={change('tailSeconds')} />
       <Seconds label='Head' hint='Start of the next' value={headSeconds} onChange={change('headSeconds')} />
-      <Toggle label='CD gap' hint='Silence between the songs' testID='gap' value={gap} onChange={change('gap')} />
+      <Toggle label='CD gap' hint={describeGaps(seams)} testID='gap' value={gap} onChange={change('gap')} />
     </View>
   )
 }

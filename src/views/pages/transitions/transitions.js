@@ -1,78 +1,75 @@
 import { mdiAlbum, mdiPause, mdiPlay } from '@mdi/js'
 import { FlashList } from '@shopify/flash-list'
+import { useEffect, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { useNavigate, useParams } from 'react-router-native'
-import { Badge } from '@components/badge'
 import { Button } from '@components/button'
-import { ErrorText } from '@components/error-text'
 import { Notice } from '@components/notice'
-import { Row } from '@components/row'
-import { Text } from '@components/text'
-import { playbackActions, selectPlayback } from '@core/playback'
+import { OfflineBanner } from '@components/offline-banner'
+import { PlaybackProblems } from '@components/playback-problems'
+import { playbackActions } from '@core/playback'
 import { selectProject } from '@core/projects'
 import { selectSeams, transitionsActions } from '@core/transitions'
 import { Page } from '@layouts/page'
 import { space } from '@styles'
+import { SeamRow } from './seam-row'
 import { SeamSettings } from './seam-settings'
-
-/** Playback's state while it holds this project's seams, and null otherwise. */
-function selectSeamPlayback (state, projectId) {
-  const playback = selectPlayback(state)
-  return playback.mode === 'transitions' && playback.projectId === projectId ? playback : null
-}
+import { selectSeamPlayback } from './select-seam-playback'
 
 function PlaySeams ({ projectId }) {
   const dispatch = useDispatch()
   const playback = useSelector(state => selectSeamPlayback(state, projectId))
 
   return (
-    <>
-      <Button
-        icon={playback?.isPlaying ? mdiPause : mdiPlay}
-        label={playback?.isPlaying ? 'Pause' : 'Play transitions'}
-        meaning='play or pause'
-        testID='play-transitions'
-        onPress={() => dispatch(playback ? playbackActions.togglePlay() : transitionsActions.play({ projectId }))}
-        style={styles.play}
-      />
-      <ErrorText style={styles.error}>{playback?.error ?? playback?.profileNotice}</ErrorText>
-    </>
+    <Button
+      icon={playback?.isPlaying ? mdiPause : mdiPlay}
+      label={playback?.isPlaying ? 'Pause' : 'Play transitions'}
+      meaning='play or pause'
+      testID='play-transitions'
+      onPress={() => dispatch(playback ? playbackActions.togglePlay() : transitionsActions.play({ projectId }))}
+      style={styles.play}
+    />
   )
 }
 
-function SeamRow ({ projectId, seam: { index, from, to } }) {
-  const dispatch = useDispatch()
-  const playback = useSelector(state => selectSeamPlayback(state, projectId))
-  const isCurrent = playback?.seamIndex === index
-  const status = isCurrent && (playback.isPlaying ? 'Playing' : 'Paused')
+/** Props that make a list bring the row at `index` into sight. The last row in sight may be mostly cut off. */
+function useFollowing (index) {
+  const ref = useRef(null)
+  const [isLoaded, setIsLoaded] = useState(false)
+
+  useEffect(() => {
+    if (!isLoaded || index === null) return
+    const { startIndex, endIndex } = ref.current.computeVisibleIndices()
+    if (index < startIndex || index >= endIndex) ref.current.scrollToIndex({ index, viewPosition: 0.5, animated: true })
+  }, [index, isLoaded])
+
+  return { ref, onLoad: () => setIsLoaded(true) }
+}
+
+function SeamList ({ projectId, seams }) {
+  const seamIndex = useSelector(state => selectSeamPlayback(state, projectId)?.seamIndex ?? null)
+  const following = useFollowing(seamIndex)
 
   return (
-    <Row
-      leading={<Text variant='time' tone={isCurrent ? 'accent' : 'secondary'}>{`${from.position}→${to.position}`}</Text>}
-      title={from.title}
-      subtitle={`into ${to.title}`}
-      highlighted={isCurrent}
-      accessibilityHint='Plays from this seam'
-      testID={`seam-${index}`}
-      onPress={() => dispatch(transitionsActions.play({ projectId, seamIndex: index }))}
-      trailing={status && <Badge kind='accent' label={status} />}
-    />
+    <>
+      <OfflineBanner />
+      {seamIndex !== null && <PlaybackProblems />}
+      <FlashList
+        data={seams}
+        keyExtractor={seam => seam.from.id}
+        renderItem={({ item }) => <SeamRow projectId={projectId} seam={item} />}
+        ListHeaderComponent={<><PlaySeams projectId={projectId} /><SeamSettings seams={seams} /></>}
+        {...following}
+      />
+    </>
   )
 }
 
 function Seams ({ projectId }) {
   const seams = useSelector(state => selectSeams(state, projectId))
   if (seams.length === 0) return <Notice icon={mdiAlbum} text='Transitions need two songs that each have a version.' />
-
-  return (
-    <FlashList
-      data={seams}
-      keyExtractor={seam => seam.from.id}
-      renderItem={({ item }) => <SeamRow projectId={projectId} seam={item} />}
-      ListHeaderComponent={<><PlaySeams projectId={projectId} /><SeamSettings /></>}
-    />
-  )
+  return <SeamList projectId={projectId} seams={seams} />
 }
 
 export function TransitionsPage () {
@@ -88,6 +85,5 @@ export function TransitionsPage () {
 }
 
 const styles = StyleSheet.create({
-  play: { margin: space.lg, marginBottom: space.sm },
-  error: { marginHorizontal: space.lg }
+  play: { margin: space.lg, marginBottom: space.sm }
 })

@@ -4,7 +4,7 @@ import { startPlayer, withDelivery } from '../../../../test/support/app-playback
 import { showApp, tap } from '../../../../test/support/app-screens'
 import { RATE } from '../../../../test/support/recording-samples'
 
-const studio = withDelivery({ 'Harbour/v1.wav': 12, 'Undertow/v1.wav': 12, 'Wake/v1.wav': 12 })
+const studio = withDelivery({ 'Harbour/v1.wav': 12, 'Undertow/v1.wav': 12, 'Wake/v1.wav': 4, 'Wake/v2.wav': 12 })
 
 async function start () {
   const app = await startPlayer(studio)
@@ -17,14 +17,15 @@ async function start () {
 
 const untilSeamSays = (index, text) => within(screen.getByTestId(`seam-${index}`)).findByText(text)
 
-test('each pair of songs is listed, with 10 s of tail and head and the gap on', async () => {
+test('each pair of songs is listed with its versions, under 10 s of tail and head and the gap on', async () => {
   await start()
 
   expect(screen.getAllByTestId(/^seam-/)).toHaveLength(2)
-  expect(screen.getByTestId('seam-0')).toHaveTextContent('1→2Harbourinto Undertow')
-  expect(screen.getByTestId('seam-1')).toHaveTextContent('2→3Undertowinto Wake')
+  expect(screen.getByTestId('seam-0')).toHaveTextContent('1→2Harbour · Ainto Undertow · A')
+  expect(screen.getByTestId('seam-1')).toHaveTextContent('2→3Undertow · Ainto Wake · B')
   expect(screen.getAllByText('10 s')).toHaveLength(2)
   expect(screen.getByTestId('gap')).toBeChecked()
+  expect(screen.getByTestId('gap')).toHaveTextContent('CD gap2 s of silence between songs')
 })
 
 test('a tapped seam plays and is marked, and the button pauses and resumes it there', async () => {
