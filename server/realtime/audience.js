@@ -2,11 +2,11 @@ import { CLOSE } from '../../rules/socket.js'
 import { isSignedIn } from '../accounts/sign-ins.js'
 import { isMember } from '../catalog/access.js'
 
-/** The sockets that have been let in, and who is behind each. */
+/** The sockets that have been let in, and who is behind each. One without a project is an account's. */
 export class Audience {
   #data
   #limits
-  /** @type {Map<WebSocket, { projectId: string, userId: string, signInId: string }>} */
+  /** @type {Map<WebSocket, { projectId: string | null, userId: string, signInId: string }>} */
   #listeners = new Map()
 
   constructor (data, limits) {
@@ -34,10 +34,18 @@ export class Audience {
     this.#socketsOf(userId).forEach(socket => this.#check(socket))
   }
 
-  broadcast (projectId, event) {
+  tellProject (projectId, event) {
+    this.#tell(listener => listener.projectId === projectId, event)
+  }
+
+  tellAccounts (userIds, event) {
+    this.#tell(listener => !listener.projectId && userIds.includes(listener.userId), event)
+  }
+
+  #tell (isMeant, event) {
     const message = Buffer.from(JSON.stringify(event))
     for (const [socket, listener] of this.#listeners) {
-      if (listener.projectId !== projectId) continue
+      if (!isMeant(listener)) continue
       // A client that has stopped reading catches up through `since` when it connects again.
       if (socket.bufferedAmount > this.#limits.unsentBytes) socket.terminate()
       else socket.send(message, { binary: false })
@@ -51,7 +59,7 @@ export class Audience {
   #check (socket) {
     const { projectId, userId, signInId } = this.#listeners.get(socket)
     if (!isSignedIn(this.#data, signInId)) return this.#dismiss(socket, CLOSE.notSignedIn, 'The sign-in has ended.')
-    if (!isMember(this.#data, userId, projectId)) return this.#dismiss(socket, CLOSE.notAMember, 'Not a member of this project.')
+    if (projectId && !isMember(this.#data, userId, projectId)) return this.#dismiss(socket, CLOSE.notAMember, 'Not a member of this project.')
     return true
   }
 

@@ -1,10 +1,9 @@
 import dayjs from 'dayjs'
 import { gt, lt, max, sql } from 'drizzle-orm'
+import { CHANGED } from '../../rules/socket.js'
 import { outbox } from './tables.js'
 
 export const ACCESS_CHANGED = 'access.changed'
-export const LINKS_CHANGED = 'links.changed'
-export const MARKER_MOVED = 'marker.moved'
 
 /** How soon an event from another process, such as an admin command, is noticed. */
 const POLL_MS = 50
@@ -29,12 +28,12 @@ export function publishAccessChange (data, userId) {
 
 /** Tells the owner's apps that a project's links, or their activity, have changed. */
 export function publishLinksChange (data, projectId) {
-  publish(data, null, { type: LINKS_CHANGED, projectId })
+  publish(data, null, { type: CHANGED.links, projectId })
 }
 
-/** Tells a user's apps that they have read comments in a project. */
-export function publishMarkerMove (data, userId, projectId) {
-  publish(data, null, { type: MARKER_MOVED, userId, projectId })
+/** Tells a user's apps that their counts of new comments have changed. */
+export function publishMarkerMove (data, userId) {
+  publish(data, null, { type: CHANGED.projects, userId })
 }
 
 /** Calls `onEvent(projectId, event)` for each event from now on, in order. Returns a function that stops it. */

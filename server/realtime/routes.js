@@ -2,7 +2,8 @@ import { CLOSE } from '../../rules/socket.js'
 import { idParams } from '../http/schemas.js'
 import { Audience } from './audience.js'
 import { attend } from './connection.js'
-import { ACCESS_CHANGED, followEvents } from './events.js'
+import { deliver } from './deliver.js'
+import { followEvents } from './events.js'
 import { SOCKET_LIMITS } from './protocol.js'
 
 const CLOSE_TIMEOUT_MS = 2000
@@ -23,20 +24,14 @@ export async function socketRoutes (app) {
   const audience = new Audience(data, limits)
 
   const stopFollowing = followEvents(data, {
-    onEvent (projectId, event) {
-      if (event.type === ACCESS_CHANGED) audience.recheck(event.userId)
-      else audience.broadcast(projectId, event)
-    },
+    onEvent: (projectId, event) => deliver(data, audience, projectId, event),
     onError: error => app.log.error({ err: error }, 'reading the outbox failed')
   })
   app.addHook('onClose', async () => stopFollowing())
 
   // The token comes as the first message, because an address would end up in logs.
-  app.get('/projects/:id/socket', {
-    websocket: true,
-    config: { public: true },
-    schema: { params: idParams }
-  }, (socket, request) => {
-    attend(socket, { projectId: request.params.id, audience, accessTokens, limits, log: request.log })
-  })
+  const options = { websocket: true, config: { public: true } }
+  const serve = (socket, { params, log }) => attend(socket, { projectId: params.id ?? null, audience, accessTokens, limits, log })
+  app.get('/projects/:id/socket', { ...options, schema: { params: idParams } }, serve)
+  app.get('/me/socket', options, serve)
 }

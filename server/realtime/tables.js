@@ -1,7 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { timestamp } from '../database/columns.js'
 
-/** Events on their way to the sockets. One without a project is for the backend itself. */
+/** Events on their way to the sockets. One without a project is for no project's sockets. */
 export const outbox = sqliteTable('outbox', {
   id: integer().primaryKey({ autoIncrement: true }),
   projectId: text(),

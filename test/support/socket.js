@@ -1,9 +1,9 @@
 import { on, once } from 'node:events'
 import WebSocket from 'ws'
 
-/** Opens a project's socket. `next()` gives its messages in order, and `closed` its close code. */
+/** Opens a project's socket, or with no project the account's. `next()` gives its messages in order, and `closed` its close code. */
 export async function openSocket (url, projectId, options) {
-  const socket = new WebSocket(`${url.replace('http', 'ws')}/projects/${projectId}/socket`, options)
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/${projectId ? `projects/${projectId}` : 'me'}/socket`, options)
   const messages = on(socket, 'message', { close: ['close'] })
   const closed = new Promise(resolve => socket.on('close', resolve))
   await once(socket, 'open')
@@ -21,7 +21,7 @@ export async function openSocket (url, projectId, options) {
   }
 }
 
-/** Opens a project's socket as a member, and waits until it is ready. */
+/** Opens a socket as a user, and waits until it is ready. */
 export async function joinProject (url, user, projectId, options) {
   const client = await openSocket(url, projectId, options)
   client.send({ type: 'auth', accessToken: user.accessToken })
