@@ -77,3 +77,15 @@ export function createTestNetwork (RealWebSocket) {
     }
   }
 }
+
+/** A handler for `intercept`: the request is carried out, and its reply is lost. */
+export async function loseReply (send) {
+  await send()
+  throw new TypeError('Network request failed')
+}
+
+/** A handler for `intercept`. */
+export const failWith500 = () => Response.json({ message: 'The database is busy.' }, { status: 500 })
+
+/** A `device` for `startApp` whose sockets never open, so that nothing announces a change. */
+export const WITHOUT_SOCKETS = { WebSocket: class { close () {} } }

@@ -1,7 +1,8 @@
 import { call, getContext, put, select } from 'redux-saga/effects'
 
+import { attempt } from './attempt'
 import { signedOutError, UNAUTHORIZED } from './backend-error'
-import { selectIsReachable } from './selectors'
+import { selectIsReachable, selectReconnects } from './selectors'
 import { send } from './send'
 import { backendActions } from './slice'
 import { currentAccessToken, refreshAccess } from './tokens'
@@ -10,15 +11,10 @@ import { currentAccessToken, refreshAccess } from './tokens'
 function * sendInSignIn (endpoint, accessToken) {
   const tokens = yield getContext('tokens')
   const signIn = tokens.current
-  let answer, failure
-  try {
-    answer = yield call(send, endpoint, accessToken)
-  } catch (error) {
-    failure = error
-  }
+  const { answer, error } = yield attempt(send, endpoint, accessToken)
   if (tokens.current !== signIn) throw signedOutError()
-  if (failure && failure.status !== UNAUTHORIZED) throw failure
-  return { answer, isRefused: Boolean(failure) }
+  if (error && error.status !== UNAUTHORIZED) throw error
+  return { answer, isRefused: Boolean(error) }
 }
 
 function * sendWithToken (endpoint) {
@@ -40,14 +36,15 @@ function * noteReach (isReachable) {
 /** Calls an entry of `endpoints` and returns its parsed body, or throws a BackendError. */
 export function * request (endpoint) {
   if (endpoint.isPublic) return yield call(send, endpoint)
-  try {
-    const answer = yield call(sendWithToken, endpoint)
-    yield call(noteReach, true)
-    return answer
-  } catch (error) {
-    const { projectId } = endpoint
-    if (error.isUnreachable) yield call(noteReach, false)
-    if (error.code === 'not_a_member' && projectId) yield put(backendActions.accessLost({ projectId }))
-    throw error
-  }
+  const reconnects = yield select(selectReconnects)
+  const { answer, error } = yield attempt(sendWithToken, endpoint)
+
+  // A download may only have been slow, and a request sent into an outage may fail after that has ended.
+  const provesOutage = endpoint.as !== 'audio' && reconnects === (yield select(selectReconnects))
+  yield error?.isUnreachable && !provesOutage ? put(backendActions.reachDoubted()) : call(noteReach, !error?.isUnreachable)
+  if (!error) return answer
+
+  const { projectId } = endpoint
+  if (error.code === 'not_a_member' && projectId) yield put(backendActions.accessLost({ projectId }))
+  throw error
 }

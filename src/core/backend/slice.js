@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit'
 
 export const { actions: backendActions, reducer: backendReducer } = createSlice({
   name: 'backend',
-  initialState: { isConnected: true, isReachable: true, isForeground: true },
+  initialState: { isConnected: true, isReachable: true, isForeground: true, reconnects: 0 },
   reducers: {
     networkChanged (state, { payload }) {
       state.isConnected = payload.isConnected
@@ -10,8 +10,12 @@ export const { actions: backendActions, reducer: backendReducer } = createSlice(
     reachChanged (state, { payload }) {
       state.isReachable = payload.isReachable
     },
+    /** Something failed that can fail without an outage, so a probe decides. */
+    reachDoubted () {},
     /** The network or the server is back. */
-    reconnected () {},
+    reconnected (state) {
+      state.reconnects += 1
+    },
     foregrounded (state) {
       state.isForeground = true
     },
