@@ -1,9 +1,12 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
+import { commentsActions } from '@core/comments'
 import { selectPlayback } from '@core/playback'
 
 import { startApp } from '../../../../test/support/app'
+import { openSheet, queueComment } from '../../../../test/support/app-comments'
 import { showApp, tap } from '../../../../test/support/app-screens'
+import { actAs } from '../../../../test/support/conversation'
 
 let backend, owner, artist, album, single
 
@@ -84,4 +87,33 @@ test('Play album starts at the first song', async () => {
 
   await waitFor(() => expect(app.select(selectPlayback)).toMatchObject({ mode: 'album', songId: album.songs[0].id }))
   expect(await screen.findByTestId('play-pause')).toBeOnTheScreen()
+})
+
+test("an unsent comment shows on its song's row until it has gone", async () => {
+  const [song] = album.songs
+  const app = await open(album)
+  await openSheet(app, song)
+  app.network.setConnected(false)
+  await queueComment(app, 'Vocal up')
+  app.dispatch(commentsActions.sheetClosed())
+  expect(await screen.findAllByText('1 unsent')).toHaveLength(1)
+  expect(screen.getByTestId(`song-${song.id}`)).toHaveTextContent(/1 unsent/)
+
+  app.network.setConnected(true)
+  await waitFor(() => expect(screen.queryByText('1 unsent')).toBeNull())
+})
+
+test('a song whose only version was deleted opens its comments, and reading clears their count', async () => {
+  const { deleteVersion } = await global.importNative('server/importer/index.js')
+  const project = backend.addProject(artist, { labels: ['A'], members: [owner] })
+  const [song] = project.songs
+  await actAs(backend, owner).post(song, 'Too bright', { on: 'A', timestampMs: 1000 })
+  await deleteVersion(backend.data, song.versions[0].id)
+  await open(project, artist)
+  expect(screen.getByText('1 new')).toBeOnTheScreen()
+
+  await tap(`song-${song.id}`)
+  expect(await screen.findByText('Too bright')).toBeOnTheScreen()
+  await tap('close-comments')
+  await waitFor(() => expect(screen.getByTestId(`song-${song.id}`)).not.toHaveTextContent(/new/))
 })
