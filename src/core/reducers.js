@@ -9,7 +9,6 @@ import { playbackReducer } from './playback'
 import { projectsReducer } from './projects'
 import { renditionsReducer } from './renditions'
 import { settingsReducer } from './settings'
-import { storageUseReducer } from './storage-use'
 import { toastsReducer } from './toasts'
 import { transitionsReducer } from './transitions'
 
@@ -23,7 +22,6 @@ const combined = combineReducers({
   projects: projectsReducer,
   renditions: renditionsReducer,
   settings: settingsReducer,
-  storageUse: storageUseReducer,
   toasts: toastsReducer,
   transitions: transitionsReducer
 })

@@ -43,6 +43,9 @@ export const endpoints = {
 
   listLinks: projectId => get(path`/projects/${projectId}/links`, { projectId }),
   createLink: (projectId, fields) => post(path`/projects/${projectId}/links`, fields, { projectId }),
-  revokeLink: id => post(path`/links/${id}/revoke`),
-  listLinkEvents: id => get(path`/links/${id}/events`)
+  revokeLink: ({ id, projectId }) => post(path`/links/${id}/revoke`, undefined, { projectId }),
+  listLinkEvents: ({ linkId, projectId }) => get(path`/links/${linkId}/events`, { projectId }),
+
+  accountSocket: () => ({ path: '/me/socket' }),
+  projectSocket: projectId => ({ path: path`/projects/${projectId}/socket`, projectId })
 }

@@ -1,11 +1,3 @@
 export { linksSaga } from './sagas'
-export {
-  selectCreation,
-  selectIsRevoking,
-  selectLink,
-  selectLinkDraft,
-  selectLinkEvents,
-  selectLinks,
-  selectLinksRefresh
-} from './selectors'
+export { selectCreation, selectIsRevoking, selectLink, selectLinkDraft } from './selectors'
 export { linksActions, linksReducer } from './slice'

@@ -1,68 +1,52 @@
-import { all, call, getContext, put, race, select, take, takeEvery, takeLatest } from 'redux-saga/effects'
+import { call, getContext, put, select, takeEvery } from 'redux-saga/effects'
 
-import { backendActions, BackendError, endpoints, request } from '@core/backend'
+import { attempt, endpoints, request } from '@core/backend'
+import { lists, listsActions, selectListStatus } from '@core/lists'
 import { selectProject } from '@core/projects'
 import { toastsActions } from '@core/toasts'
+import { waitUntil } from '@core/watch-state'
+import { linkState } from '@rules/link'
 
-import { forgetLinks, restoreLinks, saveLinks } from './cache'
-import { selectShown } from './selectors'
+import { selectLink } from './selectors'
 import { linksActions } from './slice'
+
+const REVOKED = 'Link revoked'
 
 const say = text => put(toastsActions.show({ text }))
 
-/** `{ answer }` or `{ error }`. */
-function * attempt (endpoint) {
-  try {
-    return { answer: yield call(request, endpoint) }
-  } catch (error) {
-    if (!(error instanceof BackendError)) throw error
-    return { error }
-  }
+/** The refresh cancels an answer that would undo the change on screen, and shows a change whose reply was lost. */
+function * change (endpoint) {
+  const { answer: link, error } = yield attempt(request, endpoint)
+  if (link) yield put(listsActions.linkSaved({ link }))
+  yield put(listsActions.refresh({ list: lists.links(endpoint.projectId) }))
+  return { link, error }
 }
 
-function * fetchLinks ({ projectId, linkId, isPulled }) {
-  yield call(restoreLinks, { projectId, linkId })
-  const [list, activity] = yield all([
-    call(attempt, endpoints.listLinks(projectId)),
-    linkId ? call(attempt, endpoints.listLinkEvents(linkId)) : {}
-  ])
-
-  const error = list.error ?? activity.error
-  if (list.answer) yield put(linksActions.received({ projectId, linkId, links: list.answer, events: activity.answer }))
-  yield put(linksActions.refreshEnded({ error: error?.message }))
-  if (isPulled && error && !error.isUnreachable) yield say(error.message)
-}
-
-function * refresh ({ payload }) {
-  const isLost = action => backendActions.accessLost.match(action) && action.payload.projectId === payload.projectId
-  yield race([call(fetchLinks, payload), take(isLost)])
-}
-
-/** After a change this also cancels a refresh under way, whose answer would undo the change on screen. */
-function * refreshShown () {
-  const shown = yield select(selectShown)
-  if (shown) yield put(linksActions.refresh(shown))
-}
-
-function * create ({ payload: { projectId, fields, formId } }) {
-  const { answer: link, error } = yield call(attempt, endpoints.createLink(projectId, fields))
-  // Also after a failure: the link may have been made and only the reply lost.
-  yield call(refreshShown)
+function * create ({ payload: { projectId, clientId, fields } }) {
+  const send = call(change, endpoints.createLink(projectId, { ...fields, clientId }))
+  const first = yield send
+  // If only the reply was lost, asking again gives the link.
+  const { link, error } = first.error?.isUnreachable ? yield send : first
   if (error) {
-    yield put(linksActions.createFailed({ formId, message: error.message, fields: error.fields }))
-    return
+    const message = error.isUnreachable ? "Can't reach the server. Trying again will not make a second link." : error.message
+    return yield put(linksActions.createFailed({ clientId, message, fields: error.fields }))
   }
-  yield put(linksActions.created({ formId, link }))
-  yield put(linksActions.share({ link }))
-  yield call(saveLinks, { projectId })
+  yield put(linksActions.created({ clientId, link }))
+  if (linkState(link) === 'active') yield put(linksActions.share({ link }))
+}
+
+/** After a failure, the refreshed list says what happened. */
+function selectRevokeOutcome (state, { projectId, id }, failure) {
+  if (selectLink(state, projectId, id)?.revoked) return REVOKED
+  const { isLoading, error } = selectListStatus(state, lists.links(projectId))
+  if (isLoading) return null
+  return error && failure.isUnreachable ? "Can't reach the server, so the link may still work." : `Couldn't revoke the link. ${failure.message}`
 }
 
 function * revoke ({ payload: { link } }) {
-  const { answer, error } = yield call(attempt, endpoints.revokeLink(link.id))
-  yield call(refreshShown)
-  yield put(linksActions.revokeEnded({ link: answer ?? link }))
-  yield say(error ? `Couldn't revoke the link. ${error.message}` : 'Link revoked')
-  yield call(saveLinks, { projectId: link.projectId })
+  const { error } = yield call(change, endpoints.revokeLink(link))
+  yield say(error ? yield call(waitUntil, state => selectRevokeOutcome(state, link, error)) : REVOKED)
+  yield put(linksActions.revokeEnded({ link }))
 }
 
 function * share ({ payload: { link } }) {
@@ -87,12 +71,8 @@ function * copy ({ payload: { link } }) {
 }
 
 export function * linksSaga () {
-  yield takeLatest(linksActions.refresh.type, refresh)
-  yield takeEvery(linksActions.received.type, ({ payload }) => saveLinks(payload))
   yield takeEvery(linksActions.create.type, create)
   yield takeEvery(linksActions.revoke.type, revoke)
   yield takeEvery(linksActions.share.type, share)
   yield takeEvery(linksActions.copy.type, copy)
-  yield takeEvery(backendActions.accessLost.type, ({ payload }) => forgetLinks(payload))
-  yield takeEvery([backendActions.reconnected.type, backendActions.foregrounded.type], refreshShown)
 }

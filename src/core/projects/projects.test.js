@@ -1,6 +1,6 @@
 import { call } from 'redux-saga/effects'
 
-import { backendActions, endpoints, request, selectIsOffline } from '@core/backend'
+import { attempt, backendActions, endpoints, request, selectIsOffline } from '@core/backend'
 import { playbackActions, selectPlayback } from '@core/playback'
 import {
   loadProject,
@@ -13,6 +13,8 @@ import {
 } from '@core/projects'
 
 import { startApp, until } from '../../../test/support/app'
+import { actAs } from '../../../test/support/conversation'
+import { WITHOUT_SOCKETS } from '../../../test/support/test-network'
 
 let backend, catalog, owner, artist, album
 
@@ -29,6 +31,7 @@ beforeEach(async () => {
 const LIST = /GET \/projects$/
 const never = () => new Promise(() => {})
 const storedText = app => JSON.stringify([...app.phone.stored])
+const startUnannounced = user => startApp({ backend, user, device: WITHOUT_SOCKETS })
 const untilStored = (app, text) => until(() => storedText(app).includes(text))
 
 test('the cached list and songs show before any request returns', async () => {
@@ -59,7 +62,7 @@ test.each([
   ['reconnecting', app => [false, true].forEach(app.network.setConnected)],
   ['a pull', app => app.dispatch(projectsActions.refresh({ projectId: album.id, isPulled: true }))]
 ])('verdicts refresh on %s', async (_, trigger) => {
-  const app = await startApp({ backend, user: owner })
+  const app = await startUnannounced(owner)
   await app.run(loadProject, album.id)
   const [song] = album.songs
   catalog.setVerdict(backend.data, song.versions.at(-1).id, 'approved')
@@ -71,7 +74,7 @@ test.each([
 })
 
 test('a slow answer does not replace a newer one', async () => {
-  const app = await startApp({ backend, user: owner })
+  const app = await startUnannounced(owner)
   let release
   const undo = app.network.intercept(LIST, async send => {
     undo()
@@ -89,23 +92,44 @@ test('a slow answer does not replace a newer one', async () => {
   expect(app.select(selectProjects)).toHaveLength(2)
 })
 
-test("a song's new count moves its project's, and is cached", async () => {
+test("a song's new count moves its project's, is cached, and outlasts a list that does not know of it", async () => {
   backend.addComments(album.songs[0], artist, 3)
   backend.addComments(album.songs[1], artist, 1)
-  const app = await startApp({ backend, user: owner })
+  const app = await startUnannounced(owner)
   await app.run(loadProject, album.id)
   expect(app.select(selectProjects)[0].newCommentCount).toBe(4)
 
   app.dispatch(projectsActions.newCountChanged({ projectId: album.id, songId: album.songs[0].id, count: 0 }))
   expect(app.select(selectProjects)[0].newCommentCount).toBe(1)
   await until(() => !/newCommentCount\\":[34]/.test(storedText(app)))
+
+  app.network.intercept(album.id, never)
+  app.dispatch(projectsActions.refresh({}))
+  await app.until(state => !selectRefresh(state).isLoading)
+  expect(app.select(selectProjects)[0].newCommentCount).toBe(1)
+})
+
+test('comments and verdicts move the counts of a project that is not open, and so does reading on another device', async () => {
+  const [song] = album.songs
+  const app = await startApp({ backend, user: owner })
+  await app.run(loadProject, album.id)
+  const untilCount = count => app.until(state => [selectProjects(state)[0], selectSong(state, song.id)].every(row => row.newCommentCount === count))
+
+  await actAs(backend, artist).post(song, 'Vocal up')
+  const { createdAt } = await actAs(backend, artist).post(song, 'Bass down')
+  await untilCount(2)
+  await backend.request(owner, 'PUT', '/read-markers', { songId: song.id, lastSeenAt: createdAt })
+  await untilCount(0)
+
+  catalog.setVerdict(backend.data, song.versions.at(-1).id, 'approved')
+  await app.until(state => selectProjects(state)[0].approvedCount === 1 && selectSong(state, song.id).versions.at(-1).verdict === 'approved')
 })
 
 describe('a member who is removed', () => {
   let app
 
   beforeEach(async () => {
-    app = await startApp({ backend, user: artist })
+    app = await startUnannounced(artist)
     await app.run(loadProject, album.id)
     await untilStored(app, album.songs[0].id)
   })
@@ -130,6 +154,7 @@ describe('a member who is removed', () => {
   })
 
   test('loses it from the player too, with no action of their own', async () => {
+    app = await startApp({ backend, user: artist })
     app.dispatch(playbackActions.openSong({ projectId: album.id, songId: album.songs[0].id }))
     await app.until(state => selectPlayback(state).songId)
     catalog.removeMember(backend.data, album.id, artist.id)
@@ -139,14 +164,25 @@ describe('a member who is removed', () => {
 
   test.each(['list', 'project'])('does not get it back from a %s that was already on its way', async asked => {
     const projectId = asked === 'project' ? album.id : undefined
-    app.network.intercept(/GET \/projects/, async send => {
-      const response = await send()
+    const undo = app.network.intercept(/GET \/projects/, async send => {
+      undo()
+      const stale = await (await send()).text()
+      catalog.removeMember(backend.data, album.id, artist.id)
       app.dispatch(backendActions.accessLost({ projectId: album.id }))
-      return response
+      return new Response(stale)
     })
-    app.dispatch(projectsActions.refresh({ projectId, isPulled: true }))
-    await app.until(state => !selectRefresh(state, projectId).isPulled)
+    app.dispatch(projectsActions.refresh({ projectId }))
+    await app.until(state => !selectRefresh(state, projectId).isLoading)
     await expectGone()
+  })
+
+  test('is told so when it is loaded again', async () => {
+    catalog.removeMember(backend.data, album.id, artist.id)
+    app.dispatch(projectsActions.refresh({}))
+    await expectGone()
+
+    const { error } = await app.run(function * () { return yield attempt(loadProject, album.id) })
+    expect(error.message).toBe('You are not a member of this project.')
   })
 
   test('gets it back when invited again', async () => {
@@ -181,7 +217,7 @@ test("a 403 on links or on someone else's comment leaves the project alone", asy
 test('200 projects take one request, and the stored list holds no waveforms', async () => {
   const large = backend.addProject(owner, { songCount: 120, labels: [...'ABCDEF'] })
   for (let count = 2; count < 200; count++) backend.addProject(owner)
-  const app = await startApp({ backend, user: owner })
+  const app = await startUnannounced(owner)
   expect([app.select(selectProjects).length, app.network.count('GET /projects')]).toEqual([200, 1])
 
   await app.run(loadProject, large.id)

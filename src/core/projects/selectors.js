@@ -1,36 +1,36 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import { refreshKey } from './slice'
+import { lists, selectAllLists, selectList, selectListStatus } from '@core/lists'
 
-const NOT_REFRESHED = { isPulled: false, error: null }
+import { listOf } from './slice'
 
-const selectById = state => state.projects.byId
+const NONE = []
 
-/** The projects whose songs are loaded. */
-export const selectLoadedProjects = createSelector([selectById], byId => Object.values(byId).filter(({ songs }) => songs))
+const byId = rows => new Map(rows.map(row => [row.id, row]))
 
-const selectSongsById = createSelector([selectLoadedProjects], projects =>
-  new Map(projects.flatMap(project => project.songs).map(song => [song.id, song])))
+export const selectProjects = state => selectList(state, lists.projects) ?? NONE
 
-export const selectProjects = createSelector([state => state.projects.ids, selectById], (ids, byId) => ids.map(id => byId[id]))
+const selectLoadedProjects = createSelector([selectAllLists], all => Object.values(all).filter(({ songs }) => songs))
+
+const selectProjectsById = createSelector([selectProjects, selectLoadedProjects], (listed, loaded) => byId([...listed, ...loaded]))
+
+const selectSongsById = createSelector([selectLoadedProjects], projects => byId(projects.flatMap(({ songs }) => songs)))
 
 /** The project, with `songs` once it has been loaded. */
-export const selectProject = (state, projectId) => selectById(state)[projectId] ?? null
+export const selectProject = (state, projectId) => selectProjectsById(state).get(projectId) ?? null
 
 export const selectSong = (state, songId) => selectSongsById(state).get(songId) ?? null
 
 export const selectOpenProjectId = state => state.projects.openProjectId
 
-/** An object whose keys are the projects that the user has been removed from. */
+/** An object whose keys are the projects that were deleted, or that the user has been removed from. */
 export const selectLostProjects = state => state.projects.lost
 
-export const selectIsProjectLost = (state, projectId) => projectId in selectLostProjects(state)
-
-/** `{ isPulled, error }` of a project's last refresh, or of the list's. */
-export const selectRefresh = (state, projectId) => state.projects.refreshes[refreshKey(projectId)] ?? NOT_REFRESHED
+/** The status of a project's songs, or of the projects if none is named. */
+export const selectRefresh = (state, projectId) => selectListStatus(state, listOf(projectId))
 
 /** 'ready' as soon as there is a list, cached or fetched; before that 'loading' or 'failed'. */
 export function selectProjectsStatus (state) {
-  if (state.projects.isListed) return 'ready'
+  if (selectList(state, lists.projects)) return 'ready'
   return selectRefresh(state).error ? 'failed' : 'loading'
 }

@@ -14,10 +14,10 @@ function parse (data) {
   }
 }
 
-/** Opens a project's socket. The token goes in the first message, never in the address. */
-export function * connect (projectId, accessToken) {
+/** Opens a socket. The token goes in the first message, never in the address. */
+export function * connect (path, accessToken) {
   const { backendUrl, WebSocket } = yield getContext('device')
-  const socket = new WebSocket(`${backendUrl.replace(/^http/, 'ws')}/projects/${encodeURIComponent(projectId)}/socket`)
+  const socket = new WebSocket(backendUrl.replace(/^http/, 'ws') + path)
   const send = message => socket.send(JSON.stringify(message))
 
   const messages = watchSource(report => {
@@ -41,9 +41,18 @@ export function * awaitAnswer ({ messages }) {
 }
 
 /** The next message. A socket can die without closing, so it is asked for one when quiet and when the app returns. */
-export function * nextMessage (connection) {
+function * nextMessage (connection) {
   const [message] = yield race([take(connection.messages), delay(QUIET_MS), take(backendActions.foregrounded.type)])
   if (message) return message
   connection.send({ type: 'ping' })
   return yield call(awaitAnswer, connection)
+}
+
+/** Runs the saga `onEvent` for each event until the connection ends, and returns its close code. */
+export function * readUntilClosed (connection, onEvent) {
+  while (true) {
+    const message = yield call(nextMessage, connection)
+    if (message.type === 'closed') return message.code
+    if (message.type !== 'pong') yield call(onEvent, message)
+  }
 }

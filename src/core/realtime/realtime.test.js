@@ -1,8 +1,10 @@
 import { commentsActions, selectSheetSongId, selectUnsentCount } from '@core/comments'
+import { playbackActions } from '@core/playback'
 import { projectsActions, selectSong } from '@core/projects'
 import { startApp, until } from '../../../test/support/app'
 import { makeTimeSkippable, setUpConversation } from '../../../test/support/app-conversation'
 
+const ACCOUNT_PATH = '/me/socket'
 const QUIET_MS = 20_000
 const ANSWER_WITHIN_MS = 10_000
 
@@ -47,17 +49,35 @@ test('a verdict given elsewhere shows at once', async () => {
   expect(version.verdict).toBe('approved')
 })
 
-test('there is one socket for the open project and one for the playing one, with no token in the address', async () => {
+test('there is a socket for the account, one for the open project and one for the playing one, with no token in the address', async () => {
   const [second, third] = [1, 2].map(() => scene.backend.addProject(scene.engineer))
   const app = await scene.open()
-  expect([...app.network.sockets].map(socket => socket.url)).toEqual([scene.backend.url.replace('http', 'ws') + pathOf(scene.project)])
+  expect([...app.network.sockets].map(socket => socket.url))
+    .toEqual([ACCOUNT_PATH, pathOf(scene.project)].map(path => scene.backend.url.replace('http', 'ws') + path))
 
   for (const project of [second, third]) {
     app.dispatch(projectsActions.opened({ projectId: project.id }))
-    await until(() => String(socketPaths(app)) === String([pathOf(scene.project), pathOf(project)].sort()))
+    await until(() => String(socketPaths(app)) === String([ACCOUNT_PATH, pathOf(scene.project), pathOf(project)].sort()))
   }
   await app.signOut()
   await until(() => app.network.sockets.size === 0)
+})
+
+test('an app that is paused in the background lets go of its sockets, and catches up on Play or in front', async () => {
+  const app = await scene.open()
+  const untilSockets = size => until(() => app.network.sockets.size === size)
+  app.phone.setActive(false)
+  await untilSockets(0)
+  await scene.asArtist.post(scene.song, 'While idle')
+
+  app.dispatch(playbackActions.play())
+  await scene.untilRow(row => row.body === 'While idle')
+  expect(socketPaths(app)).toEqual([ACCOUNT_PATH, pathOf(scene.project)])
+  app.dispatch(playbackActions.pause())
+  await untilSockets(0)
+
+  app.phone.setActive(true)
+  await untilSockets(2)
 })
 
 test('a heartbeat notices a socket that died without closing, and what it missed is fetched', async () => {
@@ -76,7 +96,7 @@ test('a heartbeat notices a socket that died without closing, and what it missed
 test('a quiet socket that answers its heartbeat is kept', async () => {
   makeTimeSkippable()
   const app = await scene.open()
-  const [socket] = app.network.sockets
+  const socket = [...app.network.sockets].find(({ url }) => url.endsWith(pathOf(scene.project)))
   const answered = new Promise(resolve => socket.once('message', resolve))
   jest.advanceTimersByTime(QUIET_MS)
   await answered
@@ -88,8 +108,8 @@ test('tries to reconnect grow further apart', async () => {
   makeTimeSkippable()
   const tries = []
   class RefusedSocket {
-    constructor () {
-      tries.push(Date.now())
+    constructor (url) {
+      if (url.endsWith(pathOf(scene.project))) tries.push(Date.now())
       Promise.resolve().then(() => this.onclose?.({ code: 1006 }))
     }
 
@@ -124,6 +144,6 @@ test('a removed member loses the socket, the sheet, and every comment and draft 
   await until(() => secrets().length === 3)
 
   removeMember(scene.backend.data, scene.project.id, scene.artist.id)
-  await until(() => secrets().length === 0 && app.network.sockets.size === 0)
+  await until(() => secrets().length === 0 && String(socketPaths(app)) === ACCOUNT_PATH)
   expect([scene.rows(), app.select(selectSheetSongId), app.select(selectUnsentCount)]).toEqual([[], null, 0])
 })

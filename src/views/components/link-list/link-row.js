@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux'
 
 import { Badge } from '@components/badge'
 import { Icon } from '@components/icon'
+import { useNow } from '@components/now'
 import { Row } from '@components/row'
 import { Text } from '@components/text'
 import { selectSong } from '@core/projects'
@@ -17,6 +18,7 @@ const ENDINGS = { revoked: 'Revoked', expired: 'Expired' }
 /** All that there is to know about a link, greyed out once it has ended. */
 export function LinkRow ({ link, ...props }) {
   const song = useSelector(state => selectSong(state, link.songId))
+  useNow(link.expiresAt)
   const ending = ENDINGS[linkState(link)]
   const tags = [...describePermissions(link), link.hasPassword && 'Password'].filter(Boolean)
 

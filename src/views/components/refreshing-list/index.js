@@ -1,1 +1,2 @@
 export { RefreshingList } from './refreshing-list'
+export { useList, usePull } from './use-list'

@@ -4,11 +4,12 @@ import { useSelector } from 'react-redux'
 import { useNavigate, useParams } from 'react-router-native'
 
 import { IconButton } from '@components/icon-button'
-import { LinkRow, useLinksRefresh } from '@components/link-list'
+import { LinkRow } from '@components/link-list'
+import { useNow } from '@components/now'
 import { OfflineBanner } from '@components/offline-banner'
-import { RefreshingList } from '@components/refreshing-list'
+import { RefreshingList, useList, usePull } from '@components/refreshing-list'
 import { Text } from '@components/text'
-import { selectLink, selectLinkEvents } from '@core/links'
+import { lists } from '@core/lists'
 import { selectProject } from '@core/projects'
 import { Page } from '@layouts/page'
 import { linkState, MAX_LISTED_EVENTS } from '@rules/link'
@@ -22,6 +23,8 @@ const EMPTY = { text: 'Nobody has opened this link.' }
 const renderEvent = ({ item }) => <EventRow event={item} />
 
 function Summary ({ link, isCutShort }) {
+  useNow(link.expiresAt)
+
   return (
     <>
       <LinkRow link={link} accessible testID='link-summary' />
@@ -37,9 +40,10 @@ export function LinkDetailPage () {
   const { projectId, linkId } = useParams()
   const navigate = useNavigate()
   const project = useSelector(state => selectProject(state, projectId))
-  const link = useSelector(state => selectLink(state, projectId, linkId))
-  const events = useSelector(state => selectLinkEvents(state, projectId, linkId))
-  const refresh = useLinksRefresh(projectId, linkId)
+  const sources = [lists.links(projectId), lists.linkEvents(projectId, linkId)]
+  const link = useList(sources[0])?.find(({ id }) => id === linkId)
+  const events = useList(sources[1])
+  const pull = usePull(sources)
 
   return (
     <Page
@@ -47,14 +51,14 @@ export function LinkDetailPage () {
       subtitle={project?.title}
       testID='page-link-detail'
       onBack={() => navigate(-1)}
-      actions={<IconButton icon={mdiRefresh} label='Refresh' testID='refresh-link' onPress={() => refresh.pull()} />}
+      actions={<IconButton icon={mdiRefresh} label='Refresh' testID='refresh-link' onPress={pull} />}
     >
       <OfflineBanner />
       <RefreshingList
         testID='link-events'
+        sources={sources}
         data={events}
         empty={EMPTY}
-        refresh={refresh}
         renderItem={renderEvent}
         ListHeaderComponent={link && <Summary link={link} isCutShort={events?.length === MAX_LISTED_EVENTS} />}
       />

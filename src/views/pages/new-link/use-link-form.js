@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod'
+import { nanoid } from '@reduxjs/toolkit'
 import dayjs from 'dayjs'
-import { useEffect, useId } from 'react'
+import { useEffect, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useDispatch, useSelector } from 'react-redux'
 import { z } from 'zod'
@@ -34,22 +35,22 @@ const resolver = zodResolver(z.preprocess(toFields, newLink))
 /** The New link form. `problem` is a failure that belongs to no field, and `linkId` is set once the link is made. */
 export function useLinkForm (projectId) {
   const dispatch = useDispatch()
-  const formId = useId()
   const draft = useSelector(state => selectLinkDraft(state, projectId))
-  const { isBusy, linkId, message, fields: refused } = useSelector(state => selectCreation(state, formId))
-  const form = useForm({ resolver, defaultValues: draft ?? BLANK })
+  const [clientId] = useState(() => draft?.clientId ?? nanoid())
+  const { isBusy, linkId, message, fields: refused } = useSelector(state => selectCreation(state, clientId))
+  const form = useForm({ resolver, defaultValues: draft?.values ?? BLANK })
   const { subscribe, setError, handleSubmit, formState: { errors } } = form
 
   useEffect(() => subscribe({
     formState: { values: true },
-    callback: ({ values }) => dispatch(linksActions.draftChanged({ projectId, draft: { ...values } }))
-  }), [subscribe, dispatch, projectId])
+    callback: ({ values }) => dispatch(linksActions.draftChanged({ projectId, draft: { clientId, values: { ...values } } }))
+  }), [subscribe, dispatch, projectId, clientId])
 
   useEffect(() => {
     for (const [name, text] of Object.entries(refused ?? {})) setError(name, { message: text })
   }, [refused, setError])
 
-  const create = handleSubmit(fields => dispatch(linksActions.create({ projectId, fields, formId })))
+  const create = handleSubmit(fields => dispatch(linksActions.create({ projectId, clientId, fields })))
   const hasErrors = Object.keys(errors).length > 0
 
   return {

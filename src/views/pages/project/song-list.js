@@ -4,8 +4,10 @@ import { useDispatch } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { Button } from '@components/button'
-import { CatalogList } from '@components/catalog-list'
+import { RefreshingList } from '@components/refreshing-list'
+import { lists } from '@core/lists'
 import { playbackActions } from '@core/playback'
+import { playableSongs } from '@rules/songs'
 import { hairline, space, withTextSize } from '@styles'
 
 import { SongRow } from './song-row'
@@ -18,7 +20,7 @@ const renderSong = ({ item }) => <SongRow song={item} />
 function PlayButtons ({ project }) {
   const dispatch = useDispatch()
   const navigate = useNavigate()
-  const playable = project.songs.filter(song => song.versions.length > 0)
+  const playable = playableSongs(project.songs)
   const isAlbum = project.type === 'album'
   const button = [styles.button, { flexBasis: withTextSize(NARROWEST_BUTTON) }]
 
@@ -54,9 +56,9 @@ export function SongList ({ projectId, project }) {
   const songs = project?.songs
 
   return (
-    <CatalogList
+    <RefreshingList
       testID='songs'
-      projectId={projectId}
+      sources={[lists.songs(projectId)]}
       data={songs}
       empty={EMPTY}
       renderItem={renderSong}

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { startApp } from '../../../../test/support/app'
 import { showApp } from '../../../../test/support/app-screens'
+import { failWith500, WITHOUT_SOCKETS } from '../../../../test/support/test-network'
 
 let backend, user
 
@@ -22,12 +23,38 @@ test('a row shows the title, the type, the approvals and the new comments', asyn
 })
 
 test('a pull fetches the list again', async () => {
-  showApp(await startApp({ backend, user }))
+  showApp(await startApp({ backend, user, device: WITHOUT_SOCKETS }))
   await screen.findByText(/No projects yet/)
   backend.addProject(user, { title: 'Undertow' })
   fireEvent(screen.getByTestId('projects'), 'refresh')
 
   expect(await screen.findByText('Undertow')).toBeOnTheScreen()
+})
+
+test('a project shows at once when it is imported or the user is added to it', async () => {
+  const { addMember } = await global.importNative('server/catalog/index.js')
+  const { makeDelivery, tone } = await global.importNative('test/support/audio-files.js')
+  const invitation = backend.addProject(await backend.addUser(), { title: 'Night Ferry' })
+  showApp(await startApp({ backend, user }))
+  await screen.findByText(/No projects yet/)
+
+  await backend.importFolder(await makeDelivery('Undertow', { 'v1.wav': tone(1) }), user)
+  expect(await screen.findByText('Undertow')).toBeOnTheScreen()
+  addMember(backend.data, invitation.id, user.id)
+  expect(await screen.findByText('Night Ferry')).toBeOnTheScreen()
+})
+
+test('a failure shows above the rows that are held, until it has passed', async () => {
+  backend.addProject(user, { title: 'Undertow' })
+  const app = await startApp({ backend, user })
+  showApp(app)
+  const mend = app.network.intercept('GET /projects', failWith500)
+  app.phone.setActive(true)
+  expect(await screen.findByTestId('out-of-date')).toHaveTextContent("Couldn't refresh. The database is busy.")
+  expect(screen.getByText('Undertow')).toBeOnTheScreen()
+
+  mend()
+  await waitFor(() => expect(screen.queryByTestId('out-of-date')).toBeNull())
 })
 
 test('offline, the list stays under the banner', async () => {
@@ -43,7 +70,7 @@ test('offline, the list stays under the banner', async () => {
 
 test('a list that cannot be loaded says why and can be tried again', async () => {
   const app = await startApp({ backend })
-  const mend = app.network.intercept('GET /projects', () => new Response('{"message":"The database is busy."}', { status: 500 }))
+  const mend = app.network.intercept('GET /projects', failWith500)
   await app.signIn(user)
   showApp(app)
   expect(screen.getByText('The database is busy.')).toBeOnTheScreen()

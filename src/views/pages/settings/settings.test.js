@@ -6,6 +6,7 @@ import { selectDefaultProfile, selectNotificationsOn } from '@core/settings'
 import { startApp } from '../../../../test/support/app'
 import { openSheet, queueComment } from '../../../../test/support/app-comments'
 import { showApp, tap } from '../../../../test/support/app-screens'
+import { failWith500 } from '../../../../test/support/test-network'
 
 let backend, user
 
@@ -27,14 +28,19 @@ test('shows the account, and changes the default profile and notifications', asy
   expect([app.select(selectDefaultProfile), app.select(selectNotificationsOn)]).toEqual(['high', false])
 })
 
-test("shows the account's storage as the backend counts it", async () => {
+test("shows the account's storage as the backend counts it, and never an old figure in place of a failure", async () => {
   const { setStorageLimit } = await global.importNative('server/storage/usage.js')
   const owner = await backend.addUser()
   setStorageLimit(backend.data, owner.id, 1.5e9)
-  showApp(await startApp({ backend, user: owner }))
+  const app = await startApp({ backend, user: owner })
+  showApp(app)
   await tap('open-settings')
 
   expect(await screen.findByText('Storage: 0 B of 1.5 GB used')).toBeOnTheScreen()
+
+  app.network.intercept('/account/storage', failWith500)
+  app.phone.setActive(true)
+  expect(await screen.findByText('Storage: The database is busy.')).toBeOnTheScreen()
 })
 
 test('signing out warns about unsent comments, and Cancel keeps them', async () => {

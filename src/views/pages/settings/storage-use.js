@@ -1,20 +1,16 @@
 import prettyBytes from 'pretty-bytes'
-import { useEffect } from 'react'
-import { useDispatch, useSelector } from 'react-redux'
+import { useSelector } from 'react-redux'
 
+import { useList } from '@components/refreshing-list'
 import { Text } from '@components/text'
-import { selectStorageUse, storageUseActions } from '@core/storage-use'
+import { lists, selectListStatus } from '@core/lists'
+
+const describe = use => use ? `${prettyBytes(use.usedBytes)} of ${prettyBytes(use.limitBytes)} used` : 'not known yet'
 
 export function StorageUse () {
-  const dispatch = useDispatch()
-  const use = useSelector(selectStorageUse)
-
-  useEffect(() => { dispatch(storageUseActions.refresh()) }, [dispatch])
+  const use = useList(lists.storageUse)
+  const { error } = useSelector(state => selectListStatus(state, lists.storageUse))
 
   // The line is there from the start, so that the controls below do not move under a finger.
-  return (
-    <Text variant='label' tone='secondary'>
-      Storage: {use ? `${prettyBytes(use.usedBytes)} of ${prettyBytes(use.limitBytes)} used` : 'not known yet'}
-    </Text>
-  )
+  return <Text variant='label' tone='secondary'>Storage: {error?.message ?? describe(use)}</Text>
 }

@@ -5,8 +5,10 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { Button } from '@components/button'
 import { Icon } from '@components/icon'
+import { useList } from '@components/refreshing-list'
 import { Text } from '@components/text'
 import { accountActions, selectAccountStatus, selectSignInState } from '@core/account'
+import { lists } from '@core/lists'
 import { Page } from '@layouts/page'
 import { space } from '@styles'
 
@@ -32,9 +34,8 @@ function UnlockButton ({ disabled }) {
 export function SignInPage () {
   const dispatch = useDispatch()
   const isLocked = useSelector(selectAccountStatus) === 'locked'
-  const { isBusy, message, providerName } = useSelector(selectSignInState)
-
-  useEffect(() => { dispatch(accountActions.signInShown()) }, [dispatch])
+  const { isBusy, message } = useSelector(selectSignInState)
+  const providerName = useList(lists.provider)?.name
 
   return (
     <Page title='Mix Review' testID='page-sign-in' scroll>

@@ -2,6 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
+import { lists, selectList, selectListStatus } from '@core/lists'
+
 import { startApp } from '../../../../test/support/app'
 import { showApp, tap } from '../../../../test/support/app-screens'
 
@@ -46,6 +48,28 @@ test('a wrong password shows inline and keeps the form, and the right one leads 
 
   await submit(user)
   expect(await screen.findByText(/No projects yet/)).toBeOnTheScreen()
+})
+
+test('no provider is offered unless the backend has one', async () => {
+  const app = await startApp({ backend })
+  showApp(app)
+  await app.until(selectList, lists.provider)
+
+  expect(screen.queryByTestId('provider-sign-in')).toBeNull()
+})
+
+test("the provider's button comes by itself after an outage at the start, and is there after signing out", async () => {
+  const app = await startApp({ backend })
+  app.network.setServerUp(false)
+  showApp(app)
+  await app.until(state => selectListStatus(state, lists.provider).error)
+  app.network.intercept('/auth/provider', () => Response.json({ name: 'Studio ID' }))
+  app.network.setServerUp(true)
+  expect(await screen.findByText('Continue with Studio ID')).toBeOnTheScreen()
+
+  await app.signIn(user)
+  await app.signOut()
+  expect(await screen.findByText('Continue with Studio ID')).toBeOnTheScreen()
 })
 
 test('a locked sign-in asks for biometrics once, and opens', async () => {

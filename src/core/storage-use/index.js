@@ -1,3 +1,0 @@
-export { storageUseSaga } from './sagas'
-export { selectStorageUse } from './selectors'
-export { storageUseActions, storageUseReducer } from './slice'

@@ -1,1 +1,0 @@
-export { CatalogList } from './catalog-list'
