@@ -43,8 +43,9 @@ export async function startApp ({ backend, user, phone, hasBiometrics, device: o
   const parts = { ...phone.createDevice(), ...overrides }
   const device = { ...parts, storage: { ...parts.storage }, keychain: { ...parts.keychain } }
   const faults = []
+  const audioErrors = []
   const actions = []
-  const store = createStore(device, { onError: error => faults.push(error) })
+  const store = createStore(device, { onError: error => faults.push(error), onAudioError: error => audioErrors.push(error) })
   const recorder = store.runTask(function * () {
     while (true) actions.push(yield take('*'))
   })
@@ -56,6 +57,7 @@ export async function startApp ({ backend, user, phone, hasBiometrics, device: o
     network: phone.network,
     actions,
     faults,
+    audioErrors,
     dispatch: store.dispatch,
     select: (selector, ...args) => selector(store.getState(), ...args),
     run: (saga, ...args) => store.runTask(saga, ...args).toPromise(),
