@@ -1,7 +1,7 @@
 import { CHANNELS, PLAYBACK_RATE } from '../../rules/media.js'
 import { AudioError } from './audio-error.js'
 import { stereoFilter } from './channels.js'
-import { inputArguments, startFfmpeg } from './ffmpeg.js'
+import { ffmpegOutput, inputArguments } from './ffmpeg.js'
 
 export const FRAME_BYTES = CHANNELS * Float32Array.BYTES_PER_ELEMENT
 
@@ -37,14 +37,9 @@ export function playbackArguments (source, lastFilters = []) {
 
 /** Yields a probed file as interleaved playback frames, in buffers of any size, no faster than they are taken. */
 export async function * decode (source, { signal } = {}) {
-  const args = [...damageChecks(source), ...playbackArguments(source), ...RAW_FORMAT, 'pipe:1']
-  const decoder = startFfmpeg(args, { cancelSignal: signal, reject: false })
   try {
-    yield * decoder.stdout
-    const result = await decoder
-    if (result.exitCode === undefined) throw result
-    if (result.failed) throw new AudioError('is damaged or cut off', { cause: result })
-  } finally {
-    decoder.kill()
+    yield * ffmpegOutput([...damageChecks(source), ...playbackArguments(source), ...RAW_FORMAT, 'pipe:1'], { signal })
+  } catch (cause) {
+    throw cause.exitCode === undefined ? cause : new AudioError('is damaged or cut off', { cause })
   }
 }
