@@ -3,6 +3,7 @@ import path from 'node:path'
 import Database from 'better-sqlite3'
 import { drizzle } from 'drizzle-orm/better-sqlite3'
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator'
+import { fillReserve, withReserve } from '../storage/full-disk.js'
 
 export const DATABASE_FILE = 'mix-review.sqlite'
 export const PRIVATE_FILE = 0o600
@@ -12,6 +13,15 @@ const migrationsFolder = path.join(import.meta.dirname, 'migrations')
 /** Opens a SQLite file, or ':memory:', and brings its tables up to date. */
 function openDatabase (file) {
   const client = new Database(file)
+  try {
+    return setUp(client)
+  } catch (error) {
+    client.close()
+    throw error
+  }
+}
+
+function setUp (client) {
   client.pragma('journal_mode = WAL')
   // A commit is on the disk before it is acknowledged.
   client.pragma('synchronous = FULL')
@@ -36,7 +46,9 @@ export function openData ({ dataDir, inMemory = false }) {
   // SQLite gives its journal the mode of the database file.
   const file = path.join(dataDir, DATABASE_FILE)
   if (!existsSync(file)) closeSync(openSync(file, 'a', PRIVATE_FILE))
-  return { db: openDatabase(file), dataDir }
+  const data = { db: withReserve({ dataDir }, () => openDatabase(file)), dataDir }
+  fillReserve(data)
+  return data
 }
 
 export function closeData (data) {
@@ -46,7 +58,9 @@ export function closeData (data) {
 /**
  * Runs synchronous work as one transaction; calls may nest. It takes the write lock at
  * the start, so that what it reads cannot be changed by another process before it writes.
+ * On a full disk the work may be rolled back and run again.
  */
 export function transact (data, work) {
-  return data.db.transaction(() => work(), { behavior: 'immediate' })
+  const attempt = () => data.db.transaction(() => work(), { behavior: 'immediate' })
+  return data.db.$client.inTransaction ? attempt() : withReserve(data, attempt)
 }

@@ -1,3 +1,4 @@
+import { DISK_FULL, isDiskFull } from '../storage/full-disk.js'
 import { BODY_LIMIT_BYTES } from './limits.js'
 import { notFound, Refusal } from './refusal.js'
 
@@ -31,11 +32,16 @@ function describe (error) {
   return isExpected ? { statusCode, message: PLAIN_MESSAGES[code] ?? message, code, fields } : null
 }
 
-/** Any failure as `{ statusCode, message, code?, fields? }`. Faults are logged, never shown. */
+function describeFault (error) {
+  if (isDiskFull(error)) return { statusCode: 507, message: DISK_FULL, code: 'disk_full' }
+  return { statusCode: 500, message: 'Something went wrong on the server.' }
+}
+
+/** Any failure as `{ statusCode, message, code?, fields? }`. Faults are logged, and only a full disk is named. */
 export function describeFailure (error, request) {
   const expected = describe(error)
   if (!expected) request.log.error({ err: error, req: request }, 'request failed')
-  return expected ?? { statusCode: 500, message: 'Something went wrong on the server.' }
+  return expected ?? describeFault(error)
 }
 
 export function answerError (error, request, reply) {

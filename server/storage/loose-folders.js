@@ -1,5 +1,7 @@
 import { mkdir, rm } from 'node:fs/promises'
 import { eq } from 'drizzle-orm'
+import { transact } from '../database/index.js'
+import { fillReserve, isDiskFull } from './full-disk.js'
 import { inDataDir } from './paths.js'
 import { looseFolders } from './tables.js'
 
@@ -9,7 +11,7 @@ import { looseFolders } from './tables.js'
 const heldByThisProcess = new Set()
 
 export function markLoose (data, folder) {
-  data.db.insert(looseFolders).values({ path: folder, processId: process.pid }).onConflictDoNothing().run()
+  transact(data, () => data.db.insert(looseFolders).values({ path: folder, processId: process.pid }).onConflictDoNothing().run())
   heldByThisProcess.add(folder)
 }
 
@@ -29,14 +31,36 @@ export function keep (data, folder) {
 
 const unlist = (data, folder) => data.db.delete(looseFolders).where(eq(looseFolders.path, folder)).run().changes > 0
 
+export const removeFolder = (data, folder) => rm(inDataDir(data, folder), { recursive: true, force: true, maxRetries: 5 })
+
 /** Removes the folder if it is still loose. */
 export async function discardUnlessKept (data, folder) {
   const isLoose = data.db.select().from(looseFolders).where(eq(looseFolders.path, folder)).get()
   if (isLoose) {
-    await rm(inDataDir(data, folder), { recursive: true, force: true, maxRetries: 5 })
-    unlist(data, folder)
+    await removeFolder(data, folder)
+    transact(data, () => unlist(data, folder))
   }
   heldByThisProcess.delete(folder)
+}
+
+/**
+ * Runs `deleteRows` as a transaction, and removes the folders that those rows accounted for.
+ * If the disk is too full even for that transaction, the folders go first.
+ */
+export async function deleteWithFolders (data, folders, deleteRows) {
+  const commit = () => transact(data, () => {
+    deleteRows()
+    for (const folder of folders) markLoose(data, folder)
+  })
+  try {
+    commit()
+  } catch (error) {
+    if (!isDiskFull(error)) throw error
+    for (const folder of folders) await removeFolder(data, folder)
+    commit()
+  }
+  for (const folder of folders) await discardUnlessKept(data, folder)
+  fillReserve(data)
 }
 
 export async function sweepAbandoned (data) {
