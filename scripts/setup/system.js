@@ -39,6 +39,12 @@ export const NEEDS = {
     apt: ['pkg-config', 'libvorbis-dev'],
     brew: ['pkgconf', 'libvorbis']
   },
+  // The second decoder that imports are checked against.
+  sndfile: {
+    isThere: () => succeeds('sh', '-c', 'command -v sndfile-convert'),
+    apt: ['sndfile-programs'],
+    brew: ['libsndfile']
+  },
   // node-web-audio-api links against it on Linux.
   alsa: {
     isThere: () => process.platform !== 'linux' || succeeds('sh', '-c', '/sbin/ldconfig -p | grep libasound.so.2'),
