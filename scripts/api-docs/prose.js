@@ -39,6 +39,13 @@ ${table(['Event `type`', 'Carries'], [
   ['`project.changed`', 'Nothing. Songs, versions, verdicts or members have changed, so fetch the project again']
 ])}
 
+\`GET /me/socket\` is the account's socket, with the same messages. After \`ready\`, fetch the lists that you show.
+
+${table(['Event `type`', 'Carries'], [
+  ['`projects.changed`', 'Nothing. A project, a membership or a count of new comments has changed, so fetch `/projects` again'],
+  ['`links.changed`', '`projectId`. Its links or their events have changed. Only the owner gets it']
+])}
+
 ${table(['Close code', 'Reason'], [
   [`${CLOSE.goingAway}`, 'The backend is stopping'],
   ['1009', `A message was over ${SOCKET_LIMITS.messageBytes} bytes`],
