@@ -1,16 +1,10 @@
-import { createHmac } from 'node:crypto'
 import { linkState } from '../../rules/link.js'
-import { privateCookie } from '../http/cookies.js'
-import { addressOf } from '../http/limits.js'
+import { verifyPassword } from '../accounts/index.js'
 import { publicOrigin } from '../http/origin.js'
 import { notFound, Refusal } from '../http/refusal.js'
-import { guestPath } from '../links/paths.js'
 import { findLinkByToken } from '../links/queries.js'
-import { guestName } from './schemas.js'
+import { hasPass } from './cookies.js'
 import { songInScope, versionInScope } from './scope.js'
-
-const NAME_COOKIE = 'guest-name'
-const PASS_COOKIE = 'guest-pass'
 
 const NOT_ALLOWED = {
   canComment: 'This link does not allow comments.',
@@ -28,27 +22,15 @@ export async function refuseOtherSites (request) {
   if (!isOwn) throw new Refusal(403, 'This form was sent from another site.')
 }
 
-/** A guest's cookies go back to that one link only, and end with the browser's session. */
-function setCookie (request, reply, name, value) {
-  reply.setCookie(name, value, privateCookie(request, guestPath(request.link.token)))
+/** Spaces around a password do not count. Links made by 0.1 were hashed with theirs, most often one at the end. */
+export async function isPasswordOf (link, typed) {
+  for (const password of new Set([typed.trim(), typed, `${typed.trim()} `])) {
+    if (await verifyPassword(link.passwordHash, password)) return true
+  }
+  return false
 }
 
-export const givePass = (request, reply) => setCookie(request, reply, PASS_COOKIE, reply.signCookie(request.link.id))
-
-function hasPass (request) {
-  const { valid, value } = request.unsignCookie(request.cookies[PASS_COOKIE] ?? '')
-  return valid && value === request.link.id
-}
-
-export const rememberName = (request, reply, name) => setCookie(request, reply, NAME_COOKIE, name)
-
-export const knownName = request => guestName.safeParse(request.cookies[NAME_COOKIE]).data ?? null
-
-/** Tells visitors apart without storing their address, and differs from link to link. */
-export function visitorOf (request) {
-  const traits = [request.link.id, addressOf(request), request.headers['user-agent']]
-  return createHmac('sha256', request.server.signingKey).update(JSON.stringify(traits)).digest('base64url')
-}
+export const guestRoute = (config, schema) => ({ exposeHeadRoute: false, config: { public: true, ...config }, schema })
 
 /**
  * The one check on every guest route. It sets `request.link`, and `request.song` and `request.version`

@@ -5,7 +5,7 @@ import { startBackend } from '../../test/support/backend.js'
 import { addLink, ALLOW_ALL, visit } from '../../test/support/links.js'
 import { listComments } from '../comments/index.js'
 import { links } from '../links/tables.js'
-import { GUEST_RATES } from './routes.js'
+import { GUEST_RATES } from './page-routes.js'
 
 const logLines = []
 const backend = await startBackend({ rateLimits: true, logLevel: 'debug', logStream: { write: line => logLines.push(line) } })

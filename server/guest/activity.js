@@ -6,13 +6,14 @@ import { createComment } from '../comments/index.js'
 import { transact } from '../database/index.js'
 import { invalidField } from '../http/refusal.js'
 import { recordEvent, recordOncePerVisit } from '../links/events.js'
-import { knownName, visitorOf } from './access.js'
+import { knownName, visitorOf } from './cookies.js'
 import { parsePosition } from './schemas.js'
 
 function eventOf (request, kind) {
   return {
     kind,
     linkId: request.link.id,
+    projectId: request.link.projectId,
     songId: request.song?.id,
     versionId: request.version?.id,
     visitorId: visitorOf(request),
@@ -20,18 +21,21 @@ function eventOf (request, kind) {
   }
 }
 
-/** Records that an admitted request did something to the song and version that it names. */
+/** Records that an admitted request read what it names. The guest is served even if that cannot be written, as on a full disk. */
 export function record (request, kind) {
-  recordOncePerVisit(request.server.data, eventOf(request, kind))
+  try {
+    recordOncePerVisit(request.server.data, eventOf(request, kind))
+  } catch (error) {
+    request.log.error({ err: error }, "a link's event was not recorded")
+  }
 }
 
 export function approve (request) {
   const { data } = request.server
   transact(data, () => {
-    const isNews = request.version.verdict !== 'approved'
+    const save = request.version.verdict === 'approved' ? recordOncePerVisit : recordEvent
     setVerdict(data, request.version.id, 'approved')
-    if (isNews) recordEvent(data, eventOf(request, 'approved'))
-    else record(request, 'approved')
+    save(data, eventOf(request, 'approved'))
   })
 }
 

@@ -1,19 +1,25 @@
 import { randomUUID } from 'node:crypto'
+import { versionOrLatest } from '../../rules/songs.js'
 import { formatAgo, formatPosition, formatStamp } from '../../rules/time.js'
+import { counted } from '../../rules/words.js'
 import { describeFailure } from '../http/errors.js'
 import { guestPath } from '../links/paths.js'
-import { knownName } from './access.js'
+import { knownName } from './cookies.js'
 import { readScope } from './scope.js'
 
-export const templateHelpers = { formatAgo, formatPosition, formatStamp }
+export const templateHelpers = { counted, formatAgo, formatPosition, formatStamp, versionOrLatest }
 
-/** `refused` is a form that was just turned down: the id of its song or version, what was typed, and the errors. */
-export function showSongs (request, reply, refused) {
+/**
+ * @param {object} place Where on the page the guest is; see `placeQuery`.
+ * @param {object} [refused] A form that was just turned down: the id of its song or version, what was typed, and the errors.
+ */
+export function showSongs (request, reply, place, refused) {
   const { link } = request
   const blank = { values: { name: knownName(request) ?? '' }, errors: {} }
 
   return reply.viewAsync('songs', {
-    ...readScope(request.server.data, link),
+    ...readScope(request.server.data, link, place),
+    place,
     base: guestPath(link.token),
     canComment: link.canComment,
     canApprove: link.canApprove,
@@ -37,7 +43,7 @@ export function showFailure (error, request, reply) {
     return reply.viewAsync('gate', { base: guestPath(link.token), errors: { password: problem }, unsent: values.body })
   }
   if (song && fields && request.body) {
-    return showSongs(request, reply, { id: (version ?? song).id, values, errors: fields })
+    return showSongs(request, reply, { versionId: version?.id }, { id: (version ?? song).id, values, errors: fields })
   }
   return reply.viewAsync('refusal', { message, unsent: values.body })
 }

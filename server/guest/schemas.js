@@ -14,6 +14,13 @@ export const linkParams = z.object({ token: z.string() })
 export const songParams = linkParams.extend({ songId: z.string() })
 export const versionParams = linkParams.extend({ versionId: z.string() })
 
+export const placeQuery = z.object({
+  songId: identifier.optional().describe('Given when moving within the page, which is not counted as a view'),
+  page: z.coerce.number().int().min(1).optional().describe("Of that song's comments; 1 has the newest"),
+  versionId: identifier.optional().describe('A version to unfold, and to offer for the next comment'),
+  atMs: z.coerce.number().int().min(0).optional().describe("Where that version's player starts")
+})
+
 export const guestName = z.string(NAME_NEEDED).trim()
   .min(1, NAME_NEEDED)
   .max(MAX_NAME_LENGTH, `A name can have at most ${MAX_NAME_LENGTH} characters.`)

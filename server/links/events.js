@@ -1,23 +1,30 @@
 import dayjs from 'dayjs'
-import { and, desc, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, gt, sql } from 'drizzle-orm'
 import { MAX_LISTED_EVENTS } from '../../rules/link.js'
 import { songs, versions } from '../catalog/tables.js'
+import { transact } from '../database/index.js'
+import { publishLinksChange } from '../realtime/events.js'
 import { linkEvents } from './tables.js'
 
 export const VISIT_MINUTES = 30
 
-/** An event that brings its own `id` is recorded only the first time. */
-export function recordEvent (data, event) {
-  data.db.insert(linkEvents).values(event).onConflictDoNothing().run()
+/** Tells the project's owner too. An event that brings its own `id` is recorded only the first time. */
+export function recordEvent (data, { projectId, ...event }) {
+  transact(data, () => {
+    const { changes } = data.db.insert(linkEvents).values(event).onConflictDoNothing().run()
+    if (changes > 0) publishLinksChange(data, projectId)
+  })
 }
 
-/** Reloads, seeks and resumed downloads repeat a request, so the same thing counts once in a visit. */
+/**
+ * Reloads, seeks and resumed downloads repeat a request, so the same thing counts once in a visit.
+ * A guest who has done anything lately is still on their visit, and does not open the link anew.
+ */
 export function recordOncePerVisit (data, event) {
   const earlier = data.db.select({ id: linkEvents.id }).from(linkEvents).where(and(
     eq(linkEvents.linkId, event.linkId),
     eq(linkEvents.visitorId, event.visitorId),
-    eq(linkEvents.kind, event.kind),
-    event.versionId ? eq(linkEvents.versionId, event.versionId) : isNull(linkEvents.versionId),
+    event.kind === 'opened' ? undefined : and(eq(linkEvents.kind, event.kind), eq(linkEvents.versionId, event.versionId)),
     gt(linkEvents.at, dayjs().subtract(VISIT_MINUTES, 'minute').toISOString())
   )).get()
   if (!earlier) recordEvent(data, event)

@@ -26,8 +26,10 @@ strong, label { font-size: 0.875rem; font-weight: 600; }
 
 .caption, .badge { color: var(--secondary); font-size: 0.75rem; }
 .badge { padding: 1px 6px; border-radius: 3px; background: var(--divider); }
-.time { color: var(--secondary); font-family: ui-monospace, Menlo, monospace; font-size: 0.8125rem; }
+.time { color: var(--secondary); }
+.time, .stamp > span { font-family: ui-monospace, Menlo, monospace; font-size: 0.8125rem; }
 .words { white-space: pre-wrap; }
+.file-name, .status { color: var(--secondary); font-size: 0.875rem; }
 .error { color: var(--error); font-size: 0.875rem; }
 .error::before { content: '⚠\FE0E  ' / ''; }
 
@@ -37,16 +39,24 @@ strong, label { font-size: 0.875rem; font-weight: 600; }
 [data-part]:focus { outline: none; }
 
 .version { padding-block: 8px; }
-.version + .version, .conversation { border-top: 1px solid var(--divider); }
+.earlier, .earlier > .version, .conversation { border-top: 1px solid var(--divider); }
 .version > .line:first-child { min-height: var(--touch); }
-.version audio { display: block; width: 100%; height: var(--touch); }
+.version audio { display: block; width: 100%; height: var(--touch); margin-block: 8px 4px; }
+.wait { min-height: 1.4em; }
 .version details { flex: 1 0 auto; }
 .version details[open] { flex-basis: 100%; padding-bottom: 8px; }
 .verdict { padding-block: 8px; color: var(--secondary); font-size: 0.875rem; }
 .verdict.approved { color: var(--approved); font-weight: 600; }
 .verdict.changes_requested { color: var(--changes); font-weight: 600; }
 
+.earlier > summary { width: 100%; }
+.earlier > summary::after { content: ''; margin-inline: auto 4px; padding: 0.25em; border: solid; border-width: 0 2px 2px 0; transform: rotate(45deg); }
+.earlier[open] > summary::after { transform: rotate(225deg); }
+
 .conversation { padding-top: 16px; }
+.stamp > span { padding: 2px 10px; border: 1px solid; border-radius: 1em; }
+.notice { scroll-margin: 16px; }
+.version .notice { margin-top: 8px; }
 .reply { margin-inline-start: 28px; }
 
 .field { display: grid; gap: 4px; grid-template-columns: minmax(0, 1fr); }
@@ -64,7 +74,8 @@ textarea { resize: vertical; }
 
 button, summary { border: 0; background: none; cursor: pointer; }
 .primary { padding: 4px 16px; background: var(--accent); color: white; font-weight: 500; }
-.primary:active, .action:active, form[inert] { opacity: 0.6; }
+.primary:disabled { background: var(--secondary); }
+.primary:active, .action:active { opacity: 0.6; }
 
 .action {
   display: flex;
