@@ -3,6 +3,7 @@ import { after, test } from 'node:test'
 import { eq } from 'drizzle-orm'
 import { startBackend } from '../../test/support/backend.js'
 import { addLink, ALLOW_ALL, visit } from '../../test/support/links.js'
+import { hashPassword } from '../accounts/index.js'
 import { listComments } from '../comments/index.js'
 import { links } from '../links/tables.js'
 import { GUEST_RATES } from './page-routes.js'
@@ -43,6 +44,7 @@ test("a link to one song is refused another's audio, comments and title", async 
   assert.match(text, /Song 2[^]*Note 1/)
   assert.doesNotMatch(text, new RegExp(`Song [13]|Note 2|For the label|${third.id}`))
 
+  assert.doesNotMatch((await guest.get(`?songId=${third.id}&page=2&versionId=${third.versions[0].id}`)).text, /Song 3|Note 2/)
   for (const answer of await tryEverything(guest, third)) {
     assert.equal(answer.status, 404)
     assert.doesNotMatch(answer.text, /Song 3/)
@@ -104,6 +106,17 @@ test('a wrong password gives nothing, and the right one opens only its own link'
   assert.match((await guest.get()).text, /Night Ferry/)
   await assertGivesNothing(other, visit(other, { cookie: guest.cookies.get('guest-pass') }), 401)
   await assertGivesNothing(other, visit(other, { cookie: `guest-pass=${other.id}` }), 401)
+})
+
+test('spaces around a password do not count, also where one was stored with it', async () => {
+  const link = await makeLink({ password: ' ferry2027 ' })
+  const statusesOf = passwords => Promise.all(passwords.map(async password => (await visit(link).post('/unlock', { password })).status))
+  assert.deepEqual(await statusesOf(['ferry2027', 'ferry2027  ', 'ferry 2027']), [303, 303, 401])
+
+  for (const [stored, typed] of [['ferry2027 ', 'ferry2027'], [' ferry ', ' ferry ']]) {
+    backend.data.db.update(links).set({ passwordHash: await hashPassword(stored) }).where(eq(links.id, link.id)).run()
+    assert.deepEqual(await statusesOf([typed, 'harbour']), [303, 401])
+  }
 })
 
 test('after too many wrong passwords even the right one has to wait', async () => {

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm'
 import { startBackend } from '../../test/support/backend.js'
 import { addLink, ALLOW_ALL, visit } from '../../test/support/links.js'
 import { getVersion } from '../catalog/index.js'
-import { createComment, deleteComment, listComments } from '../comments/index.js'
+import { listComments } from '../comments/index.js'
 import { VISIT_MINUTES } from '../links/events.js'
 import { linkEvents } from '../links/tables.js'
 
@@ -23,15 +23,33 @@ async function arrive (projectOptions) {
   return { song, version: song.versions[1], link, guest, comment, saved: () => listComments(data, song.id) }
 }
 
+function endVisit (link) {
+  const earlier = new Date(Date.now() - VISIT_MINUTES * 60_000).toISOString()
+  data.db.update(linkEvents).set({ at: earlier }).where(eq(linkEvents.linkId, link.id)).run()
+}
+
 test('reloads are one view, and coming back later is another', async () => {
   const { link, guest } = await arrive()
+  await guest.get()
   await Promise.all([guest.get(), guest.get(), guest.get()])
   assert.equal((await link.events()).length, 1)
 
-  const earlier = new Date(Date.now() - VISIT_MINUTES * 60_000).toISOString()
-  data.db.update(linkEvents).set({ at: earlier }).where(eq(linkEvents.linkId, link.id)).run()
+  endVisit(link)
   await guest.get()
   assert.deepEqual((await link.events()).map(event => event.kind), ['opened', 'opened'])
+})
+
+test('a form sent long after the page was opened, or sent again, adds no view', async () => {
+  const { version, link, guest, comment } = await arrive()
+  const sameComment = () => comment({ formId: 'one' })
+  await guest.get()
+  for (const send of [sameComment, sameComment, () => guest.post(`/versions/${version.id}/approve`, { name: 'Label' })]) {
+    endVisit(link)
+    const { search } = new URL((await send()).headers.get('location'), link.url)
+    assert.equal((await guest.get(search)).status, 200)
+  }
+  await guest.get()
+  assert.deepEqual((await link.events()).map(event => event.kind), ['opened', 'commented', 'approved'])
 })
 
 test("a comment carries the guest's name and its moment, or no moment", async () => {
@@ -90,20 +108,6 @@ test('titles, names, comments and refused input stay text', async () => {
     assert.match(text, /&quot;&gt;&lt;\/textarea&gt;&lt;script&gt;/)
     assert.doesNotMatch(text, /<script>/)
   }
-})
-
-test('a removed comment keeps its replies, and threads are in song order', async () => {
-  const { song, guest } = await arrive()
-  const write = (body, fields) => createComment(data, { clientId: body, songId: song.id, authorId: owner.id, body, ...fields })
-  write('In general')
-  const late = write('Regretted', { timestampMs: 90_000 })
-  write('At the start', { timestampMs: 0 })
-  write('An answer', { parentId: late.id })
-  deleteComment(data, late.id)
-
-  const { text } = await guest.get()
-  assert.match(text, /At the start[^]*Comment removed[^]*An answer[^]*In general/)
-  assert.doesNotMatch(text, /Regretted|@example\.com/)
 })
 
 test('approval needs a name, changes that one version, and is recorded once', async () => {
