@@ -12,7 +12,7 @@ const NOT_ALLOWED = {
   canDownload: 'This link does not allow downloads.'
 }
 
-export const locked = fields => new Refusal(401, 'This link needs its password.', { code: 'locked', fields })
+export const locked = fields => new Refusal(401, 'This was not sent, because the link needs its password.', { code: 'locked', fields })
 
 /** Browsers name the page that a form was posted from. Other clients hold no guest's cookies. */
 export async function refuseOtherSites (request) {

@@ -47,7 +47,7 @@ function readStamp (data, song, { versionId, time }) {
 
   const version = getVersion(data, versionId)
   if (version.songId !== song.id) throw invalidField('versionId', 'Choose a version of this song.')
-  const timestampMs = time ? parsePosition(time) : null
+  const timestampMs = parsePosition(time)
   if (timestampMs > version.durationMs) {
     throw invalidField('time', `Version ${version.label} ends at ${formatPosition(version.durationMs)}.`)
   }

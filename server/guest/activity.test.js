@@ -54,9 +54,9 @@ test('a form sent long after the page was opened, or sent again, adds no view', 
 
 test("a comment carries the guest's name and its moment, or no moment", async () => {
   const { version, link, guest, comment, saved } = await arrive({ durationMs: 4_000_000 })
-  for (const time of ['2:14', '0:00', ' 1:02:14 ', '']) assert.equal((await comment({ versionId: version.id, time })).status, 303)
+  for (const time of ['2:14', '0:00', ' 1:02:14 ', '01:23.5', '']) assert.equal((await comment({ versionId: version.id, time })).status, 303)
 
-  assert.deepEqual(saved().map(({ timestampMs }) => timestampMs), [134_000, 0, 3_734_000, null])
+  assert.deepEqual(saved().map(({ timestampMs }) => timestampMs), [134_000, 0, 3_734_000, 83_500, null])
   assert.deepEqual([saved()[0].guestName, saved()[0].authorId, saved()[0].versionLabel], ['Label', null, 'B'])
   const [{ kind, songPosition, versionLabel, viewerLabel }] = await link.events()
   assert.deepEqual([kind, songPosition, versionLabel, viewerLabel], ['commented', 1, 'B', 'Label'])
@@ -76,6 +76,7 @@ test('a refused comment comes back in its form, with the error beside the field'
   const faults = [
     [{ name: ' ' }, 'name', 'Enter your name.'],
     [{ time: 'chorus' }, 'time', 'Write the time like 2:14'],
+    [{ time: '1:05-1:20' }, 'time', 'Write the time like 2:14'],
     [{ time: '3:01' }, 'time', 'Version B ends at 3:00.'],
     [{ body: `Wider, please.${'!'.repeat(4000)}` }, 'body', 'at most 4,000 characters']
   ]

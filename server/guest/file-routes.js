@@ -28,7 +28,8 @@ export async function fileRoutes (app) {
     params: versionParams
   }), async (request, reply) => {
     const file = await listeningCopies.fileFor(request.version)
-    if (!reply.raw.destroyed) record(request, 'played')
+    // The page asks for the first byte alone to learn why a player failed.
+    if (!reply.raw.destroyed && request.headers.range !== 'bytes=0-0') record(request, 'played')
     return reply.sendFile(path.basename(file), fileOptions(file))
   })
 

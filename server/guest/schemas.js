@@ -1,14 +1,20 @@
 import { z } from 'zod'
 import { commentBody } from '../../rules/comment.js'
+import { findTypedTimes } from '../../rules/typed-times.js'
 import { identifier } from '../http/schemas.js'
 
 const MAX_NAME_LENGTH = 60
-const SECONDS_PER_MINUTE = 60
-const MS_PER_SECOND = 1000
-const POSITION_OR_NOTHING = /^(\d{1,3}(:[0-5]\d){1,2})?$/
+const MAX_TIME_LENGTH = 20
 
 const NAME_NEEDED = 'Enter your name.'
 const PASSWORD_NEEDED = 'Enter the password.'
+const TIME_RULE = 'Write the time like 2:14, or leave it empty.'
+
+/** The milliseconds of a text that is one time and nothing else, or null. */
+export function parsePosition (text = '') {
+  const [time] = findTypedTimes(text, Infinity)
+  return time && !time.endMs && time.end - time.start === text.length ? time.timestampMs : null
+}
 
 export const linkParams = z.object({ token: z.string() })
 export const songParams = linkParams.extend({ songId: z.string() })
@@ -34,12 +40,8 @@ export const commentForm = z.object({
   // A form sends each line break as two characters.
   body: z.string().overwrite(text => text.replaceAll('\r\n', '\n')).pipe(commentBody),
   versionId: identifier.optional(),
-  time: z.string().trim().regex(POSITION_OR_NOTHING, 'Write the time like 2:14, or leave it empty.').optional(),
+  time: z.string().trim().max(MAX_TIME_LENGTH, { error: TIME_RULE, abort: true })
+    .refine(text => text === '' || parsePosition(text) !== null, TIME_RULE)
+    .optional(),
   formId: identifier.optional().describe('Sending the same form twice makes one comment')
 })
-
-/** "2:14" or "1:02:14" in milliseconds. */
-export function parsePosition (text) {
-  const seconds = text.split(':').reduce((sum, part) => sum * SECONDS_PER_MINUTE + Number(part), 0)
-  return seconds * MS_PER_SECOND
-}

@@ -75,7 +75,7 @@ test('a first play says that it waits, and one that fails says why and can be tr
   await latest.getByText('This is taking a while.').waitFor()
   await (await asked).fulfill({ status: 502 })
   await latest.getByText('This version could not be played.').waitFor()
-  await press('Try again')
+  await press('Retry')
   await untilSound()
   await latest.getByText(/Preparing|could not/).waitFor({ state: 'hidden' })
 

@@ -54,6 +54,7 @@ strong, label { font-size: 0.875rem; font-weight: 600; }
 .earlier[open] > summary::after { transform: rotate(225deg); }
 
 .conversation { padding-top: 16px; }
+.stamp { margin-block: -10px; z-index: 0; }
 .stamp > span { padding: 2px 10px; border: 1px solid; border-radius: 1em; }
 .notice { scroll-margin: 16px; }
 .version .notice { margin-top: 8px; }

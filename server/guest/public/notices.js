@@ -27,7 +27,7 @@ export const showStatus = (anchor, text) => showNotice(anchor, sentence('status'
 
 export const showProblem = (anchor, text, ...controls) => showNotice(anchor, sentence('error', 'alert', text), ...controls)
 
-export const retryButton = retry => Object.assign(create('button', 'action', 'Try again'), { onclick: retry })
+export const retryButton = retry => Object.assign(create('button', 'action', 'Retry'), { onclick: retry })
 
 /** Says why an answer was a refusal. If it asks for the link's password, that is asked here, and `retry` follows. */
 export function showRefusal (anchor, { page, problem }, retry, ...controls) {
