@@ -44,8 +44,8 @@ export function guestLinks ({ songs }) {
 }
 
 /**
- * Every route, as `[route, answers, request]`. A request's `id` fills `:id`. The comment is the
- * collaborator's. The socket's answer is 'ready' or its close code.
+ * Every route, as `[route, answers, request]`. A request's `id` fills `:id`, and it may have a `body` and a `query`.
+ * The comment is the collaborator's. The socket's answer is 'ready' or its close code.
  */
 export function accessTable ({ project, song, version, comment, link }) {
   const ofProject = { id: project.id }
@@ -67,6 +67,7 @@ export function accessTable ({ project, song, version, comment, link }) {
     ['POST /auth/provider/exchange', anyone(401), { body: { code: 'not a code', verifier: 'not a verifier' } }],
 
     ['GET /me', signedIn],
+    ['GET /me/socket', { owner: 'ready', collaborator: 'ready', stranger: 'ready', others: 4401 }],
     ['GET /account/storage', signedIn],
     ['GET /projects', signedIn],
     ['GET /projects/:id', inProject, ofProject],

@@ -51,20 +51,20 @@ const callers = { owner, collaborator, stranger, nobody: {} }
 for (const [kind, fields] of Object.entries(guestLinks(project))) callers[kind] = await makeGuest(kind, fields)
 const table = accessTable({ project, song, version, comment, link: await createLink(data, project.id, { label: 'Spare' }) })
 
-async function trySocket ({ accessToken = '' }) {
-  const client = await openSocket(backend.url, project.id)
+async function trySocket ({ accessToken = '' }, projectId) {
+  const client = await openSocket(backend.url, projectId)
   client.send({ type: 'auth', accessToken })
   return (await client.next())?.type ?? client.closed
 }
 
-async function tryRoute (route, caller, { body, ...given } = {}) {
-  if (route.endsWith('/socket')) return trySocket(caller)
+async function tryRoute (route, caller, { body, query, ...given } = {}) {
+  if (route.endsWith('/socket')) return trySocket(caller, given.id)
 
   const [method, pattern] = route.split(' ')
   const params = { token: caller.token ?? 'no-such-link', songId: song.id, versionId: version.id, ...given }
   const address = pattern.replace(/:\w+|\*/g, name => encodeURIComponent(params[name.replace(':', '')]))
   const payload = typeof body === 'function' ? body() : body
-  const answer = await backend.request(caller.accessToken && caller, method, address, payload, caller.headers)
+  const answer = await backend.request(caller.accessToken && caller, method, `${address}?${new URLSearchParams(query)}`, payload, caller.headers)
   return answer.status === 403 && answer.body.code ? `403 ${answer.body.code}` : answer.status
 }
 
