@@ -3,6 +3,7 @@ import { privateCookie } from '../http/cookies.js'
 import { RATES } from '../http/limits.js'
 import { publicOrigin } from '../http/origin.js'
 import { notFound, Refusal } from '../http/refusal.js'
+import { DISK_FULL, isDiskFull } from '../storage/full-disk.js'
 import { tokensFor } from './authentication.js'
 import { createProvider } from './provider.js'
 import { secret, tokensSchema } from './schemas.js'
@@ -29,6 +30,11 @@ const cookieOptions = request => privateCookie(request, CALLBACK_PATH)
 
 function sendBack (reply, returnTo, name, value) {
   return reply.redirect(`${RETURN_ADDRESSES[returnTo]}?${name}=${encodeURIComponent(value)}`)
+}
+
+function explain (error) {
+  if (isDiskFull(error)) return DISK_FULL
+  return error instanceof Refusal ? error.message : UNFINISHED
 }
 
 export async function providerRoutes (app) {
@@ -89,7 +95,7 @@ export async function providerRoutes (app) {
       return sendBack(reply, returnTo, 'code', await finishLogin(request))
     } catch (error) {
       request.log.warn({ err: error, providerSaid: error.error }, 'a provider login failed')
-      return sendBack(reply, returnTo, 'error', error instanceof Refusal ? error.message : UNFINISHED)
+      return sendBack(reply, returnTo, 'error', explain(error))
     }
   })
 

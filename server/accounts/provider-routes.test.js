@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { after, beforeEach, test } from 'node:test'
 import { startBackend } from '../../test/support/backend.js'
+import { leaveNoRoom } from '../../test/support/no-room.js'
 import { startPath, startProviderLogin } from '../../test/support/provider-login.js'
 import { findUserByEmail, randomSecret } from './index.js'
 
@@ -53,6 +54,11 @@ test('a login that is cancelled, has another state or comes from another browser
   for (const { url } of [otherState, otherBrowser, cancelled]) {
     assert.equal(decodeURIComponent(url.href), 'mixreview://sign-in?error=The sign-in was not completed. Try again.')
   }
+})
+
+test('a login that a full disk stops says so', async t => {
+  leaveNoRoom(t, backend.data)
+  assert.match((await logIn()).error, /disk is full/)
 })
 
 test('a provider that does not answer is named, and passwords still work', async t => {

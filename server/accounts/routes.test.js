@@ -3,6 +3,7 @@ import { readFileSync, statSync } from 'node:fs'
 import path from 'node:path'
 import { after, test } from 'node:test'
 import { startBackend } from '../../test/support/backend.js'
+import { leaveNoRoom } from '../../test/support/no-room.js'
 import { addUser, findUser, resetPassword } from './index.js'
 import { REFRESH_TOKEN_DAYS } from './sign-ins.js'
 import { refreshTokens } from './tables.js'
@@ -129,6 +130,21 @@ test('of two tokens issued for the same one, either may go on, but not both', as
   assert.equal(await statusOfMe(next), 200)
   assert.equal((await refresh(later)).status, 401)
   assert.equal(await statusOfMe(next), 401)
+})
+
+test('on a full disk the current refresh token stays in use, a spent one stays refused, and a sign-in names the cause', async t => {
+  const spent = await backend.addUser()
+  const { body: current } = await refresh((await refresh(spent)).body)
+  const fullDisk = leaveNoRoom(t, data)
+
+  const { body: renewed } = await refresh(current)
+  assert.deepEqual([renewed.refreshToken, await statusOfMe(renewed)], [current.refreshToken, 200])
+  assert.equal((await refresh(spent)).status, 401)
+  assert.match((await login(spent)).body.message, /disk is full/)
+
+  fullDisk.restore()
+  const { status, body } = await refresh(renewed)
+  assert.deepEqual([status, body.refreshToken === current.refreshToken], [200, false])
 })
 
 test('signing out ends the tokens of that device at once, and may be repeated', async () => {

@@ -3,6 +3,7 @@ import { and, eq, gt, lte, notInArray } from 'drizzle-orm'
 import { now } from '../database/columns.js'
 import { transact } from '../database/index.js'
 import { publishAccessChange } from '../realtime/events.js'
+import { isDiskFull } from '../storage/full-disk.js'
 import { hashSecret, randomSecret } from './secrets.js'
 import { refreshTokens, signInCodes, signIns } from './tables.js'
 
@@ -43,27 +44,36 @@ export function beginSignIn (data, userId) {
   })
 }
 
+/** A reply may be lost, so a token works until one that was issued for it is used. */
+const isCurrent = ({ token, signIn }) => [token.hash, token.parentHash].includes(signIn.lastUsedHash)
+
+function rotate (data, refreshToken) {
+  const found = findToken(data, refreshToken)
+  if (!found) return null
+
+  const { token, signIn } = found
+  if (!isCurrent(found)) {
+    end(data, signIn)
+    return null
+  }
+  data.db.update(signIns).set({ lastUsedHash: token.hash }).where(eq(signIns.id, signIn.id)).run()
+  return grant(data, signIn, token.hash)
+}
+
 /**
- * Trades a refresh token for a new one. The reply may be lost, so the old token works until one
- * that was issued for it is used. Any other token of that sign-in must be a copy, and ends it.
+ * Trades a refresh token for a new one. A token that is no longer current must be a copy, and ends its sign-in.
+ * While the disk is too full to store a new token, the current one stays in use.
  *
  * @returns {Grant | null}
  */
 export function renewSignIn (data, refreshToken) {
-  return transact(data, () => {
+  try {
+    return transact(data, () => rotate(data, refreshToken))
+  } catch (error) {
+    if (!isDiskFull(error)) throw error
     const found = findToken(data, refreshToken)
-    if (!found) return null
-
-    const { token, signIn } = found
-    const isRetry = token.hash === signIn.lastUsedHash
-    const isNext = token.parentHash === signIn.lastUsedHash
-    if (!isRetry && !isNext) {
-      end(data, signIn)
-      return null
-    }
-    data.db.update(signIns).set({ lastUsedHash: token.hash }).where(eq(signIns.id, signIn.id)).run()
-    return grant(data, signIn, token.hash)
-  })
+    return found && isCurrent(found) ? { signInId: found.signIn.id, userId: found.signIn.userId, refreshToken } : null
+  }
 }
 
 export function endSignIn (data, refreshToken) {

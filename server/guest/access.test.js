@@ -3,6 +3,7 @@ import { after, test } from 'node:test'
 import { eq } from 'drizzle-orm'
 import { startBackend } from '../../test/support/backend.js'
 import { addLink, ALLOW_ALL, visit } from '../../test/support/links.js'
+import { leaveNoRoom } from '../../test/support/no-room.js'
 import { hashPassword } from '../accounts/index.js'
 import { listComments } from '../comments/index.js'
 import { links } from '../links/tables.js'
@@ -151,6 +152,14 @@ test('the token stays out of referrers, caches, search engines and the log', asy
   assert.equal((await guest.get(`/versions/${second.versions[0].id}/audio`)).status, 500)
   assert.match(logLines.join(), /\/l\/:token/)
   assert.ok(!logLines.join().includes(link.url.split('/').at(-1)))
+})
+
+test('on a full disk a link still opens, and a refused comment names the cause and gives the text back', async t => {
+  const guest = visit(await makeLink({ password: 'harbour' }))
+  leaveNoRoom(t, backend.data)
+  await guest.post('/unlock', { password: 'harbour' })
+  assert.match((await guest.get()).text, /Night Ferry/)
+  assert.match((await guest.post(`/songs/${second.id}/comments`, NOTE)).text, /disk is full[^]*>Wider, please\.<\/textarea>/)
 })
 
 test('a flood of comments is refused, and the refusal gives the text back', async () => {
