@@ -57,7 +57,8 @@ export async function accountRoutes (app) {
     }
   }, async (request, reply) => {
     endSignIn(data, request.body.refreshToken)
-    return reply.code(204).send()
+    // A browser may still hold audio from release 0.1, which let it be cached.
+    return reply.code(204).header('clear-site-data', '"cache"').send()
   })
 
   app.get('/me', {

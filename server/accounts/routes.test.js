@@ -153,6 +153,7 @@ test('signing out ends the tokens of that device at once, and may be repeated', 
   const logout = () => request(null, 'POST', '/auth/logout', { refreshToken: user.refreshToken })
 
   assert.deepEqual([(await logout()).status, (await logout()).status], [204, 204])
+  assert.equal((await logout()).headers.get('clear-site-data'), '"cache"')
   assert.equal(await statusOfMe(user), 401)
   assert.equal((await refresh(user)).status, 401)
   assert.equal(await statusOfMe(otherDevice), 200)
