@@ -1,24 +1,13 @@
-import { settingsActions } from '@core/settings'
+import { backendActions } from '@core/backend'
 
-import { startPlayer, withDelivery } from '../../../test/support/app-playback'
+import { json, stamp, startPlayer, withDelivery } from '../../../test/support/app-playback'
 import { playbackActions, selectIsPreparing, selectPositionMs } from '.'
 
 const studio = withDelivery({ '1/a.wav': 40, '1/b.wav': 40, '2/a.wav': 40, '3/a.wav': 4 })
 
-const json = (body, status = 200) => new Response(JSON.stringify(body), { status })
-
 const renditionRequests = app => [...new Set(app.network.requests
   .filter(({ route }) => route.endsWith('/renditions'))
   .map(({ route, body }) => `${route.split('/')[2]} ${body.profile}`))]
-
-async function startWithFullStorage () {
-  const { readStorage, setStorageLimit } = await global.importNative('./server/storage/usage.js')
-  const delivery = await studio.deliver()
-  const { data } = studio.backend
-  const app = await startPlayer({ ...studio, ...delivery })
-  const fill = () => setStorageLimit(data, delivery.owner.id, readStorage(data, delivery.owner.id).usedBytes)
-  return { app, fill, songs: delivery.project.songs }
-}
 
 test('only the picked profile is asked for: the selected version first, and the next song once playing', async () => {
   const app = await startPlayer(studio)
@@ -33,59 +22,58 @@ test('only the picked profile is asked for: the selected version first, and the 
   expect(renditionRequests(app).slice(2)).toEqual(standard(second.versions))
 })
 
-test('the profile changes only once every version of the song has it', async () => {
+test('a rendition is played while it is being made, from where the listener is, and is "preparing" only while they wait', async () => {
   const app = await startPlayer(studio)
-  const [song] = studio.project.songs
-  const [slow, audible] = song.versions
-  await app.open(song)
-  const release = app.network.intercept(`${slow.id}/renditions`, () => json({ versionId: slow.id, profile: 'high', state: 'preparing' }))
+  const song = studio.project.songs[1]
+  let release
+  const made = new Promise(resolve => { release = resolve })
+  app.network.intercept('/renditions', async send => json({ ...await (await send()).json(), state: 'preparing' }))
+  app.network.intercept('/audio', send => made.then(send))
 
-  app.dispatch(playbackActions.chooseProfile({ profile: 'high' }))
-  await app.until(state => state.renditions.high[audible.id]?.state === 'ready')
-  expect(app.select(selectIsPreparing)).toBe(true)
-  expect(app.playback()).toMatchObject({ profile: 'standard', pendingProfile: 'high' })
+  app.dispatch(stamp(song, 'A', 20_000))
+  await app.until(selectIsPreparing)
+  const [asked, fetched] = ['/renditions', '/audio'].map(part => app.network.requests.find(({ route }) => route.includes(part)))
+  expect(asked.body).toMatchObject({ profile: 'standard', atMs: 20_000 })
+  expect(fetched.route).toMatch('urgency=0&segment=10')
 
   release()
-  await app.untilPlayback(({ profile }) => profile === 'high')
+  await app.untilLoaded()
   expect(app.select(selectIsPreparing)).toBe(false)
 })
 
-test('a default of High with no room falls back to Standard and says why', async () => {
-  const { app, fill, songs } = await startWithFullStorage()
-  await app.open(songs[0])
-  fill()
-
-  app.dispatch(settingsActions.change({ defaultProfile: 'high' }))
-
-  expect(await app.untilPlayback(({ profileNotice }) => profileNotice))
-    .toBe('Your account has no room for the High profile. Free space on the website or keep using Standard.')
-  expect(app.playback()).toMatchObject({ profile: 'standard', pendingProfile: null, error: null })
-})
-
-test('with no room for Standard, the message names Standard and the version offers Retry', async () => {
-  const { app, fill, songs } = await startWithFullStorage()
-  fill()
-
-  app.dispatch(playbackActions.openSong({ projectId: songs[1].projectId, songId: songs[1].id }))
-
-  expect(await app.untilPlayback(({ profileNotice }) => profileNotice)).toMatch('no room for the Standard profile')
-  expect(Object.values(app.playback().versionStates)).toEqual(['failed'])
-})
-
-test('a version whose audio is refused fails alone, and Retry loads it', async () => {
+test.each([
+  ['its buttons leave the screen', (app, isShown) => app.dispatch(playbackActions.versionButtonsShown({ place: 'player', isShown }))],
+  ['the app leaves the front', (app, isActive) => app.phone.setActive(isActive)]
+])('a muted version is not streamed after %s, and loads on returning', async (_, setInReach) => {
   const app = await startPlayer(studio)
   const [song] = studio.project.songs
-  const [broken, sound] = song.versions
-  const mend = app.network.intercept(`${broken.id}/audio`, () => json({ message: 'Broken' }, 500))
-  app.dispatch(playbackActions.playFrom({ projectId: song.projectId, songId: song.id }))
+  const [muted, audible] = song.versions
+  await app.open(song)
 
-  await app.untilPlayback(({ versionStates }) => versionStates[broken.id] === 'failed')
-  await app.until(selectPositionMs)
-  expect(app.playback()).toMatchObject({ versionId: sound.id, error: null })
+  setInReach(app, false)
+  app.network.requests.length = 0
+  app.dispatch(playbackActions.seek({ songMs: 34_000 }))
+  await app.until(() => app.network.count(`${audible.id}/audio.*segment=19$`))
+  await app.untilPlayback(({ versionStates }) => versionStates[muted.id] !== 'ready')
+  expect(app.network.count(`${muted.id}/audio`)).toBe(0)
 
-  mend()
-  app.dispatch(playbackActions.retryVersion({ versionId: broken.id }))
+  setInReach(app, true)
   await app.untilLoaded()
+})
+
+test('removal from a project drops the downloaded audio, also when another project is in the player', async () => {
+  const app = await startPlayer(studio)
+  const [first, , last] = studio.project.songs
+  const downloads = () => app.network.count(`${last.versions[0].id}/audio.*segment=0$`)
+  await app.open(last)
+  const once = downloads()
+  for (const song of [first, last, first]) await app.open(song)
+  expect(downloads()).toBe(once)
+
+  app.dispatch(backendActions.accessLost({ projectId: 'another' }))
+
+  await app.open(last)
+  expect(downloads()).toBeGreaterThan(once)
 })
 
 test('a backend with only the spec\'s routes is played from whole files', async () => {

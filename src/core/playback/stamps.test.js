@@ -1,18 +1,9 @@
-import { projectsActions } from '@core/projects'
 import { selectToast } from '@core/toasts'
 
-import { startPlayer, withDelivery } from '../../../test/support/app-playback'
-import { playbackActions, readMoment, selectCurrentSong, selectPositionMs } from '.'
+import { never, pick, stamp, startPlayer, startSilentPlayer, versionOf, withDelivery } from '../../../test/support/app-playback'
+import { playbackActions, readMoment, selectPositionMs, selectSongPositionMs } from '.'
 
 const studio = withDelivery({ '1/a.wav': 50, '1/b.wav': 60, '1/c.wav': 45, '2/a.wav': 20, '2/b.wav': 20 })
-
-const stamp = (song, label, timestampMs, commentKey = 'note') => playbackActions.goToStamp({
-  projectId: song.projectId,
-  songId: song.id,
-  versionId: song.versions.find(version => version.label === label)?.id ?? null,
-  timestampMs,
-  commentKey
-})
 
 async function openFirstSong (delivery = studio) {
   const app = await startPlayer({ ...studio, ...delivery })
@@ -61,7 +52,7 @@ test('Back undoes a jump, also after the same comment is tapped twice', async ()
 test('Replay plays from three seconds before the pinned comment in the version now selected', async () => {
   const [app, song] = await openFirstSong()
   app.dispatch(stamp(song, 'B', 10_000))
-  app.dispatch(playbackActions.selectVersion({ versionId: song.versions[2].id }))
+  app.dispatch(pick(song, 'C'))
 
   app.dispatch(playbackActions.replayStamp())
 
@@ -71,7 +62,7 @@ test('Replay plays from three seconds before the pinned comment in the version n
 
 test('Flip returns to the version heard before, each time', async () => {
   const [app, song] = await openFirstSong()
-  app.dispatch(playbackActions.selectVersion({ versionId: song.versions[0].id }))
+  app.dispatch(pick(song, 'A'))
 
   const heard = [1, 2, 3].map(() => {
     app.dispatch(playbackActions.flip())
@@ -83,7 +74,7 @@ test('Flip returns to the version heard before, each time', async () => {
 
 test('a moment that is not loaded is announced while the music plays on, and a scrub cancels it', async () => {
   const [app, song] = await openFirstSong()
-  app.network.intercept(/segment=27$/, () => new Promise(() => {}))
+  app.network.intercept(/segment=27$/, never)
   app.dispatch(playbackActions.play())
   await app.until(selectPositionMs)
 
@@ -109,16 +100,65 @@ test('a stamp in another song opens it there without fetching its start', async 
 
 test('a stamp past the end of a deleted version stops on the latest at the song\'s end, with a toast', async () => {
   const [app, song] = await openFirstSong(await studio.deliver())
-  const { deleteVersion } = await global.importNative('./server/importer/index.js')
-  app.dispatch(playbackActions.selectVersion({ versionId: song.versions[0].id }))
+  app.dispatch(pick(song, 'A'))
   app.dispatch(playbackActions.play())
-  await deleteVersion(studio.backend.data, song.versions[1].id)
-  app.dispatch(projectsActions.refresh({ projectId: song.projectId }))
-  await app.until(state => selectCurrentSong(state).versions.length === 2)
+  await app.deleteVersion(versionOf(song, 'B'))
 
   app.dispatch(stamp(song, 'B', 55_000))
 
   expect(await app.run(readMoment)).toMatchObject({ songId: song.id, versionLabel: 'C', timestampMs: 50_000 })
   expect(app.playback().isPlaying).toBe(false)
   expect(app.select(selectToast).text).toBe('That version was deleted. This is the latest, C.')
+})
+
+describe('with versions that start at different places', () => {
+  /** B has 1.5 s of pre-roll, and C is trimmed by 0.5 s. */
+  const start = () => startSilentPlayer(studio, { songCount: 2, labels: ['A', 'B', 'C'], offsets: { B: 72_000, C: -24_000 } })
+
+  test('a switch stays in the same bar, and times are the version\'s own', async () => {
+    const [app, song] = await start()
+    expect(await app.heard()).toEqual(['C', 0])
+
+    app.dispatch(stamp(song, 'B', 11_500))
+    expect(await app.heard()).toEqual(['B', 11_500])
+    app.dispatch(pick(song, 'C'))
+
+    expect([app.select(selectPositionMs), app.select(selectSongPositionMs)]).toEqual([9500, 10_000])
+  })
+
+  test('Replay, a deleted version\'s stamp and Back follow the music', async () => {
+    const [app, song] = await start()
+    app.dispatch(pick(song, 'B'))
+    app.dispatch(playbackActions.seek({ songMs: 30_000 }))
+    app.dispatch(stamp(song, 'B', 11_500))
+    app.dispatch(pick(song, 'A'))
+
+    app.dispatch(playbackActions.replayStamp())
+    expect(await app.heard()).toEqual(['A', 7000])
+    expect(app.playback().backTo).toEqual({ label: 'B', positionMs: 31_500 })
+
+    await app.deleteVersion(versionOf(song, 'B'))
+    app.dispatch(stamp(song, 'B', 11_500))
+    expect(await app.heard()).toEqual(['C', 9500])
+    expect(app.playback().backTo).toEqual({ label: 'C', positionMs: 29_500 })
+    app.dispatch(playbackActions.goBack())
+    expect(await app.heard()).toEqual(['C', 29_500])
+  })
+
+  test('as delivered, a switch keeps the file\'s time, until a second tap or another song', async () => {
+    const [app, song] = await start()
+    app.dispatch(stamp(song, 'B', 11_500))
+
+    app.dispatch(playbackActions.toggleLineUp())
+    app.dispatch(pick(song, 'A'))
+    expect(await app.heard()).toEqual(['A', 11_500])
+
+    app.dispatch(playbackActions.toggleLineUp())
+    app.dispatch(pick(song, 'B'))
+    expect(await app.heard()).toEqual(['B', 13_000])
+
+    for (const name of ['toggleLineUp', 'nextSong', 'previousSong']) app.dispatch(playbackActions[name]())
+    expect(await app.heard()).toEqual(['B', 0])
+    expect([app.playback().isLinedUp, app.select(selectSongPositionMs)]).toEqual([true, -1500])
+  })
 })
