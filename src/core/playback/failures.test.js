@@ -1,4 +1,6 @@
-import { json, startPlayer, withDelivery } from '../../../test/support/app-playback'
+import { backendActions } from '@core/backend'
+
+import { json, never, startPlayer, withDelivery } from '../../../test/support/app-playback'
 import { playbackActions, selectPositionMs } from '.'
 
 const studio = withDelivery({ '1/a.wav': 20, '1/b.wav': 20, '2/a.wav': 4 })
@@ -62,6 +64,14 @@ describe.each(['audio', 'renditions'])('a 500 for the next song\'s %s', route =>
     await untilNextSong(app)
     expect(app.playback().error).toBeNull()
   })
+})
+
+test('a request for a rendition that gets no answer is made again without going offline', async () => {
+  const answer = jest.fn(send => send()).mockImplementationOnce(never)
+
+  const [app] = await openFirstSong(network => network.intercept('/renditions', answer))
+
+  expect(app.actions.filter(backendActions.reachChanged.match)).toEqual([])
 })
 
 test('offline, what is not loaded says so instead of loading, and comes by itself afterwards', async () => {

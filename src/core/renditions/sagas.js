@@ -8,6 +8,8 @@ import { renditionsActions } from './slice'
 const POLL_MS = { whileSilent: 200, whilePlayable: 1000 }
 /** A request that fails is made this often before anyone is told. */
 const TRIES = 3
+/** The backend answers at once, so a request this late has probably lost its connection. Each repeat waits longer. */
+const PATIENCE_MS = 2000
 
 /** @typedef {{projectId: string, versionId: string, profile: string, atMs?: number}} Wanted `atMs` is where the listener is. */
 
@@ -16,9 +18,14 @@ const selectKnown = (state, { versionId, profile }) => selectRenditions(state, p
 /** Waits out an outage, however long. */
 function * post (wanted) {
   const { versionId, profile } = wanted
+  // Versions are compared in one profile, so High is of no use unless the whole song has it.
+  const endpoint = endpoints.requestRendition({ ...wanted, wholeSong: profile === 'high' })
+
   for (let outages = 0; ; outages++) {
-    // Versions are compared in one profile, so High is of no use unless the whole song has it.
-    const { answer, error } = yield attempt(request, endpoints.requestRendition({ ...wanted, wholeSong: profile === 'high' }))
+    const [outcome] = yield race([attempt(request, endpoint), delay(PATIENCE_MS * (outages + 1))])
+    if (!outcome) continue
+
+    const { answer, error } = outcome
     if (!error?.isUnreachable) return answer ?? { versionId, profile, state: 'failed', message: error.message }
     yield race([delay(backoffMs(outages)), take(backendActions.reconnected.type)])
   }
