@@ -26,7 +26,13 @@ export const selectPickedLabel = (state, projectId) =>
 
 export const selectOpenProject = state => selectProject(state, selectPlayer(state).projectId)
 
-export const selectSongs = createSelector([state => selectOpenProject(state)?.songs ?? NO_SONGS], playableSongs)
+const outline = songs => songs.map(({ versions }) => versions.map(({ id, offsetFrames }) => `${id}/${offsetFrames}`)).join(' ')
+
+/** The songs to play. A new comment count or verdict leaves them as they were, so that the clock is not given new spans for it. */
+export const selectSongs = createSelector(
+  [state => selectOpenProject(state)?.songs ?? NO_SONGS],
+  playableSongs,
+  { memoizeOptions: { resultEqualityCheck: (a, b) => outline(a) === outline(b) } })
 
 /** The song as it is heard: in Transitions, and while not lined up, its versions have no offsets. */
 export const selectCurrentSong = createSelector(
@@ -50,9 +56,9 @@ export const selectPlayedRenditions = createSelector(
 
 /** What the shared clock plays. */
 export const selectSpans = createSelector(
-  [selectSongs, playerField('excerpts'), selectPlayedRenditions, state => selectPlayer(state).isLinedUp ? null : selectCurrentSong(state)],
-  (songs, excerpts, renditions, delivered) => {
+  [selectSongs, playerField('excerpts'), selectPlayedRenditions, state => selectPlayer(state).isLinedUp ? null : selectPlayer(state).songId],
+  (songs, excerpts, renditions, deliveredSongId) => {
     const renditionOf = versionId => canPlay(renditions[versionId]) ? renditions[versionId] : null
     if (excerpts) return excerptSpans(excerpts, renditionOf)
-    return songSpans(songs.map(song => song.id === delivered?.id ? delivered : song), renditionOf)
+    return songSpans(songs.map(song => song.id === deliveredSongId ? asDelivered(song) : song), renditionOf)
   })
