@@ -35,8 +35,6 @@ export const stamp = (song, label, timestampMs, fields) => playbackActions.goToS
 
 export const pick = (song, label) => playbackActions.selectVersion({ versionId: versionOf(song, label).id })
 
-export const json = (body, status = 200) => new Response(JSON.stringify(body), { status })
-
 export const never = () => new Promise(() => {})
 
 /** The app, signed in with the project open, and shorthands for its player. */

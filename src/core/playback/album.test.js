@@ -94,7 +94,10 @@ test('a version imported while listening joins muted', async () => {
   await app.untilPlayback(({ versionStates }) => Object.keys(versionStates).length === 2)
   await app.untilLoaded()
 
-  expect(app.playback()).toMatchObject({ isPlaying: true, versionId: song.versions[0].id, durationMs: 35_000 })
+  expect(app.playback()).toMatchObject({ isPlaying: true, versionId: song.versions[0].id })
+  app.dispatch(playbackActions.pause())
+  app.dispatch(playbackActions.seek({ songMs: 99_000 }))
+  expect(app.select(selectPositionMs)).toBe(35_000)
 })
 
 test('losing access to the project empties the player', async () => {

@@ -1,11 +1,10 @@
 import { backendActions } from '@core/backend'
 
-import { json, never, startPlayer, withDelivery } from '../../../test/support/app-playback'
+import { never, startPlayer, withDelivery } from '../../../test/support/app-playback'
+import { failWith500 } from '../../../test/support/test-network'
 import { playbackActions, selectPositionMs } from '.'
 
 const studio = withDelivery({ '1/a.wav': 20, '1/b.wav': 20, '2/a.wav': 4 })
-
-const broken = () => json({ message: 'The disk is unwell.' }, 500)
 
 async function openFirstSong (prepare) {
   const app = await startPlayer(studio)
@@ -23,7 +22,7 @@ test('a version whose audio is refused fails alone, and Retry loads it', async (
   const app = await startPlayer(studio)
   const [song] = studio.project.songs
   const [refused, sound] = song.versions
-  const mend = app.network.intercept(`${refused.id}/audio`, broken)
+  const mend = app.network.intercept(`${refused.id}/audio`, failWith500)
   app.dispatch(playbackActions.playFrom({ projectId: song.projectId, songId: song.id }))
 
   await app.untilPlayback(({ versionStates }) => versionStates[refused.id] === 'failed')
@@ -41,7 +40,7 @@ describe.each(['audio', 'renditions'])('a 500 for the next song\'s %s', route =>
   const untilNextSong = app => app.untilPlayback(({ songId }) => songId === studio.project.songs[1].id)
 
   test('is tried again unseen', async () => {
-    const answer = jest.fn(send => send()).mockImplementationOnce(broken)
+    const answer = jest.fn(send => send()).mockImplementationOnce(failWith500)
     const [app] = await openFirstSong(network => network.intercept(pattern(), answer))
     const errors = new Set()
     app.store.subscribe(() => errors.add(app.playback().error))
@@ -53,10 +52,10 @@ describe.each(['audio', 'renditions'])('a 500 for the next song\'s %s', route =>
   })
 
   test('is said with its cause if it lasts, and Play tries again', async () => {
-    const [app, mend] = await openFirstSong(network => network.intercept(pattern(), broken))
+    const [app, mend] = await openFirstSong(network => network.intercept(pattern(), failWith500))
 
     playToTheJoin(app)
-    expect(await app.untilPlayback(({ error }) => error)).toMatch(/^“.+” could not be loaded\. .*The disk is unwell\.$/)
+    expect(await app.untilPlayback(({ error }) => error)).toMatch(/^“.+” could not be loaded\. .*The database is busy\.$/)
     expect(app.playback().isBuffering).toBe(false)
 
     mend()

@@ -1,6 +1,6 @@
 import { backendActions } from '@core/backend'
 
-import { json, stamp, startPlayer, withDelivery } from '../../../test/support/app-playback'
+import { stamp, startPlayer, withDelivery } from '../../../test/support/app-playback'
 import { playbackActions, selectIsPreparing, selectPositionMs } from '.'
 
 const studio = withDelivery({ '1/a.wav': 40, '1/b.wav': 40, '2/a.wav': 40, '3/a.wav': 4 })
@@ -27,7 +27,7 @@ test('a rendition is played while it is being made, from where the listener is, 
   const song = studio.project.songs[1]
   let release
   const made = new Promise(resolve => { release = resolve })
-  app.network.intercept('/renditions', async send => json({ ...await (await send()).json(), state: 'preparing' }))
+  app.network.intercept('/renditions', async send => Response.json({ ...await (await send()).json(), state: 'preparing' }))
   app.network.intercept('/audio', send => made.then(send))
 
   app.dispatch(stamp(song, 'A', 20_000))
@@ -79,7 +79,7 @@ test('removal from a project drops the downloaded audio, also when another proje
 test('a backend with only the spec\'s routes is played from whole files', async () => {
   const app = await startPlayer(studio)
   const song = studio.project.songs[2]
-  app.network.intercept('/renditions', () => json({ versionId: song.versions[0].id, profile: 'standard', state: 'ready' }))
+  app.network.intercept('/renditions', () => Response.json({ versionId: song.versions[0].id, profile: 'standard', state: 'ready' }))
 
   await app.open(song)
   app.dispatch(playbackActions.play())

@@ -1,6 +1,6 @@
 import { settingsActions } from '@core/settings'
 
-import { json, never, startPlayer, withDelivery } from '../../../test/support/app-playback'
+import { never, startPlayer, withDelivery } from '../../../test/support/app-playback'
 import { playbackActions, selectIsPreparing } from '.'
 
 const studio = withDelivery({ '1/a.wav': 4, '1/b.wav': 4, '2/a.wav': 4 })
@@ -29,7 +29,7 @@ test('the profile changes only once every version of the song has it', async () 
   const [song] = studio.project.songs
   const [slow, audible] = song.versions
   await app.open(song)
-  const release = app.network.intercept(`${slow.id}/renditions`, () => json({ versionId: slow.id, profile: 'high', state: 'preparing' }))
+  const release = app.network.intercept(`${slow.id}/renditions`, () => Response.json({ versionId: slow.id, profile: 'high', state: 'preparing' }))
 
   app.dispatch(chooseHigh)
   await app.until(state => state.renditions.high[audible.id] && state.renditions.high[slow.id])
@@ -121,7 +121,7 @@ test('with no room for the next song\'s High, this one stays in High and the alb
   const [first, second] = studio.project.songs
   const [{ id: versionId }] = second.versions
   app.network.intercept(`${versionId}/renditions`, (send, { body: { profile } }) =>
-    profile === 'high' ? json({ versionId, profile, state: 'failed_quota' }) : send())
+    profile === 'high' ? Response.json({ versionId, profile, state: 'failed_quota' }) : send())
   app.dispatch(settingsActions.change({ defaultProfile: 'high' }))
   await app.open(first)
 

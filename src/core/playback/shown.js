@@ -6,7 +6,6 @@ import { describeFailure, isFailed, isPreparing, selectRenditions } from '@core/
 
 import { stampMoment } from './destinations'
 import { findVersion, playerField, selectCurrentSong, selectOpenProject, selectPlayedRenditions, selectPlayer, selectSongs } from './selectors'
-import { durationOf } from './spans'
 
 const heardProfileOf = player => player.heardProfile ?? player.profile
 
@@ -82,7 +81,6 @@ export const selectPlayback = createSelector(
       versionId,
       flipVersionId,
       versionStates,
-      durationMs: song ? durationOf(song) : 0,
       hasPrevious: mode === 'album' && songIndex > 0,
       hasNext: mode === 'album' && songIndex < songs.length - 1,
       excerpts,

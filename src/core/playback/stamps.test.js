@@ -14,8 +14,11 @@ async function openFirstSong (delivery = studio) {
 test('a song opens paused at its start on the latest version, and lasts as long as the longest', async () => {
   const [app, song] = await openFirstSong()
 
-  expect(app.playback()).toMatchObject({ mode: 'album', versionId: song.versions[2].id, isPlaying: false, durationMs: 60_000 })
+  expect(app.playback()).toMatchObject({ mode: 'album', versionId: song.versions[2].id, isPlaying: false })
   expect(app.select(selectPositionMs)).toBe(0)
+
+  app.dispatch(playbackActions.seek({ songMs: 99_000 }))
+  expect(app.select(selectPositionMs)).toBe(60_000)
 })
 
 test('a stamp tapped while paused selects its version and moment, and stays paused', async () => {
