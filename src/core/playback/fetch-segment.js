@@ -7,7 +7,7 @@ import { selectPlayer } from './selectors'
 function * download ({ versionId, profile, index }, urgency) {
   const { projectId } = yield select(selectPlayer)
   // Without a segment list, the route's plain form gives the whole file.
-  const part = index === null ? {} : { profile, urgency, segment: index }
+  const part = index === null ? {} : { profile, segment: index, urgency }
   return yield attempt(request, endpoints.getAudio({ projectId, versionId, ...part }))
 }
 

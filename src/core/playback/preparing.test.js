@@ -34,7 +34,7 @@ test('a rendition is played while it is being made, from where the listener is, 
   await app.until(selectIsPreparing)
   const [asked, fetched] = ['/renditions', '/audio'].map(part => app.network.requests.find(({ route }) => route.includes(part)))
   expect(asked.body).toMatchObject({ profile: 'standard', atMs: 20_000 })
-  expect(fetched.route).toMatch('urgency=0&segment=10')
+  expect(fetched.route).toMatch('segment=10&urgency=0')
 
   release()
   await app.untilLoaded()
@@ -53,7 +53,7 @@ test.each([
   setInReach(app, false)
   app.network.requests.length = 0
   app.dispatch(playbackActions.seek({ songMs: 34_000 }))
-  await app.until(() => app.network.count(`${audible.id}/audio.*segment=19$`))
+  await app.until(() => app.network.count(`${audible.id}/audio.*segment=19&`))
   await app.untilPlayback(({ versionStates }) => versionStates[muted.id] !== 'ready')
   expect(app.network.count(`${muted.id}/audio`)).toBe(0)
 
@@ -64,7 +64,7 @@ test.each([
 test('removal from a project drops the downloaded audio, also when another project is in the player', async () => {
   const app = await startPlayer(studio)
   const [first, , last] = studio.project.songs
-  const downloads = () => app.network.count(`${last.versions[0].id}/audio.*segment=0$`)
+  const downloads = () => app.network.count(`${last.versions[0].id}/audio.*segment=0&`)
   await app.open(last)
   const once = downloads()
   for (const song of [first, last, first]) await app.open(song)

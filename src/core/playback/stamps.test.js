@@ -77,7 +77,7 @@ test('Flip returns to the version heard before, each time', async () => {
 
 test('a moment that is not loaded is announced while the music plays on, and a scrub cancels it', async () => {
   const [app, song] = await openFirstSong()
-  app.network.intercept(/segment=27$/, never)
+  app.network.intercept(/segment=27&/, never)
   app.dispatch(playbackActions.play())
   await app.until(selectPositionMs)
 
@@ -98,7 +98,7 @@ test('a stamp in another song opens it there without fetching its start', async 
 
   expect(await app.run(readMoment)).toMatchObject({ songId: second.id, versionLabel: 'A', timestampMs: 12_000 })
   expect(app.playback()).toMatchObject({ pinned: { commentKey: 'note' }, backTo: null })
-  expect(app.network.count(`${second.versions[0].id}/audio.*segment=0$`)).toBe(0)
+  expect(app.network.count(`${second.versions[0].id}/audio.*segment=0&`)).toBe(0)
 })
 
 test('a stamp past the end of a deleted version stops on the latest at the song\'s end, with a toast', async () => {
