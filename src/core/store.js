@@ -16,7 +16,7 @@ export function createStore (device, { onError = console.error, onAudioError = c
   /** Holds the shared clock from sign-in to sign-out. */
   const clock = { current: null }
   const sagas = createSagaMiddleware({
-    context: { device, runTask, onError, onAudioError, tokens, clock, userStorage: createUserStorage(device.storage) },
+    context: { device, runTask, onError, onAudioError, tokens, clock, answers: { count: 0 }, userStorage: createUserStorage(device.storage) },
     onError
   })
   // The default checks walk every waveform on each action, and DevTools would log passwords.
