@@ -4,7 +4,7 @@ export const colors = {
   field: '#FBFBFB',
   divider: '#F0F0F0',
   playing: '#FFF0EE',
-  loop: '#FFD2CB',
+  loop: 'rgba(255, 73, 47, 0.22)',
   backdrop: 'rgba(20, 20, 20, 0.5)',
 
   text: '#323232',

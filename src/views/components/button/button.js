@@ -14,9 +14,9 @@ const LETTERING = {
   quiet: { variant: 'label', tone: 'secondary' }
 }
 
-/** `children` follow the label. A `busy` button shows a spinner and cannot be pressed. */
-export function Button ({ label, icon, kind = 'outline', busy = false, disabled, style, children, ...props }) {
-  const { variant, tone } = LETTERING[kind]
+/** `children` follow the label, whose type is `variant`. A `busy` button shows a spinner and cannot be pressed. */
+export function Button ({ label, icon, kind = 'outline', variant = LETTERING[kind].variant, busy = false, disabled, style, children, ...props }) {
+  const { tone } = LETTERING[kind]
 
   return (
     <Touchable meaning={label} aria-busy={busy} disabled={disabled || busy} style={[styles.button, styles[kind], style]} {...props}>

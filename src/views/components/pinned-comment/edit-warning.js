@@ -19,5 +19,5 @@ function selectWarning (state, thread) {
 /** Past an edit in the comment's version or in the one heard, the two play different music. */
 export function EditWarning ({ thread }) {
   const warning = useSelector(state => selectWarning(state, thread))
-  return warning && <Text variant='tag' tone='changes'>{warning}</Text>
+  return warning && <Text variant='caption' tone='changes'>{warning}</Text>
 }

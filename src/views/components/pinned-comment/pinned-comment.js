@@ -46,8 +46,8 @@ export function PinnedComment ({ thread, previous, next }) {
       <Heading thread={thread} previous={previous} next={next} />
       <TextLimit scale={textScale.bar}>
         <View aria-live='polite' style={styles.words}>
-          <EditWarning thread={thread} />
           <CommentText comment={thread} />
+          <EditWarning thread={thread} />
           {newestReply && (
             <View testID='pinned-newest-reply' style={styles.newestReply}>
               <Text variant='tag' numberOfLines={1}>{newestReply.authorName}</Text>

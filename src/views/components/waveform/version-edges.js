@@ -3,15 +3,16 @@ import { Text } from '@components/text'
 import { songExtentMs } from '@rules/song-time'
 import { formatPosition } from '@rules/time'
 import { formatLength } from '@rules/words'
-import { colors, sizes, space, textScale } from '@styles'
+import { colors, sizes, space } from '@styles'
 import { xOf } from './time-axis'
 
+/** Its words keep their size, since they cover the waveform. */
 function Edge ({ x, width, text, style }) {
   const side = x > width / 2 ? [styles.onRight, { right: width - x }] : [styles.onLeft, { left: x }]
 
   return (
     <View style={[styles.edge, side, style]}>
-      <Text variant='caption' tone='secondary' numberOfLines={1} maxFontSizeMultiplier={textScale.control} style={styles.label}>{text}</Text>
+      <Text variant='caption' tone='secondary' numberOfLines={1} maxFontSizeMultiplier={1} style={styles.label}>{text}</Text>
     </View>
   )
 }

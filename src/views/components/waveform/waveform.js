@@ -20,13 +20,14 @@ const Bars = memo(function Bars ({ path, width, height, color }) {
   )
 })
 
-/** The only part that redraws as time passes. It uncovers the played bars, which are drawn already. */
-function Playhead ({ axis, scrubMs, children }) {
+/** The only part that redraws as time passes. It uncovers the `played` bars, which are drawn already, and lies over its children. */
+function Playhead ({ axis, scrubMs, played, children }) {
   const x = useSelector(state => Math.round(xOf(scrubMs ?? selectSongPositionMs(state), axis)))
 
   return (
     <>
-      <View style={[styles.played, { width: x }]}>{children}</View>
+      <View style={[styles.played, { width: x }]}>{played}</View>
+      {children}
       <View testID='playhead' style={[styles.playhead, { transform: [{ translateX: x }] }]} />
     </>
   )
@@ -54,12 +55,11 @@ export function Waveform ({ version, axis, scrubMs, onScrub, onSeek, style }) {
   return (
     <View testID='waveform' style={[styles.waveform, style]} {...scrubbing} {...adjustable}>
       <View aria-hidden style={styles.layers} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
-        <LoopTint axis={axis} />
         <Bars {...bars} color={colors.outline} />
-        <Playhead axis={axis} scrubMs={scrubMs}>
-          <Bars {...bars} color={colors.graphic} />
+        <Playhead axis={axis} scrubMs={scrubMs} played={<Bars {...bars} color={colors.graphic} />}>
+          <VersionEdges version={version} axis={axis} />
+          <LoopTint axis={axis} />
         </Playhead>
-        <VersionEdges version={version} axis={axis} />
       </View>
     </View>
   )

@@ -8,7 +8,7 @@ import { playbackActions, selectPlayback } from '@core/playback'
 import { space } from '@styles'
 
 // On a narrower screen the three words need all the room once the text is enlarged.
-const WIDTH_FOR_ICONS = 390
+const WIDTH_FOR_ICONS = 375
 
 function FlipButton ({ versions, ...props }) {
   const dispatch = useDispatch()
@@ -68,22 +68,19 @@ function CommentsButton ({ songId, ...props }) {
 /** The three buttons nearest the thumb. Each keeps its width, whatever it says. */
 export function ThumbBar ({ song }) {
   const hasIcons = useWindowDimensions().width >= WIDTH_FOR_ICONS
+  const look = (icon, flex) => ({ icon: hasIcons && icon, variant: 'link', style: [styles.button, { flex }] })
 
   return (
     <View style={styles.bar}>
-      <FlipButton versions={song.versions} icon={hasIcons && mdiSwapHorizontal} style={styles.flip} />
-      <LoopButton icon={hasIcons && mdiRepeat} style={styles.loop} />
-      <CommentsButton songId={song.id} icon={hasIcons && mdiMessage} style={styles.comments} />
+      <FlipButton versions={song.versions} {...look(mdiSwapHorizontal, 4)} />
+      <LoopButton {...look(mdiRepeat, 3)} />
+      <CommentsButton songId={song.id} {...look(mdiMessage, 5)} />
     </View>
   )
 }
 
-const button = { gap: space.xs, paddingHorizontal: 0 }
-
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
-  flip: { ...button, flex: 10 },
-  loop: { ...button, flex: 7 },
-  comments: { ...button, flex: 13 },
-  unsent: { position: 'absolute', top: -space.md, right: space.sm }
+  bar: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  button: { gap: space.xs, paddingHorizontal: 0 },
+  unsent: { position: 'absolute', top: -space.md, right: space.sm, pointerEvents: 'none' }
 })

@@ -33,6 +33,6 @@ export function Transport ({ isAlbum }) {
 }
 
 const styles = StyleSheet.create({
-  transport: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xxl, paddingVertical: space.sm },
+  transport: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xxl, paddingVertical: space.xs },
   roomy: { paddingVertical: space.lg }
 })

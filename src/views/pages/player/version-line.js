@@ -23,8 +23,9 @@ function LineUpToggle ({ version }) {
       accessibilityHint={isLinedUp ? 'Plays the versions as delivered' : 'Lines the versions up'}
       testID='line-up'
       onPress={() => dispatch(playbackActions.toggleLineUp())}
+      style={styles.toggle}
     >
-      <Text variant={isLinedUp ? 'caption' : 'tag'} tone='accent'>
+      <Text variant={isLinedUp ? 'caption' : 'tag'} tone='accent' style={styles.toggleWords}>
         {isLinedUp ? `Lined up by ${formatLength(shiftMsOf(version))}` : 'As delivered'}
       </Text>
     </Touchable>
@@ -56,5 +57,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
   low: { paddingVertical: space.xs },
   tall: { height: sizes.touch },
-  words: { flex: 1 }
+  words: { flex: 1 },
+  toggle: { maxWidth: '33%' },
+  toggleWords: { textAlign: 'right' }
 })
