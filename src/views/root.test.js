@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { backendActions } from '@core/backend'
-import { projectsActions } from '@core/projects'
+import { lists, listsActions } from '@core/lists'
 
 import { startApp } from '../../test/support/app'
 import { showApp, tap } from '../../test/support/app-screens'
@@ -51,7 +51,7 @@ test('a screen that cannot be drawn offers a way back to Projects', async () => 
   await screen.findByTestId('play-album')
   const [song] = album.songs
   const project = { ...album, songs: [{ ...song, versions: [{ ...song.versions[0], verdict: 'unheard of' }] }] }
-  act(() => { app.dispatch(projectsActions.received({ project })) })
+  act(() => { app.dispatch(listsActions.received({ list: lists.songs(album.id), data: project })) })
 
   fireEvent.press(await screen.findByText('Back to Projects'))
   expect(await screen.findByTestId(`project-${album.id}`)).toBeOnTheScreen()
