@@ -5,7 +5,7 @@ import { after, before, test } from 'node:test'
 
 import { makeDelivery, tone } from '../support/audio-files.js'
 import { startBackend } from '../support/backend.js'
-import { importPrepared, openPlayer, scrubTo, watchDecoded } from '../support/browser-player.js'
+import { importPrepared, openPlayer, pressRapidly, scrubTo, watchDecoded } from '../support/browser-player.js'
 import { largestStep, peak, toFrames } from '../support/recording-samples.js'
 
 let backend, owner
@@ -26,17 +26,6 @@ async function play (t, title, files, { profile = 'high', ...options } = {}) {
 }
 
 const steady = right => ({ channels: ['0.5', `${right}`], seconds: 60 })
-
-/** Presses controls in turn from inside the page, 0 to 24 ms apart, which is quicker than the driver can. */
-const pressRapidly = (page, selectors) => page.evaluate(async selectors => {
-  for (let press = 0; press < 200; press++) {
-    const control = document.querySelector(selectors[press % selectors.length])
-    const { x, y, width } = control.getBoundingClientRect()
-    const mouse = { bubbles: true, buttons: 1, clientX: x + width / 100, clientY: y + 1 }
-    for (const type of ['mousedown', 'mouseup', 'click']) control.dispatchEvent(new MouseEvent(type, mouse))
-    await new Promise(resolve => setTimeout(resolve, press % 25))
-  }
-}, selectors)
 
 const arrivals = (samples, level) => samples.filter((sample, index) => sample === level && samples[index - 1] < level).length
 

@@ -1,5 +1,10 @@
+import assert from 'node:assert/strict'
+
 import { openPreview, openSong, signIn } from './browser.js'
+import { readRuler, rulerRuns, toFrames } from './recording-samples.js'
 import { prepared } from './renditions.js'
+
+const FADE_FRAMES = 480
 
 /** Imports a folder and has every version ready in the given profiles. */
 export async function importPrepared (backend, owner, folder, profiles) {
@@ -17,8 +22,8 @@ export async function openPlayer (backend, owner, project, { profile = 'high', .
     await signIn(page, owner)
     await openSong(page, project)
     if (profile === 'high') {
-      const isHighSegment = response => /profile=high&segment=/.test(response.url())
-      await Promise.all([page.waitForResponse(isHighSegment), page.getByTestId('profile-high').tap()])
+      await page.getByTestId('profile-high').tap()
+      await page.getByRole('radio', { name: 'High', exact: true, checked: true }).waitFor()
     }
   } catch (error) {
     await preview.close()
@@ -31,6 +36,34 @@ export async function openPlayer (backend, owner, project, { profile = 'high', .
 export async function scrubTo (page, share) {
   const { x, y, width, height } = await page.getByRole('slider').boundingBox()
   await page.touchscreen.tap(x + width * share, y + height / 2)
+}
+
+/** Presses controls in turn from inside the page, 0 to 24 ms apart, which is quicker than the driver can. */
+export const pressRapidly = (page, selectors, count = 200) => page.evaluate(async ([selectors, count]) => {
+  for (let press = 0; press < count; press++) {
+    const control = document.querySelector(selectors[press % selectors.length])
+    const { x, y, width } = control.getBoundingClientRect()
+    const mouse = { bubbles: true, buttons: 1, clientX: x + width / 100, clientY: y + 1 }
+    for (const type of ['mousedown', 'mouseup', 'click']) control.dispatchEvent(new MouseEvent(type, mouse))
+    await new Promise(resolve => setTimeout(resolve, press % 25))
+  }
+}, [selectors, count])
+
+/** Resolves with the unbroken runs heard from `act` until `label` has sounded at `seconds`. */
+export async function hear ({ recording }, act, label, seconds) {
+  const from = await recording.now()
+  await act()
+  const at = await recording.waitFor((left, right) => {
+    const reading = readRuler(left, right)
+    return reading?.label === label && Math.abs(reading.position - toFrames(seconds) - FADE_FRAMES * 2) < FADE_FRAMES
+  }, { from })
+  return rulerRuns(await recording.read(from, at + toFrames(0.1)))
+}
+
+export function assertStartsAt (run, label, seconds) {
+  const late = run.position - toFrames(seconds)
+  assert.equal(run.label, label)
+  assert.ok(late >= 0 && late <= FADE_FRAMES, `${label} reached full level ${late} frames after ${seconds} s.`)
 }
 
 /** Has the page note every buffer that it decodes. Gives a function that counts the bytes of those still alive. */
