@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, or } from 'drizzle-orm'
+import { and, desc, eq, inArray, or } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
 import { stampSongMs, toOwnMs } from '../../rules/song-time.js'
 import { versionOrLatest } from '../../rules/songs.js'
@@ -42,16 +42,12 @@ function inReadingOrder (song, songComments) {
 
 /** Reads the conversations of the songs that match a filter, and returns a function that gives one page of a song's. */
 export function readConversations (data, songFilter) {
-  const totals = data.db.select({ songId: songs.id, total: count() }).from(songs)
-    .innerJoin(comments, eq(comments.songId, songs.id))
-    .where(songFilter)
-    .groupBy(songs.id)
-  const totalsOf = groupBy(totals.all(), 'songId')
+  const total = data.db.$count(comments, eq(comments.songId, songs.id))
+  const totals = new Map(data.db.select({ id: songs.id, total }).from(songs).where(songFilter).values())
   const newestOf = groupBy(selectPage(data, songFilter, 1), 'songId')
 
   return (song, wantedPage) => {
-    const total = totalsOf(song.id)[0]?.total ?? 0
-    const pageCount = Math.max(1, Math.ceil(total / COMMENTS_PER_PAGE))
+    const pageCount = Math.max(1, Math.ceil(totals.get(song.id) / COMMENTS_PER_PAGE))
     const page = Math.min(wantedPage, pageCount)
     const rows = page === 1 ? newestOf(song.id) : selectPage(data, and(songFilter, eq(songs.id, song.id)), page)
     return { comments: inReadingOrder(song, rows), page, pageCount }
