@@ -27,7 +27,7 @@ export async function fileRoutes (app) {
     summary: 'A version as MP3, for a guest to play',
     params: versionParams
   }), async (request, reply) => {
-    const file = await listeningCopies.fileFor(request.version)
+    const file = await listeningCopies.fileFor(request.version, request.link.id)
     // The page asks for the first byte alone to learn why a player failed.
     if (!reply.raw.destroyed && request.headers.range !== 'bytes=0-0') record(request, 'played')
     return reply.sendFile(path.basename(file), fileOptions(file))
