@@ -1,24 +1,14 @@
 import { sha256 } from '@noble/hashes/sha2'
 import { base64urlnopad } from '@scure/base'
-import { call, getContext, put, select } from 'redux-saga/effects'
+import { call, getContext, put } from 'redux-saga/effects'
 
 import { endpoints, request } from '@core/backend'
 
-import { selectUser } from './selectors'
 import { accountActions } from './slice'
 
 // The app may be closed while the provider's page is open, and the preview always is.
 const VERIFIER_KEY = 'mix-review-provider-verifier'
 const IDS_IN_A_VERIFIER = 3
-
-export function * findProvider () {
-  if (yield select(selectUser)) return
-  try {
-    yield put(accountActions.providerFound(yield call(request, endpoints.getProvider())))
-  } catch {
-    // No button for now. An attempt with the password reports the outage.
-  }
-}
 
 /** The code that comes back is of use only with the verifier, which stays on this device. */
 export function * startProviderLogin () {

@@ -4,7 +4,7 @@ import { backendActions, dropTokens, endpoints, keepTokens, request, resumeToken
 import { readStored, writeStored } from '@core/stored'
 import { waitUntil } from '@core/watch-state'
 
-import { findProvider, finishProviderLogin, readReturnLink, startProviderLogin } from './provider'
+import { finishProviderLogin, readReturnLink, startProviderLogin } from './provider'
 import { selectAccountStatus, selectUser } from './selectors'
 import { accountActions } from './slice'
 
@@ -111,7 +111,6 @@ function * rememberUser ({ payload }) {
 export function * accountSaga () {
   const { browser } = yield getContext('device')
   yield takeEvery(watchSource(browser.onReturn), noteReturnLink)
-  yield takeLatest([accountActions.signInShown.type, backendActions.reconnected.type], findProvider)
   yield takeLatest(accountActions.providerLoginRequested.type, startProviderLogin)
   yield takeEvery(backendActions.userConfirmed.type, rememberUser)
 

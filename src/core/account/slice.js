@@ -12,15 +12,11 @@ export const { actions: accountActions, reducer: accountReducer } = createSlice(
   initialState: {
     status: 'starting',
     user: null,
-    signIn: { isBusy: false, message: null, providerName: null }
+    signIn: { isBusy: false, message: null }
   },
   reducers: {
     foundLocked (state) {
       state.status = 'locked'
-    },
-    signInShown () {},
-    providerFound (state, { payload }) {
-      state.signIn.providerName = payload.name
     },
     signInRequested: startAttempt,
     unlockRequested: startAttempt,

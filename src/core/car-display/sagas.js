@@ -1,31 +1,20 @@
 import { call, cancel, fork, getContext, put, select, take } from 'redux-saga/effects'
 
 import { selectAccountStatus } from '@core/account'
-import { BackendError, watchSource } from '@core/backend'
+import { watchSource } from '@core/backend'
 import { playbackActions } from '@core/playback'
-import { loadProject, projectsActions, selectProject } from '@core/projects'
+import { projectsActions } from '@core/projects'
 import { followState } from '@core/watch-state'
 
 import { makeSelectCarItems, readId, TOP_LIST } from './browse-tree'
 
 const selectIsSignedIn = state => selectAccountStatus(state) === 'signedIn'
 
-function * fetchList (projectId) {
-  const project = yield select(selectProject, projectId)
-  if (!projectId || project?.songs) return yield put(projectsActions.refresh({ projectId }))
-  try {
-    yield call(loadProject, projectId)
-  } catch (error) {
-    if (!(error instanceof BackendError)) throw error
-    yield put(projectsActions.refreshEnded({ projectId, error: error.message }))
-  }
-}
-
 /** Keeps one of the car's lists true, through signing in and out too. */
 function * serveList (carDisplay, id) {
   yield fork(followState, makeSelectCarItems(id), items => carDisplay.show({ id, items }))
   yield call(followState, selectIsSignedIn, function * (isSignedIn) {
-    if (isSignedIn) yield call(fetchList, readId(id).projectId)
+    if (isSignedIn) yield put(projectsActions.refresh({ projectId: readId(id).projectId }))
   })
 }
 
