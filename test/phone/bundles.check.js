@@ -15,7 +15,7 @@ const HERMES_MAGIC = 'c61fbc03c103191f'
 // The language, then what Hermes and React Native add to it, then Metro's own.
 const ON_A_PHONE = new Set([
   ...Object.keys(globals.es2020),
-  ...['AbortController', 'console', 'fetch', 'performance', 'queueMicrotask', 'TextEncoder', 'URL', 'URLSearchParams', 'WebSocket'],
+  ...['AbortController', 'console', 'fetch', 'FileReader', 'performance', 'queueMicrotask', 'TextEncoder', 'URL', 'URLSearchParams', 'WebSocket'],
   ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'requestAnimationFrame', 'cancelAnimationFrame'],
   ...['__d', '__DEV__', 'arguments']
 ].filter(name => !['Atomics', 'SharedArrayBuffer'].includes(name)))

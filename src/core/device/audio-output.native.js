@@ -18,27 +18,28 @@ function startPulse (context, onPulse) {
   return loop
 }
 
-/** The phone's audio device, as the shared clock's Output. It is suspended whenever nothing plays. */
+/**
+ * The phone's audio device, as the shared clock's Output. It is suspended whenever nothing plays. `outputLatency` and
+ * the decoding of data URLs come from our patch.
+ */
 export function openAudioOutput () {
   const context = new AudioContext({ sampleRate: PLAYBACK_RATE })
   let loop = null
   let listener = null
+  let delayFrames = 0
   // The library runs resume and suspend on a thread pool, where they could overtake each other.
   const inTurn = pLimit(1)
 
-  // The engine decodes straight from the bytes without holding on to them, so they are kept from the collector here.
-  const inUse = new Set()
-
-  function decode (bytes) {
-    const copy = bytes.slice(0)
-    inUse.add(copy)
-    return context.decodeAudioData(copy).finally(() => inUse.delete(copy))
+  function pulse () {
+    // Read here, so that no tap waits for the system's answer. Android says 0 whenever it cannot tell.
+    delayFrames = Math.max(0, Math.round(context.outputLatency * PLAYBACK_RATE)) || delayFrames
+    listener?.()
   }
 
-  async function start (pulse) {
+  async function start (onPulse) {
     await inTurn(() => context.resume())
-    listener = pulse
-    loop ??= startPulse(context, () => listener?.())
+    listener = onPulse
+    loop ??= startPulse(context, pulse)
   }
 
   function stop () {
@@ -58,8 +59,8 @@ export function openAudioOutput () {
     // The engine truncates times to frames, so the middle of a frame is the only time sure to land in it.
     frameBias: 0.5,
     createGain: options => new GainNode(context, options),
-    decode,
-    delayFrames: () => 0,
+    decode: ({ dataUrl }) => context.decodeAudioData(dataUrl),
+    delayFrames: () => delayFrames,
     start,
     stop,
     close

@@ -9,12 +9,20 @@ export function openAudioOutput () {
   const context = new AudioContext({ sampleRate: PLAYBACK_RATE, latencyHint: 0 })
   let timer
 
-  const stop = () => clearInterval(timer)
+  function stop () {
+    clearInterval(timer)
+    context.onstatechange = null
+  }
 
-  async function start (pulse) {
+  async function start (onPulse, onStop) {
     await context.resume()
     stop()
-    timer = setInterval(pulse, PULSE_MS)
+    timer = setInterval(onPulse, PULSE_MS)
+    context.onstatechange = () => {
+      if (context.state === 'running') return
+      stop()
+      onStop(new Error(`The browser has ${context.state} the audio`))
+    }
   }
 
   function close () {
@@ -29,7 +37,8 @@ export function openAudioOutput () {
     createGain: options => new GainNode(context, options),
     // Browsers take away the buffer that they decode.
     decode: bytes => context.decodeAudioData(bytes.slice(0)),
-    delayFrames: () => 0,
+    // Older versions of Safari have no outputLatency.
+    delayFrames: () => Math.round((context.baseLatency + (context.outputLatency ?? 0)) * PLAYBACK_RATE),
     start,
     stop,
     close

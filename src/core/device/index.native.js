@@ -15,6 +15,8 @@ import { carDisplay } from './car-display'
 import { keychain } from './keychain'
 import { lockScreen } from './lock-screen'
 import { startMediaSession } from './media-session'
+import { readAudio } from './read-audio'
+import { withStallWatch } from './stall-watch'
 import { unsubscribeFrom } from './subscriptions'
 
 const backendUrl = readBackendUrl(addresses, __DEV__ ? 'debug' : 'release')
@@ -33,7 +35,7 @@ async function requestPermission () {
 export const device = {
   backendUrl,
   fetch: (url, init) => fetch(url, init),
-  readAudio: response => response.arrayBuffer(),
+  readAudio,
   WebSocket,
   randomId: () => nanoid(),
   storage: AsyncStorage,
@@ -52,7 +54,7 @@ export const device = {
     copy: async text => Clipboard.setString(text)
   },
   notifications: { requestPermission },
-  openAudioOutput,
+  openAudioOutput: () => withStallWatch(openAudioOutput()),
   lockScreen,
   carDisplay
 }

@@ -182,11 +182,14 @@ Napi::Value createBuffer(Call call) {
   return describeBuffer(call.Env(), std::make_shared<AudioBuffer>(number(call[1]), number(call[0]), number(call[2])));
 }
 
-Napi::Value decode(Call call) {
-  auto bytes = call[0].As<Napi::ArrayBuffer>();
-  auto result = audiodecoding::decodeWithMemoryBlock(bytes.Data(), bytes.ByteLength(), number(call[1]));
-  if (result.is_err()) throw Napi::Error::New(call.Env(), result.unwrap_err());
-  return describeBuffer(call.Env(), result.unwrap());
+/** Copies the path, as a phone does on the JavaScript thread, and returns the work that it leaves to another. */
+Napi::Value decodingJob(Call call) {
+  auto path = call[0].As<Napi::String>().Utf8Value();
+  return Napi::Function::New(call.Env(), [path, sampleRate = number(call[1])](Call job) mutable {
+    auto result = audiodecoding::decodeWithFilePath(std::exchange(path, {}), sampleRate);
+    if (result.is_err()) throw Napi::Error::New(job.Env(), result.unwrap_err());
+    return describeBuffer(job.Env(), result.unwrap());
+  });
 }
 
 /** A channel's own memory, not a copy. */
@@ -220,7 +223,7 @@ Napi::Object init(Napi::Env env, Napi::Object exports) {
   add("setValueAtTime", automateParam<&AudioParam::setValueAtTime>);
   add("linearRampToValueAtTime", automateParam<&AudioParam::linearRampToValueAtTime>);
   add("createBuffer", createBuffer);
-  add("decode", decode);
+  add("decodingJob", decodingJob);
   add("channelMemory", channelMemory);
   return exports;
 }

@@ -3,9 +3,17 @@
 const GRAPH_QUEUE_SLOTS = 1024
 const PARAM_METHODS = ['setValueAtTime', 'linearRampToValueAtTime']
 
-export function hostBuffer (core, buffer) {
+function hostBuffer (core, buffer) {
   return { ...buffer, getChannelData: channel => new Float32Array(core.channelMemory(buffer.handle, channel)) }
 }
+
+/** The globals that the native module installs to make buffers and to decode. */
+export const hostFactories = core => ({
+  createAudioBuffer: (...args) => hostBuffer(core, core.createBuffer(...args)),
+  createAudioDecoder: () => ({
+    decodeWithFilePath: (...args) => Promise.resolve(core.decodingJob(...args)).then(job => hostBuffer(core, job()))
+  })
+})
 
 function hostParam (core, handle) {
   return {
@@ -85,6 +93,7 @@ export function hostContext (core, sampleRate, onCopy) {
 
   return {
     sampleRate,
+    outputLatency: 0,
     destination: hostNode(destination),
     get state () { return state },
     get currentTime () { return core.currentTime(context) },

@@ -4,7 +4,7 @@ import fs from 'node:fs'
 import { createRequire } from 'node:module'
 import path from 'node:path'
 
-import { hostBuffer } from './host-objects.js'
+import { hostFactories } from './host-objects.js'
 import { LIBRARY, binaryPath } from './paths.js'
 
 const require = createRequire(import.meta.url)
@@ -19,13 +19,8 @@ export function loadCore (variant) {
 
 /** What the native module does when the library first asks React Native for it. */
 function install () {
-  const core = loadCore('patched')
-  Object.assign(globalThis, {
-    AudioEventEmitter: { addAudioEventListener: (_, listener) => String(listeners.push(listener) - 1) },
-    createAudioBuffer: (...args) => hostBuffer(core, core.createBuffer(...args)),
-    createAudioDecoder: () => ({
-      decodeWithMemoryBlock: async (bytes, sampleRate) => hostBuffer(core, core.decode(bytes.buffer, sampleRate))
-    })
+  Object.assign(globalThis, hostFactories(loadCore('patched')), {
+    AudioEventEmitter: { addAudioEventListener: (_, listener) => String(listeners.push(listener) - 1) }
   })
 }
 

@@ -46,9 +46,10 @@ export function openPhoneDevice ({ frames, block, stepBlocks, variant = 'patched
 
   return {
     output: openAudioOutput(),
-    toEncoded: bytes => bytes,
+    toEncoded: bytes => ({ dataUrl: `data:audio/wav;base64,${Buffer.from(bytes).toString('base64')}`, byteLength: bytes.byteLength }),
     frame: () => frame,
     held: () => host.held(),
+    setDelay: seconds => { host.outputLatency = seconds },
     step: async () => render(stepBlocks),
     sendPulses: () => due.splice(0).forEach(id => listeners[id]()),
     finish: async () => ({ left: left.subarray(0, frame), right: right.subarray(0, frame) })

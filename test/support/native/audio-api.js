@@ -9,14 +9,14 @@ const TICK_MS = 10
 async function loadCore () {
   const { createRequire } = await global.importNative('node:module')
   const { binaryPath } = await global.importNative('test/engine/phone-core/paths.js')
-  const { hostBuffer, hostContext } = await global.importNative('test/engine/phone-core/host-objects.js')
+  const { hostContext, hostFactories } = await global.importNative('test/engine/phone-core/host-objects.js')
   const binary = binaryPath('patched')
-  return { core: createRequire(binary)(binary), hostBuffer, hostContext }
+  return { core: createRequire(binary)(binary), hostContext, hostFactories }
 }
 
 /** Returns the `module`, and the `speaker`, which keeps all that was played. */
 export async function createAudioApi () {
-  const { core, hostBuffer, hostContext } = await loadCore()
+  const { core, hostContext, hostFactories } = await loadCore()
   const listeners = new Map()
   const [left, right] = [[], []]
   const drivers = new Set()
@@ -57,14 +57,7 @@ export async function createAudioApi () {
   }
 
   const module = {
-    install: () => Object.assign(global, {
-      AudioEventEmitter,
-      createAudioContext,
-      createAudioBuffer: (...args) => hostBuffer(core, core.createBuffer(...args)),
-      createAudioDecoder: () => ({
-        decodeWithMemoryBlock: async (bytes, sampleRate) => hostBuffer(core, core.decode(bytes.buffer, sampleRate))
-      })
-    }),
+    install: () => Object.assign(global, hostFactories(core), { AudioEventEmitter, createAudioContext }),
     disableSessionManagement: () => { managesSession = false },
     observeAudioInterruptions: (focusType, isObserved) => { restartsByItself = !isObserved }
   }
@@ -79,7 +72,8 @@ export async function createAudioApi () {
     hasSounded: (from = 0) => left.slice(from).some(Boolean),
     /** The unbroken stretches of ruler that were played from a frame on. */
     runs: (from = 0) => rulerRuns({ left: left.slice(from), right: right.slice(from), from }),
-    /** What iOS does to the engine on an interruption: the clock freezes, and nothing says so. */
+    setDelay: seconds => drivers.forEach(({ host }) => { host.outputLatency = seconds }),
+    /** What an interruption, a lost session or a failed stream does to the engine: the clock freezes, and nothing says so. */
     interrupt () {
       interrupted = running()
       interrupted.forEach(({ host }) => host.suspend())
