@@ -4,14 +4,19 @@ const ROOT = 'root'
 const TAB_LIMIT = 4
 
 /** Returns `setBrowseChildren` for the native module, `onSetUp` for the service, and the `car` as a driver uses it. */
-export function createAndroidAuto ({ emit, onConnect }) {
+export function createAndroidAuto ({ emit, wake }) {
   const lists = new Map()
   const unanswered = new Set()
   let path = []
 
+  function tell (event, id) {
+    wake()
+    emit(event, { id })
+  }
+
   function browse (id) {
     if (!lists.has(id)) unanswered.add(id)
-    emit('remote-browse', { id })
+    tell('remote-browse', id)
   }
 
   function open (id) {
@@ -37,17 +42,17 @@ export function createAndroidAuto ({ emit, onConnect }) {
   const car = {
     connect () {
       path = []
-      onConnect()
       open(ROOT)
     },
     rows: () => shown().map(item => item.title),
+    details: () => shown().map(item => item.subtitle),
     tap (title) {
       const { id, isPlayable } = shown().find(item => item.title === title)
-      if (isPlayable) emit('remote-play-id', { id })
+      if (isPlayable) tell('remote-play-id', id)
       else open(id)
     },
     back: () => path.pop()
   }
 
-  return { car, setBrowseChildren, onSetUp: () => unanswered.forEach(id => emit('remote-browse', { id })) }
+  return { car, setBrowseChildren, onSetUp: () => unanswered.forEach(id => tell('remote-browse', id)) }
 }

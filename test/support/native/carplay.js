@@ -23,13 +23,16 @@ export function createCarPlay ({ emit }) {
     reactToSelectedResult () {}
   }
 
+  const shown = () => (stack.at(-1)?.sections ?? []).flatMap(section => section.items)
+
   const car = {
     connect () {
       isConnected = true
       stack = []
       emit('didConnect', {})
     },
-    rows: () => (stack.at(-1)?.sections ?? []).flatMap(section => section.items).map(item => item.text),
+    rows: () => shown().map(item => item.text),
+    details: () => shown().map(item => item.detailText),
     tap: title => emit('didSelectListItem', { templateId: stack.at(-1).id, index: car.rows().indexOf(title) }),
     back: () => stack.pop(),
     showsNowPlaying: () => stack.at(-1)?.type === 'nowplaying'

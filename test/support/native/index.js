@@ -7,18 +7,21 @@ import { Platform } from 'react-native'
 import { createAndroidAuto } from './android-auto'
 import { createAudioApi } from './audio-api'
 import { createCarPlay } from './carplay'
+import { createInAppBrowser } from './in-app-browser'
 import { createKeychainModule } from './keychain'
+import { createLifeCycle } from './life-cycle'
+import { createBlobModules, installNetwork } from './network'
 import { createSystemModules } from './system'
 import { createTrackPlayer } from './track-player'
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+// Jest would take the library's prebuilt copy, which is not the one that Metro bundles and we patch.
+jest.mock('react-native-audio-api', () => require('react-native-audio-api/src'))
 
 export const PLATFORM = Platform.OS
 
-const ANDROID_API_LEVEL = 36
 const PATIENCE_MS = 30_000
 const EMITTER = { addListener () {}, removeListeners () {} }
-const nodeFetch = global.fetch
 
 let stopApp = async () => {}
 let faults
@@ -36,7 +39,11 @@ afterEach(async () => {
 export const createPhone = overrides => ({
   keychain: new Map(),
   stored: new Map(),
+  blobs: new Map(),
+  apiLevel: 36,
   hasPasscode: true,
+  hasBiometrics: false,
+  keychainWritesLeft: Infinity,
   isLocked: false,
   isInTunnel: false,
   isRecognised: true,
@@ -49,23 +56,21 @@ export const createPhone = overrides => ({
   ...overrides
 })
 
-async function installNativeSide (native, phone, bundleHasRun) {
-  const { AppRegistry, DeviceEventEmitter, Image, NativeModules } = native
+async function installNativeSide (native, phone, wake) {
+  const { DeviceEventEmitter, Image, Linking, NativeModules } = native
   const emit = (name, body) => setImmediate(() => DeviceEventEmitter.emit(name, body))
-
-  function startHeadlessTask () {
-    if (PLATFORM !== 'android' || phone.hasHeadlessTask) return
-    phone.hasHeadlessTask = true
-    bundleHasRun.then(() => AppRegistry.startHeadlessTask(1, 'TrackPlayer', {}))
-  }
+  Linking.addEventListener = (name, listener) => DeviceEventEmitter.addListener(name, listener)
 
   const carPlay = createCarPlay({ emit })
-  const auto = createAndroidAuto({ emit, onConnect: startHeadlessTask })
-  const player = createTrackPlayer(PLATFORM, { emit, onSetUp: auto.onSetUp, onNotification: startHeadlessTask })
+  const auto = createAndroidAuto({ emit, wake })
   const audio = await createAudioApi()
+  const player = createTrackPlayer(PLATFORM, { emit, wake, onSetUp: auto.onSetUp, deactivateSession: audio.speaker.interrupt })
+  const browser = createInAppBrowser(PLATFORM, { openLink: url => emit('url', { url }) })
   const modules = {
     ...createSystemModules(phone),
+    ...createBlobModules(phone),
     AudioAPIModule: audio.module,
+    RNInAppBrowser: browser.module,
     RNKeychainManager: createKeychainModule(PLATFORM, phone),
     TrackPlayer: { ...player.module, setBrowseChildren: player.afterSetUp(auto.setBrowseChildren) },
     ...(PLATFORM === 'ios' && { RNCarPlay: carPlay.module })
@@ -73,23 +78,11 @@ async function installNativeSide (native, phone, bundleHasRun) {
   for (const [name, module] of Object.entries(modules)) NativeModules[name] = { ...EMITTER, ...module }
 
   const constants = NativeModules.PlatformConstants.getConstants()
-  NativeModules.PlatformConstants.getConstants = () => ({ ...constants, Version: ANDROID_API_LEVEL })
+  NativeModules.PlatformConstants.getConstants = () => ({ ...constants, Version: phone.apiLevel, osVersion: '18.0' })
   Image.resolveAssetSource = ({ testUri }) => ({ uri: testUri })
 
-  return { emit, lockScreen: player.controls, speaker: audio.speaker, car: (PLATFORM === 'ios' ? carPlay : auto).car }
-}
-
-async function installNetwork (backend, phone) {
-  jest.doMock('../../../app.json', () => ({ ...jest.requireActual('../../../app.json'), backendUrl: { debug: backend.url } }))
-  // React Native brings its own, which do less than Node's.
-  const { URL, URLSearchParams } = require('react-native/Libraries/Blob/URL')
-  Object.assign(global, { URL, URLSearchParams })
-  global.WebSocket = (await global.importNative('ws')).WebSocket
-  global.fetch = async (url, init) => {
-    phone.requests.push(url)
-    if (phone.isInTunnel) throw new TypeError('Network request failed')
-    return nodeFetch(url, init)
-  }
+  const { car } = PLATFORM === 'ios' ? carPlay : auto
+  return { emit, car, lockScreen: player.controls, speaker: audio.speaker, signInPage: browser.page }
 }
 
 /** The things that happen to a phone. */
@@ -116,7 +109,6 @@ const createEvents = ({ lockScreen, speaker }) => ({
 export async function launch (backend, phone, { byCar = false, link = null } = {}) {
   await stopApp()
   jest.resetModules()
-  phone.hasHeadlessTask = false
   delete global.crypto
   // Without it, react-native-get-random-values takes this for a remote debugger and never asks the phone.
   global.nativeCallSyncHook = () => {}
@@ -128,8 +120,9 @@ export async function launch (backend, phone, { byCar = false, link = null } = {
   testing.configure({ asyncUtilTimeout: PATIENCE_MS })
   require('@testing-library/react-native/build/matchers/extend-expect')
   let noteBundleRun
-  const hardware = await installNativeSide(native, phone, new Promise(resolve => { noteBundleRun = resolve }))
-  await installNetwork(backend, phone)
+  const lifeCycle = createLifeCycle(native, phone, new Promise(resolve => { noteBundleRun = resolve }))
+  const hardware = await installNativeSide(native, phone, lifeCycle.startHeadlessTask)
+  await installNetwork(backend, phone, lifeCycle.whenTimersRun)
   native.Linking.getInitialURL.mockResolvedValue(link)
   if (byCar) {
     hardware.car.connect()
@@ -158,7 +151,15 @@ export async function launch (backend, phone, { byCar = false, link = null } = {
     native,
     device: require('@core/device/index.native').device,
     get screen () { return testing.screen },
-    show: () => testing.render(root),
+    show () {
+      lifeCycle.setAppState('active')
+      testing.render(root)
+    },
+    putAway: () => lifeCycle.setAppState('background'),
+    passMinutes: lifeCycle.passMinutes,
+    select: selector => selector(root.props.store.getState()),
+    /** The faults reported so far, which then do not fail the test. */
+    takeFaults: () => faults.mock.calls.splice(0).flat(),
     /** Retries an assertion until it holds. */
     eventually: testing.waitFor,
     act: testing.act,

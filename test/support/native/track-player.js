@@ -9,9 +9,9 @@ const REPEAT = { REPEAT_OFF: 0, REPEAT_TRACK: 1, REPEAT_QUEUE: 2 }
 
 /**
  * Returns the `module`, and `controls`: the lock screen as a person sees and presses it, and what the system does to it.
- * `onSetUp` and `onNotification` tell of the player's set-up and of the service coming to the foreground.
+ * `onSetUp` tells of the player's set-up, `wake` starts Android's headless task, and `deactivateSession` is iOS's.
  */
-export function createTrackPlayer (platform, { emit, onSetUp, onNotification }) {
+export function createTrackPlayer (platform, { emit, onSetUp, wake, deactivateSession }) {
   const capabilities = CAPABILITIES[platform]
   const player = { options: null, offered: [], repeatMode: REPEAT.REPEAT_OFF, queue: [], playWhenReady: false }
 
@@ -25,12 +25,14 @@ export function createTrackPlayer (platform, { emit, onSetUp, onNotification }) 
     updateOptions: options => { player.offered = options.capabilities },
     setRepeatMode: mode => { player.repeatMode = mode },
     getPlayWhenReady: () => player.playWhenReady,
-    play: () => setPlayWhenReady(true),
+    play () {
+      wake()
+      setPlayWhenReady(true)
+    },
     pause: () => setPlayWhenReady(false),
     add (tracks) {
       if (!tracks.every(({ url }) => url)) throw new Error('invalid_track_object')
       player.queue.push(...tracks)
-      onNotification()
     },
     updateMetadataForTrack (index, metadata) {
       if (!player.queue[index]) throw new Error('index_out_of_bounds')
@@ -39,6 +41,8 @@ export function createTrackPlayer (platform, { emit, onSetUp, onNotification }) 
     reset () {
       setPlayWhenReady(false)
       player.queue = []
+      // The session goes with the last item, when the event that says so has come round.
+      if (platform === 'ios') setImmediate(deactivateSession)
     }
   }
 
