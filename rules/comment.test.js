@@ -16,3 +16,10 @@ test('white space is not a comment, and is not counted around one', () => {
   assert.equal(commentLength('  two\nlines \n'), 9)
   assert.equal(commentBody.parse('  two\nlines \n'), 'two\nlines')
 })
+
+test('characters that draw nothing are not a comment, and stay in one that has others', () => {
+  for (const blank of ['\u200b\u200b', ' \u200c\u200d\n\u2060', '\u200e\u00ad\ufe0f', '\u3164', '\u2800', '\u0000', '\u{e0020}']) {
+    assert.equal(commentBody.safeParse(blank).error?.issues[0].message, 'Write a comment first.')
+  }
+  assert.equal(commentBody.parse('👩\u200d🎤'), '👩\u200d🎤')
+})
