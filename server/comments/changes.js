@@ -5,9 +5,9 @@ import { versions } from '../catalog/tables.js'
 import { transact } from '../database/index.js'
 import { invalidField, parseOrRefuse, Refusal } from '../http/refusal.js'
 import { publish } from '../realtime/events.js'
-import { findByClientId, findComment, getComment } from './queries.js'
+import { findByClientId, findComment, getComment, isWithdrawn } from './queries.js'
 import { nextChangeTime } from './change-time.js'
-import { comments, reactions } from './tables.js'
+import { comments, lastEdits, reactions } from './tables.js'
 
 export const MAX_REACTIONS_PER_USER = 20
 
@@ -31,6 +31,10 @@ function refuseIfRemoved (comment) {
   if (comment.deleted) throw new Refusal(409, 'This comment has been removed.', { code: 'comment_removed' })
 }
 
+function refuseIfWithdrawn (data, sent) {
+  if (isWithdrawn(data, sent)) throw new Refusal(409, 'This text has been withdrawn.', { code: 'withdrawn' })
+}
+
 /** A deleted version passes, since the comment may have been written offline before it went. */
 function checkVersion (data, songId, versionId) {
   const version = data.db.select({ songId: versions.songId }).from(versions).where(eq(versions.id, versionId)).get()
@@ -52,6 +56,7 @@ export function createComment (data, fields) {
     const saved = findByClientId(data, songId, clientId)
     if (saved?.authorId === authorId && saved.guestName === guestName) return saved
     if (saved) throw new Refusal(409, "This clientId belongs to someone else's comment.", { code: 'client_id_taken' })
+    refuseIfWithdrawn(data, { songId, userId: authorId, clientId })
 
     const { projectId } = getSong(data, songId)
     if (versionId) checkVersion(data, songId, versionId)
@@ -73,11 +78,13 @@ export function createComment (data, fields) {
   })
 }
 
-export function editComment (data, { id, userId, body }) {
+export function editComment (data, { id, userId, body, clientId = null }) {
   return transact(data, () => {
     const comment = getComment(data, id)
     if (comment.authorId !== userId) throw new Refusal(403, 'Only its author can edit a comment.', { code: 'not_the_author' })
     refuseIfRemoved(comment)
+    refuseIfWithdrawn(data, { songId: comment.songId, userId, clientId })
+    data.db.insert(lastEdits).values({ commentId: id, clientId }).onConflictDoUpdate({ target: lastEdits.commentId, set: { clientId } }).run()
     if (comment.body === body) return comment
     return revise(data, comment, 'comment.updated', editedAt => ({ body, editedAt }))
   })

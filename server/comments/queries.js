@@ -1,9 +1,10 @@
-import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, gte, lt, sql } from 'drizzle-orm'
+import { commentChecksum } from '../../rules/comment.js'
 import { users } from '../accounts/tables.js'
 import { versions } from '../catalog/tables.js'
 import { groupBy } from '../database/group-by.js'
 import { notFound } from '../http/refusal.js'
-import { comments, reactions } from './tables.js'
+import { comments, reactions, withdrawals } from './tables.js'
 
 const columns = {
   ...getTableColumns(comments),
@@ -36,6 +37,12 @@ export function listComments (data, songId, since) {
   return selectComments(data, and(eq(comments.songId, songId), since ? gte(comments.updatedAt, since) : undefined))
 }
 
+/** The checksum of a song's comments that have not changed since a time. */
+export function checksumBefore ({ db }, songId, time) {
+  const isUnchanged = and(eq(comments.songId, songId), lt(comments.updatedAt, time))
+  return commentChecksum(db.select({ updatedAt: comments.updatedAt }).from(comments).where(isUnchanged).all())
+}
+
 export function findComment (data, id) {
   return selectComments(data, eq(comments.id, id))[0] ?? null
 }
@@ -48,4 +55,9 @@ export function getComment (data, id) {
 
 export function findByClientId (data, songId, clientId) {
   return selectComments(data, and(eq(comments.songId, songId), eq(comments.clientId, clientId)))[0] ?? null
+}
+
+export function isWithdrawn ({ db }, { songId, userId, clientId }) {
+  const isThis = and(eq(withdrawals.songId, songId), eq(withdrawals.userId, userId), eq(withdrawals.clientId, clientId))
+  return Boolean(db.select().from(withdrawals).where(isThis).get())
 }

@@ -1,11 +1,12 @@
 import { z } from 'zod'
 import { requireProject, requireSong } from '../catalog/access.js'
 import { RATES } from '../http/limits.js'
-import { givenTime, identifier, idParams } from '../http/schemas.js'
+import { givenTime, identifier, idParams, noContent } from '../http/schemas.js'
 import { createComment, editComment, setReaction } from './changes.js'
-import { getComment, listComments } from './queries.js'
+import { checksumBefore, getComment, listComments } from './queries.js'
 import { advanceReadMarker, listReadMarkers } from './read-markers.js'
-import { commentSchema, emoji, newCommentSchema, readMarkerSchema } from './schemas.js'
+import { commentSchema, editSchema, emoji, newCommentSchema, readMarkerSchema, withdrawalSchema } from './schemas.js'
+import { withdraw } from './withdraw.js'
 
 const config = { rateLimit: RATES.writes }
 const response = { 200: commentSchema }
@@ -26,6 +27,16 @@ export async function commentRoutes (app) {
     }
   }, async ({ userId, params, query }) => listComments(data, requireSong(data, userId, params.id).id, query.since))
 
+  app.get('/songs/:id/comment-checksum', {
+    schema: {
+      summary: 'Check the comments that a list with `since` leaves out',
+      description: 'The sum of their `updatedAt` in milliseconds, modulo 2^48. A client whose copies give another sum, as after a backup is restored, fetches the whole list.',
+      params: idParams,
+      querystring: z.object({ before: givenTime.describe('Only what was last changed before this time') }),
+      response: { 200: z.object({ checksum: z.int() }) }
+    }
+  }, async ({ userId, params, query }) => ({ checksum: checksumBefore(data, requireSong(data, userId, params.id).id, query.before) }))
+
   app.post('/comments', {
     config,
     schema: {
@@ -42,8 +53,21 @@ export async function commentRoutes (app) {
   app.patch('/comments/:id', {
     config,
     preHandler: membersOnly,
-    schema: { summary: 'Edit your own comment', params: idParams, body: newCommentSchema.pick({ body: true }), response }
-  }, async ({ userId, params, body }) => editComment(data, { id: params.id, userId, body: body.body }))
+    schema: { summary: 'Edit your own comment', params: idParams, body: editSchema, response }
+  }, async ({ userId, params, body }) => editComment(data, { ...body, id: params.id, userId }))
+
+  app.post('/comments/withdraw', {
+    config,
+    schema: {
+      summary: 'Take back your own post or edit; repeating it is safe',
+      description: 'One that has arrived is removed or undone, and the answer is its comment. One that comes later is refused with `withdrawn`.',
+      body: withdrawalSchema,
+      response: { ...response, ...noContent }
+    }
+  }, async ({ userId, body }, reply) => {
+    requireSong(data, userId, body.songId)
+    return withdraw(data, { ...body, userId }) ?? reply.code(204).send()
+  })
 
   app.post('/comments/:id/reactions', {
     config,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { after, beforeEach, test } from 'node:test'
 import { eq } from 'drizzle-orm'
-import { REACTIONS } from '../../rules/comment.js'
+import { commentChecksum, REACTIONS } from '../../rules/comment.js'
 import { startBackend } from '../../test/support/backend.js'
 import { versions } from '../catalog/tables.js'
 import { now } from '../database/columns.js'
@@ -163,6 +163,15 @@ test('since may be in any time zone, but must be a time', async () => {
   const inBerlin = new Date(Date.parse(comment.createdAt) + 3_600_000).toISOString().replace('Z', '+01:00')
   assert.deepEqual(await list(inBerlin), [comment])
   assert.match((await list('yesterday')).fields.since, /ISO 8601/)
+})
+
+test('the checksum covers exactly the comments that a list with since leaves out', async () => {
+  const [first, second, third] = [await post({}), await post({}), await post({})]
+  const checksum = async () => (await request(engineer, 'GET', `/songs/${song.id}/comment-checksum?before=${third.updatedAt}`)).body.checksum
+
+  assert.equal(await checksum(), commentChecksum([first, second]))
+  await react(first, '👍')
+  assert.equal(await checksum(), Date.parse(second.updatedAt))
 })
 
 test("new comments are other people's, a guest's too, that are not deleted and not yet seen", async () => {

@@ -18,6 +18,17 @@ export const newCommentSchema = z.object({
   body: commentBody.describe('1 to 4,000 characters')
 })
 
+export const editSchema = z.object({
+  body: newCommentSchema.shape.body,
+  clientId: identifier.optional().describe('Names this edit, so that it can be withdrawn')
+})
+
+export const withdrawalSchema = z.object({
+  clientId: identifier.describe("The post's or the edit's"),
+  songId: identifier,
+  earlierBody: commentBody.optional().describe('For an edit, the text to put back')
+})
+
 export const commentSchema = z.object({
   id: z.string(),
   clientId: z.string(),
@@ -33,8 +44,8 @@ export const commentSchema = z.object({
   body: z.string().describe('Empty once deleted'),
   createdAt: time,
   editedAt: time.nullable(),
-  updatedAt: time.describe('The last change, reactions included; never goes backwards'),
-  revision: z.int().describe('Rises with every change; keep the copy with the higher one'),
+  updatedAt: time.describe('The last change, reactions included; keep the copy with the later one'),
+  revision: z.int().describe('Rises with every change, but goes back when a backup is restored'),
   deleted: z.boolean(),
   reactions: z.array(z.object({ userId: z.string(), emoji: z.string() }))
 }).meta({ title: 'Comment' })
