@@ -32,6 +32,10 @@ export function toEntries (key, value) {
   }
 }
 
+/** Whether a larger value that was under the key has left parts beyond these entries. */
+export const hasLeftovers = async (storage, key, entries) =>
+  await storage.getItem(partKey(key, Object.keys(entries).length - 1)) !== null
+
 function unwrap (text) {
   try {
     const entry = JSON.parse(text)

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit'
 
-import { readValue, toEntries, wholeKey } from './entries'
+import { hasLeftovers, readValue, toEntries, wholeKey } from './entries'
 
 const PREFIX = 'mix-review/'
 const CACHE = 'cache'
@@ -39,9 +39,10 @@ export function createUserStorage (storage) {
   const isNamed = (userId, name) => entry => entry.userId === userId && entry.name === name
 
   async function replace (userId, kind, name, value) {
-    const entries = toEntries(keyOf(userId, kind, name), value)
+    const key = keyOf(userId, kind, name)
+    const entries = toEntries(key, value)
     await storage.setMany(entries)
-    await removeWhere(entry => isNamed(userId, name)(entry) && !(entry.key in entries))
+    if (await hasLeftovers(storage, key, entries)) await removeWhere(entry => isNamed(userId, name)(entry) && !(entry.key in entries))
   }
 
   return {
