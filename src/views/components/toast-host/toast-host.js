@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radius,
     backgroundColor: colors.selected
   },
-  text: { flex: 1 }
+  // A browser would otherwise make it as wide as its longest word, such as an address.
+  text: { flex: 1, minWidth: 0 }
 })
