@@ -2,6 +2,7 @@ import { useMemo } from 'react'
 import { StyleSheet, Text as InlineText } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { Text } from '@components/text'
+import { useTapGuard } from '@components/touchable'
 import { commentsActions, selectSongEndMs } from '@core/comments'
 import { findTypedTimes } from '@rules/typed-times'
 import { colors } from '@styles'
@@ -20,6 +21,8 @@ function useTypedTimes ({ key, songId, subjectVersionId, body }) {
 }
 
 function TypedTime ({ label, onPress, children }) {
+  const admits = useTapGuard(label)
+
   // In a browser the Enter key presses only links that have an address.
   function pressOnEnter (event) {
     if (event.key !== 'Enter') return
@@ -27,7 +30,11 @@ function TypedTime ({ label, onPress, children }) {
     onPress()
   }
 
-  return <InlineText role='link' aria-label={label} onPress={onPress} onKeyDown={pressOnEnter} style={styles.time}>{children}</InlineText>
+  return (
+    <InlineText role='link' aria-label={label} onPress={event => admits(event) && onPress()} onKeyDown={pressOnEnter} style={styles.time}>
+      {children}
+    </InlineText>
+  )
 }
 
 /**
