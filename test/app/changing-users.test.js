@@ -46,7 +46,7 @@ test('after a sign-out nothing of that user is stored, shown, played or posted',
   await app.signIn(second)
 
   expectNothingOfTheFirst()
-  expect([app.network.count('POST /comments'), app.network.sockets.size]).toEqual([0, 0])
+  expect([app.network.count('POST /comments'), [...app.network.sockets].map(({ url }) => new URL(url).pathname)]).toEqual([0, ['/me/socket']])
   expect(await savedComments()).toEqual([])
 })
 

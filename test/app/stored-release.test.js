@@ -1,6 +1,6 @@
 import { selectUser } from '@core/account'
 import { commentsActions, selectDraft, selectHasList, selectRows, selectUnsentCount } from '@core/comments'
-import { linksActions, selectLinks } from '@core/links'
+import { lists, listsActions, selectList } from '@core/lists'
 import { selectProject, selectProjects } from '@core/projects'
 import { selectDefaultProfile, selectNotificationsOn } from '@core/settings'
 import { selectTransitionSettings } from '@core/transitions'
@@ -30,14 +30,14 @@ beforeEach(async () => {
 })
 
 test('the account, settings, songs and links open with no network', async () => {
-  app.dispatch(linksActions.refresh({ projectId: project.id }))
+  app.dispatch(listsActions.refresh({ list: lists.links(project.id) }))
 
   expect(app.select(selectUser)).toMatchObject({ email: 'engineer@example.com', displayName: 'Engineer' })
   expect([app.select(selectDefaultProfile), app.select(selectNotificationsOn)]).toEqual(['high', false])
   expect(app.select(selectTransitionSettings).tailSeconds).toBe(5)
   expect(project.title).toBe('Night Ferry')
   expect(project.songs.map(song => song.versions.map(version => version.waveformPeaks.length))).toEqual([[200, 200], [200, 200]])
-  expect(await app.until(selectLinks, project.id)).toMatchObject([{ label: 'For the label', canComment: true }])
+  expect(await app.until(selectList, lists.links(project.id))).toMatchObject([{ label: 'For the label', canComment: true }])
 })
 
 test('saved comments, queued comments and a draft open with their stamps', async () => {

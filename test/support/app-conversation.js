@@ -3,6 +3,16 @@ import { startApp } from './app'
 import { openSheet } from './app-comments'
 import { actAs } from './conversation'
 
+export const POST = /^POST \/comments$/
+export const PATCH = /^PATCH /
+
+const LONGEST_RETRY_WAIT_MS = 3000
+
+// Handlers for `network.intercept`.
+export const fail = () => new Response('', { status: 500 })
+export const drop = () => { throw new TypeError('Network request failed') }
+export const loseReply = async send => drop(await send())
+
 /** Real time goes on, and `jest.advanceTimersByTime` can skip the app's waits. */
 export const makeTimeSkippable = options =>
   jest.useFakeTimers({ advanceTimers: 5, doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask', 'performance'], ...options })
@@ -29,6 +39,19 @@ export function setUpConversation () {
     write (text) {
       scene.app.dispatch(commentsActions.typed({ text }))
       scene.app.dispatch(commentsActions.send())
+    },
+
+    edit (comment, text) {
+      scene.app.dispatch(commentsActions.editStarted({ comment }))
+      scene.write(text)
+    },
+
+    /** Skips the waits between the three attempts at what is first in the queue. */
+    async skipRetries () {
+      for (const attempts of [1, 2]) {
+        await scene.app.until(state => state.comments.outbox[0].attempts >= attempts)
+        jest.advanceTimersByTime(LONGEST_RETRY_WAIT_MS)
+      }
     },
 
     async show (song = scene.song) {

@@ -22,3 +22,17 @@ export function actAs (backend, user) {
     list: song => send('GET', `/songs/${song.id}/comments`)
   }
 }
+
+const TABLES = ['comments', 'reactions', 'last_edits', 'withdrawals', 'read_markers']
+
+/** Backs up every conversation, and returns the function that restores them. */
+export function backUpConversations ({ data: { db: { $client: database } } }) {
+  const copies = TABLES.map(table => [table, database.prepare(`select * from ${table} order by rowid`).raw().all()])
+
+  return database.transaction(() => {
+    for (const table of TABLES) database.exec(`delete from ${table}`)
+    for (const [table, rows] of copies) {
+      for (const row of rows) database.prepare(`insert into ${table} values (${row.map(() => '?')})`).run(...row)
+    }
+  })
+}

@@ -1,40 +1,27 @@
-import { all, call, cancel, delay, fork, put, select, takeEvery } from 'redux-saga/effects'
-import { backendActions, BackendError, backoffMs, endpoints, request } from '@core/backend'
+import { call, cancel, delay, fork, put, select, takeEvery } from 'redux-saga/effects'
+import { attempt, backendActions, backoffMs } from '@core/backend'
 import { selectSong } from '@core/projects'
 import { followState } from '@core/watch-state'
-import { isRefusal } from './refusal'
+import { fetchChanges } from './fetch-changes'
 import { selectHeldSong, selectHeldSongs, selectIsLive, selectPlayerSongId, selectSheetSongId } from './selectors'
 import { commentsActions } from './slice'
-import { restoreSong } from './stored-comments'
+import { restoreSong } from './song-cache'
 
 const selectPlayerSong = state => selectSong(state, selectPlayerSongId(state))
 const selectSheetSong = state => selectSong(state, selectSheetSongId(state))
 const selectIsShown = (state, songId) => [selectPlayerSongId(state), selectSheetSongId(state)].includes(songId)
 
-function * fetchChanges ({ projectId, songId }) {
-  const { cursor } = yield select(selectHeldSong, songId)
-  const [comments, markers] = yield all([
-    call(request, endpoints.listComments({ projectId, songId, since: cursor || null })),
-    call(request, endpoints.listReadMarkers(projectId))
-  ])
-  const lastSeenAt = markers.find(marker => marker.songId === songId)?.lastSeenAt
-  yield put(commentsActions.caughtUp({ projectId, songId, comments, lastSeenAt }))
-}
-
 /** Shows the cached list, then fetches what has changed, trying for as long as it matters. */
 function * catchUp ({ projectId, songId }) {
   yield put(commentsActions.catchUpStarted({ projectId, songId }))
   yield call(restoreSong, { projectId, songId })
-  for (let attempt = 0; ; attempt++) {
-    try {
-      return yield call(fetchChanges, { projectId, songId })
-    } catch (error) {
-      if (!(error instanceof BackendError)) throw error
-      yield put(commentsActions.catchUpFailed({ songId, message: error.message }))
-      const matters = (yield select(selectIsShown, songId)) || (yield select(selectIsLive, projectId))
-      if (isRefusal(error) || !matters) return
-    }
-    yield delay(backoffMs(attempt))
+  for (let failures = 0; ; failures++) {
+    const { error } = yield attempt(fetchChanges, { projectId, songId })
+    if (!error) return
+    yield put(commentsActions.catchUpFailed({ songId, message: error.message }))
+    const matters = (yield select(selectIsShown, songId)) || (yield select(selectIsLive, projectId))
+    if (error.isRefusal || !matters) return
+    yield delay(backoffMs(failures))
   }
 }
 
@@ -65,11 +52,11 @@ export function * keepCaughtUp () {
   function * follow (selectShownSong) {
     yield call(followState, state => selectShownSong(state)?.id, function * () {
       const song = yield select(selectShownSong)
-      if (song) yield put(commentsActions.songShown({ projectId: song.projectId, songId: song.id }))
+      if (song) yield put(commentsActions.songNeeded({ projectId: song.projectId, songId: song.id }))
     })
   }
 
-  yield takeEvery(commentsActions.songShown.type, ({ payload }) => startIfBehind(payload))
+  yield takeEvery(commentsActions.songNeeded.type, ({ payload }) => startIfBehind(payload))
   yield takeEvery(commentsActions.eventReceived.type, ({ payload }) => startIfBehind(payload.comment))
   yield takeEvery([commentsActions.wentLive.type, commentsActions.reload.type, backendActions.foregrounded.type], restartAll)
   yield takeEvery(backendActions.accessLost.type, function * ({ payload }) {

@@ -1,8 +1,9 @@
-import { selectProject, selectSong } from '@core/projects'
+import { projectsActions, selectProject, selectSong } from '@core/projects'
 import { startApp, until } from '../../../test/support/app'
 import { openSheet } from '../../../test/support/app-comments'
 import { makeTimeSkippable, setUpConversation } from '../../../test/support/app-conversation'
-import { commentsActions, selectLoadError, selectNewCount } from './index'
+import { backUpConversations } from '../../../test/support/conversation'
+import { commentsActions, selectDraft, selectLoadError, selectNewCount } from './index'
 
 const LIST = /^GET \/songs\/.*\/comments/
 const TEN_MINUTES_MS = 600_000
@@ -127,6 +128,40 @@ test('comments stay read when the app is killed before its cache has their marke
   expect(scene.rows()).toMatchObject([{ body: 'Vocal up', isNew: false }])
 })
 
+test('comments read on another device stop being new here on a refresh', async () => {
+  await scene.asArtist.post(scene.song, 'One')
+  const { createdAt } = await scene.asArtist.post(scene.song, 'Two')
+  const app = await scene.open()
+  app.network.sockets.forEach(socket => socket.pause())
+  await scene.backend.request(scene.engineer, 'PUT', '/read-markers', { songId: scene.song.id, lastSeenAt: createdAt })
+  expect(newTexts()).toEqual(['One', 'Two'])
+
+  app.dispatch(projectsActions.refresh({}))
+  await until(() => newTexts().length === 0)
+  expect([app.select(selectProject, scene.project.id), app.select(selectSong, scene.song.id)]).toMatchObject(Array(2).fill({ newCommentCount: 0 }))
+})
+
+test('a count cleared in an outage stays cleared after a restart, and the backend hears of it with no project open', async () => {
+  makeTimeSkippable()
+  await scene.asArtist.post(scene.song, 'Vocal up')
+  const { network, dispatch } = await scene.open()
+  network.setServerUp(false)
+  dispatch(commentsActions.sheetClosed())
+  await scene.skipRetries()
+  await until(() => scene.isStored('"hasFailed":true'))
+  scene.app.stop()
+  network.setServerUp(true)
+  let release
+  network.intercept(/^PUT \/read-markers/, send => new Promise(resolve => { release = resolve }).then(send))
+
+  const app = scene.app = await scene.app.restart()
+  await until(() => release && app.actions.some(projectsActions.received.match))
+  await app.until(state => selectProject(state, scene.project.id).newCommentCount === 0)
+  release()
+  await scene.untilSent()
+  expect((await scene.backend.request(scene.engineer, 'GET', `/projects/${scene.project.id}`)).body.newCommentCount).toBe(0)
+})
+
 test('the counts of a project and its songs follow comments as they arrive, go and are read', async () => {
   await scene.asArtist.post(scene.nextSong, 'Earlier')
   const app = await scene.open()
@@ -171,4 +206,90 @@ test('a list that cannot be fetched says why, and comes when the server does', a
   app.network.setServerUp(true)
   await scene.untilCurrent()
   expect(scene.texts()).toEqual(['Vocal up'])
+})
+
+describe('after a backup is restored', () => {
+  /** The backend is away while that happens, and the user goes on writing. */
+  async function restoreDuring (restore, write = () => {}) {
+    scene.app.network.setConnected(false)
+    write()
+    restore()
+    scene.app.network.setConnected(true)
+    await scene.untilCurrent()
+  }
+
+  test("the app has the backend's texts and comments, in its cache too, and follows later edits", async () => {
+    const comment = await scene.asArtist.post(scene.song, 'Original')
+    const restore = backUpConversations(scene.backend)
+    const app = await scene.open()
+    for (const text of ['Lost edit 1', 'Lost edit 2']) await scene.asArtist.edit(comment, text)
+    await scene.asArtist.post(scene.song, 'Lost comment')
+    await until(() => scene.isStored('Lost comment'))
+    app.dispatch(commentsActions.sheetClosed())
+    await scene.untilSent()
+
+    await restoreDuring(restore)
+    expect(scene.rows()).toMatchObject([{ body: 'Original', isNew: false }])
+    await scene.asArtist.edit(comment, 'Edited again')
+    await scene.untilRow(row => row.body === 'Edited again')
+    await until(() => !scene.isStored('Lost'))
+    await scene.untilSent()
+    expect((await scene.backend.request(scene.engineer, 'GET', `/projects/${scene.project.id}`)).body.newCommentCount).toBe(0)
+  })
+
+  test('unsent edits of, and replies to, a comment that is gone are kept, and can be posted anew', async () => {
+    const restore = backUpConversations(scene.backend)
+    await scene.asEngineer.post(scene.song, 'Lost', { on: 'A', timestampMs: 5000 })
+    const { dispatch, select } = await scene.open()
+    const [comment] = scene.rows()
+
+    await restoreDuring(restore, () => {
+      scene.edit(comment, 'Edit')
+      dispatch(commentsActions.replyStarted({ comment }))
+      scene.write('Reply')
+      dispatch(commentsActions.replyStarted({ comment }))
+      dispatch(commentsActions.typed({ text: 'Half a reply' }))
+    })
+    expect(scene.rows()).toMatchObject(['Edit', 'Reply'].map(body => ({ body, delivery: 'failed', refusal: expect.stringContaining('is gone') })))
+    expect(select(selectDraft, scene.song.id)).toMatchObject({ body: 'Half a reply', replyTo: null })
+
+    scene.rows().forEach(row => dispatch(commentsActions.retried(row)))
+    await scene.untilSent()
+    expect(await scene.saved()).toMatchObject([{ body: 'Edit', versionLabel: 'A', timestampMs: 5000 }, { body: 'Reply', parentId: null }])
+  })
+})
+
+describe('a long conversation', () => {
+  const COUNT = 1050
+
+  async function openCached () {
+    const comments = scene.backend.addComments(scene.song, scene.artist, COUNT)
+    await scene.open()
+    await until(() => scene.isStored(`Note ${COUNT}:`))
+    return comments
+  }
+
+  test('stores little of itself for a keystroke, an arrival and an edit, and opens whole with no network', async () => {
+    const [first] = await openCached()
+    const { phone, network, dispatch } = await scene.restart()
+    const written = jest.spyOn(phone.stored, 'set')
+    dispatch(commentsActions.typed({ text: 'Keystroke' }))
+    await scene.asArtist.edit(first, 'Edited')
+    await scene.asArtist.post(scene.song, 'Arrived')
+    await until(() => ['Keystroke', 'Edited', 'Arrived'].every(scene.isStored))
+    expect(new Set(written.mock.calls.join().match(/Note \d+/g)).size).toBeLessThan(200)
+
+    network.setConnected(false)
+    await scene.restart()
+    expect(scene.texts()).toEqual((await scene.saved()).map(({ body }) => body))
+  })
+
+  test('is fetched whole if the device has lost a part of it', async () => {
+    await openCached()
+    const { stored } = scene.app.phone
+    stored.delete([...stored.keys()].find(key => stored.get(key).includes('Note 500:')))
+
+    await scene.restart()
+    expect(scene.rows()).toHaveLength(COUNT)
+  })
 })

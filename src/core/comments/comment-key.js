@@ -2,3 +2,5 @@
 export const commentKey = ({ songId, clientId }) => `${songId}/${clientId}`
 
 export const songIdOf = key => key?.split('/')[0]
+
+export const clientIdOf = key => key.slice(key.indexOf('/') + 1)

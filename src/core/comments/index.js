@@ -2,19 +2,16 @@ export { commentKey } from './comment-key'
 export { stampOf, textOf } from './draft-reducers'
 export { tallyReactions } from './reactions'
 export { commentsSaga } from './sagas'
+export { selectDraft, selectHasList, selectLoadError, selectSheet, selectSheetSongId, selectUnsentCount } from './selectors'
+export { commentsActions, commentsReducer } from './slice'
 export {
   selectComment,
-  selectDraft,
-  selectHasList,
   selectHeardThreadKey,
-  selectLoadError,
+  selectMenuComment,
   selectNewCount,
   selectRows,
-  selectSheetFilter,
-  selectSheetSongId,
   selectSongEndMs,
   selectStampedThreads,
   selectThreads,
-  selectUnsentCount
-} from './selectors'
-export { commentsActions, commentsReducer } from './slice'
+  selectUnseenRows
+} from './thread-selectors'

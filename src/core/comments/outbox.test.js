@@ -1,39 +1,21 @@
 import { selectToast } from '@core/toasts'
 import { until } from '../../../test/support/app'
 import { writeDraft } from '../../../test/support/app-comments'
-import { makeTimeSkippable, setUpConversation } from '../../../test/support/app-conversation'
+import { drop, fail, loseReply, makeTimeSkippable, PATCH, POST, setUpConversation } from '../../../test/support/app-conversation'
 import { commentsActions, selectDraft, selectUnsentCount, textOf } from './index'
 
-const POST = /^POST \/comments$/
-const PATCH = /^PATCH /
 const TEN_MINUTES_MS = 600_000
-const LONGEST_RETRY_WAIT_MS = 3000
 
 const scene = setUpConversation()
+const { edit, skipRetries } = scene
 
-const drop = () => { throw new TypeError('Network request failed') }
-const loseReply = async send => drop(await send())
-
-/** Skips the waits between the three attempts at what is first in the queue. */
-async function skipRetries () {
-  for (const attempts of [1, 2]) {
-    await scene.app.until(state => state.comments.outbox[0].attempts >= attempts)
-    jest.advanceTimersByTime(LONGEST_RETRY_WAIT_MS)
-  }
-}
-
-async function failToPost (text, handler = drop) {
+async function failToPost (text, handler = fail) {
   const heal = scene.app.network.intercept(POST, handler)
   scene.write(text)
   await skipRetries()
   const row = await scene.untilRow(row => row.delivery === 'failed')
   heal()
   return row
-}
-
-function edit (comment, text) {
-  scene.app.dispatch(commentsActions.editStarted({ comment }))
-  scene.write(text)
 }
 
 beforeEach(() => makeTimeSkippable())
@@ -104,6 +86,38 @@ test('three failures while online stop the attempts and keep the text, until the
   expect(await scene.saved()).toMatchObject([{ body: 'Vocal up' }])
 })
 
+test('a comment that failed in an outage counts as unsent on its song, and goes by itself when the server is back', async () => {
+  const { network, dispatch, select } = await scene.open()
+  network.setServerUp(false)
+  scene.write('Vocal up')
+  dispatch(commentsActions.sheetClosed())
+  await skipRetries()
+  await scene.untilRow(row => row.delivery === 'failed')
+  await jest.advanceTimersByTimeAsync(30_000)
+  expect(network.count(POST)).toBe(3)
+  expect([scene.song, scene.nextSong].map(({ id }) => select(selectUnsentCount, id))).toEqual([1, 0])
+
+  network.setServerUp(true)
+  await scene.untilSent()
+  expect(await scene.saved()).toMatchObject([{ body: 'Vocal up' }])
+})
+
+test('a post that alone gets no answer is tried again ever more slowly, and at the next start', async () => {
+  const { network } = await scene.open()
+  const heal = network.intercept(POST, drop)
+  const startedAt = Date.now()
+  scene.write('Vocal up')
+  await until(() => jest.advanceTimersByTime(250) || network.count(POST) >= 5)
+  expect(Date.now() - startedAt).toBeGreaterThanOrEqual(15_000)
+  await until(() => scene.isStored('"hasFailed":true'))
+  scene.app.stop()
+  heal()
+
+  await scene.restart()
+  await scene.untilSent()
+  expect(await scene.saved()).toMatchObject([{ body: 'Vocal up' }])
+})
+
 test('a comment that cannot be sent holds back its replies and nothing else', async () => {
   const { dispatch } = await scene.open()
   dispatch(commentsActions.replyStarted({ comment: await failToPost('Stuck') }))
@@ -150,6 +164,54 @@ test('discarding a comment takes a half-typed rewrite of it off the device too',
   await until(() => !scene.isStored('Stuck'))
 })
 
+describe.each([
+  ['comment', POST, () => scene.write('Rude')],
+  ['edit', PATCH, () => edit(scene.rows()[0], 'Rude')]
+])('a discarded %s', (_, route, send) => {
+  const savedTexts = async () => (await scene.saved()).map(({ body }) => body)
+  const discard = () => scene.app.dispatch(commentsActions.discarded(scene.rows().find(row => row.delivery)))
+
+  beforeEach(async () => {
+    await scene.asEngineer.post(scene.song, 'Vocal up')
+    await scene.open()
+    await until(() => scene.isStored('Vocal up'))
+  })
+
+  test('is never published, though its request was held and arrives afterwards', async () => {
+    scene.app.network.intercept(route, () => new Promise(() => {}))
+    send()
+    const held = await until(() => scene.app.network.requests.find(request => route.test(request.route)))
+    discard()
+    await scene.untilSent()
+
+    expect((await scene.backend.request(scene.engineer, ...held.route.split(' '), held.body)).status).toBe(409)
+    expect(await scene.saved()).toMatchObject([{ body: 'Vocal up', revision: 1 }])
+  })
+
+  test('that had arrived unknown to the phone is taken back, after a restart too', async () => {
+    const { network } = scene.app
+    network.sockets.forEach(socket => socket.pause())
+    network.intercept(route, deliver => new Promise(() => deliver().catch(() => {})))
+    send()
+    await until(async () => (await savedTexts()).includes('Rude'))
+    network.setConnected(false)
+    discard()
+    await until(() => scene.isStored('withdrawal'))
+
+    await scene.restart()
+    network.setConnected(true)
+    await scene.untilSent()
+    expect([await savedTexts(), scene.texts()].map(texts => texts.filter(Boolean))).toEqual([['Vocal up'], ['Vocal up']])
+  })
+
+  test('that never left the phone sends nothing', () => {
+    scene.app.network.setConnected(false)
+    send()
+    discard()
+    expect([scene.texts(), scene.app.select(state => state.comments.outbox)]).toEqual([['Vocal up'], []])
+  })
+})
+
 test("an edit that was left untouched starts again from the comment's latest text, and a typed one is kept", async () => {
   const comment = await scene.asEngineer.post(scene.song, 'Vocal up')
   const { dispatch, select } = await scene.open()
@@ -178,7 +240,7 @@ test('rewriting an unsent comment that had got through after all becomes an edit
 test('an edit that fails keeps its text through a restart', async () => {
   await scene.asEngineer.post(scene.song, 'Vocal up')
   const { network } = await scene.open()
-  network.intercept(PATCH, drop)
+  network.intercept(PATCH, fail)
   edit(scene.rows()[0], 'Vocal down')
   await skipRetries()
   await until(() => scene.isStored('"hasFailed":true'))
@@ -235,7 +297,7 @@ test.each([
   expect(await scene.saved()).toMatchObject([{ body: text }])
 })
 
-test.each([['4,001 characters', 'a'.repeat(4001)], ['spaces alone', ' \n ']])('%s stay in the draft', async (name, text) => {
+test.each([['4,001 characters', 'a'.repeat(4001)], ['spaces alone', ' \n '], ['zero-width spaces', '\u200b\u200b']])('%s stay in the draft', async (name, text) => {
   const app = await scene.open()
   scene.write(text)
   expect(app.select(selectUnsentCount)).toBe(0)

@@ -24,13 +24,14 @@ import { isLater } from './server-time'
  * @property {boolean} isGuest
  * @property {boolean} isNew
  * @property {'sending'|'failed'|null} delivery Null once the backend has this text
+ * @property {boolean} [hasLeft] An attempt to send this text may have reached the backend
  * @property {string|null} [refusal] Why it failed, if trying again would not help
  */
 
 const NO_STAMP = { versionId: null, versionLabel: null, timestampMs: null }
 const NO_REACTIONS = []
 
-const deliveryOf = entry => ({ delivery: entry.hasFailed ? 'failed' : 'sending', refusal: entry.refusal })
+const deliveryOf = entry => ({ delivery: entry.hasFailed ? 'failed' : 'sending', refusal: entry.refusal, hasLeft: entry.hasLeft })
 
 function savedRow (comment, { user, lastSeenAt }) {
   const isMine = comment.authorId === user.id
@@ -67,6 +68,8 @@ function withReaction (reactions, { emoji, on }, userId) {
   return on ? [...others, { userId, emoji }] : others
 }
 
+const withdrawn = ({ undoes, earlierBody }, row) => undoes === 'post' ? { deleted: true, body: '' } : { body: earlierBody ?? row.body }
+
 /** A song's rows by key, without the fields that depend on their threads. */
 export function rowsOf ({ byKey, outbox, lastSeenAt, user }) {
   const rows = new Map(Object.values(byKey).map(comment => [comment.key, savedRow(comment, { user, lastSeenAt })]))
@@ -74,6 +77,7 @@ export function rowsOf ({ byKey, outbox, lastSeenAt, user }) {
     const row = rows.get(entry.key)
     if (entry.kind === 'post' && !row) rows.set(entry.key, queuedRow(entry, user))
     if (entry.kind === 'edit' && row) Object.assign(row, deliveryOf(entry), { body: entry.body })
+    if (entry.kind === 'withdrawal' && row?.deleted === false) Object.assign(row, withdrawn(entry, row))
     if (entry.kind === 'reaction' && row) row.reactions = withReaction(row.reactions, entry, user.id)
   }
   return rows

@@ -1,15 +1,17 @@
 import { call, fork, put, select, takeEvery, takeLatest } from 'redux-saga/effects'
-import { backendActions } from '@core/backend'
 import { playbackActions } from '@core/playback'
-import { projectsActions } from '@core/projects'
-import { followState, waitForChange, waitUntil } from '@core/watch-state'
+import { followState, waitUntil } from '@core/watch-state'
 import { keepCaughtUp } from './catch-up'
 import { songIdOf } from './comment-key'
 import { watchDraft } from './draft-sagas'
-import { selectComment, selectCountToCorrect, selectHeldSong, selectPlayerStamps, selectSheetSongId } from './selectors'
-import { sendOutbox } from './send-outbox'
+import { watchStamp } from './draft-stamp'
+import { watchReadMarkers } from './read-markers'
+import { selectHeldSong } from './selectors'
+import { resumeOnReturn, sendOutbox } from './send-outbox'
 import { commentsActions } from './slice'
-import { keepStored } from './stored-comments'
+import { keepCached } from './song-cache'
+import { keepUnsent } from './stored-unsent'
+import { selectComment, selectPlayerStamps } from './thread-selectors'
 import { pickStamp } from './threads'
 
 function * goTo ({ payload: { key, isStep } }) {
@@ -37,32 +39,12 @@ function * showStamps ({ payload: { keys } }) {
   yield put(playbackActions.stampsShown({ place: 'sheet', songId: songIdOf(keys[0]), stamps }))
 }
 
-function * markReadOnClosing () {
-  while (true) {
-    const songId = yield call(waitUntil, selectSheetSongId)
-    yield call(waitForChange, selectSheetSongId, songId)
-    yield put(commentsActions.markedRead({ songId }))
-  }
-}
-
-function * correctCounts () {
-  while (true) yield put(projectsActions.newCountChanged(yield call(waitUntil, selectCountToCorrect)))
-}
-
-function * resumeMarkers () {
-  yield put(commentsActions.markersResumed())
-}
-
 export function * commentsSaga () {
   yield takeLatest(commentsActions.goTo.type, goTo)
   yield takeEvery(commentsActions.goToTime.type, goToTime)
   yield takeEvery(commentsActions.rowsShown.type, showStamps)
-  yield takeEvery([commentsActions.wentLive.type, backendActions.foregrounded.type], resumeMarkers)
-  yield fork(watchDraft)
-  yield fork(keepStored)
-  yield fork(keepCaughtUp)
-  yield fork(sendOutbox)
-  yield fork(markReadOnClosing)
-  yield fork(correctCounts)
+  for (const saga of [watchDraft, watchStamp, watchReadMarkers, keepUnsent, keepCached, keepCaughtUp, sendOutbox, resumeOnReturn]) {
+    yield fork(saga)
+  }
   yield fork(followState, selectPlayerStamps, listStamps)
 }

@@ -1,5 +1,6 @@
 import { commentKey } from './comment-key'
-import { enqueue, queuedMarker, settleOutbox } from './outbox-reducers'
+import { isMissingFrom, keepOrphans } from './orphans'
+import { dequeue, enqueue, queuedMarker, settleOutbox } from './outbox'
 import { isLater, latestTime } from './server-time'
 
 /**
@@ -25,13 +26,17 @@ function songIn (state, { projectId, songId }) {
 }
 
 function keep (state, song, comments) {
+  const isBeingRead = state.sheet.songId === song.songId && song.cursor !== null
   for (const comment of comments) {
     const key = commentKey(comment)
     const held = song.byKey[key]
-    if (!held || comment.revision > held.revision) song.byKey[key] = { ...comment, key }
+    if (isLater(comment.updatedAt, held?.updatedAt)) song.byKey[key] = { ...comment, key }
+    if (!held && isBeingRead) state.sheet.unseen[key] = true
   }
   settleOutbox(state, song)
 }
+
+const queueMarker = (state, { projectId, songId, lastSeenAt }) => enqueue(state, { kind: 'marker', projectId, songId, lastSeenAt })
 
 function setLive (state, projectId, isLive) {
   state.liveProjects[projectId] = isLive
@@ -56,22 +61,38 @@ export const savedReducers = {
 
   restored (state, { payload }) {
     const song = songIn(state, payload)
-    keep(state, song, payload.comments ?? [])
+    // The cached comments go first, so that their pages stay as they are.
+    const early = Object.values(song.byKey)
+    song.byKey = {}
+    keep(state, song, [...payload.comments, ...early])
     song.cursor = payload.cursor ?? null
     // The outbox is stored at once and the cache a little later, so the outbox may have the newer marker.
     song.lastSeenAt = latestTime([song.lastSeenAt, payload.lastSeenAt, queuedMarker(state, song.songId)?.lastSeenAt])
     song.isRestored = true
   },
 
+  /** `undone` are copies that the backend has lost, as when a backup is restored. One that has changed since stays. */
   caughtUp (state, { payload }) {
     const song = songIn(state, payload)
+    for (const { key, updatedAt } of payload.undone) {
+      if (song.byKey[key]?.updatedAt === updatedAt) delete song.byKey[key]
+    }
     keep(state, song, payload.comments)
+    keepOrphans(state, song.songId, isMissingFrom(state, song))
+    if (isLater(song.lastSeenAt, payload.lastSeenAt) && !queuedMarker(state, song.songId)) queueMarker(state, song)
     const changes = payload.comments.map(comment => comment.updatedAt)
     song.cursor = latestTime([song.cursor, song.lastEventAt, ...changes]) ?? ''
     song.lastSeenAt = latestTime([song.lastSeenAt, payload.lastSeenAt])
     song.isCurrent = Boolean(state.liveProjects[song.projectId])
     song.isLoading = false
     song.error = null
+  },
+
+  markersReceived (state, { payload }) {
+    for (const { songId, lastSeenAt } of payload.markers) {
+      const song = state.songs[songId]
+      if (song) song.lastSeenAt = latestTime([song.lastSeenAt, lastSeenAt])
+    }
   },
 
   catchUpFailed (state, { payload: { songId, message } }) {
@@ -88,7 +109,7 @@ export const savedReducers = {
 
   acknowledged (state, { payload: { entryId, comment } }) {
     if (comment) keep(state, songIn(state, comment), [comment])
-    state.outbox = state.outbox.filter(entry => entry.id !== entryId)
+    dequeue(state, entryId)
   },
 
   /** Stops at the cursor: beyond it there may be comments that this phone has yet to show. */
@@ -99,6 +120,6 @@ export const savedReducers = {
     const lastSeenAt = latestTime(times.filter(time => !isLater(time, song.cursor)))
     if (!isLater(lastSeenAt, song.lastSeenAt)) return
     song.lastSeenAt = lastSeenAt
-    enqueue(state, { kind: 'marker', projectId: song.projectId, songId, lastSeenAt })
+    queueMarker(state, song)
   }
 }

@@ -3,6 +3,7 @@ import { backendActions } from '@core/backend'
 import { draftReducers } from './draft-reducers'
 import { outboxReducers } from './outbox-reducers'
 import { savedReducers } from './saved-reducers'
+import { CLOSED_SHEET, sheetReducers } from './sheet-reducers'
 
 const initialState = {
   songs: {},
@@ -12,25 +13,11 @@ const initialState = {
   storedEntryId: 0,
   isUnsentRestored: false,
   drafts: {},
-  sheet: null
-}
-
-const sheetReducers = {
-  sheetOpened (state, { payload: { songId } }) {
-    state.sheet = { songId, filter: 'all' }
-  },
-
-  sheetClosed (state) {
-    state.sheet = null
-  },
-
-  filterChosen (state, { payload: { filter } }) {
-    if (state.sheet) state.sheet.filter = filter
-  }
+  sheet: CLOSED_SHEET
 }
 
 function dropProject (state, { payload: { projectId } }) {
-  if (state.drafts[state.sheet?.songId]?.projectId === projectId) state.sheet = null
+  if (state.drafts[state.sheet.songId]?.projectId === projectId) state.sheet = CLOSED_SHEET
   state.outbox = state.outbox.filter(entry => entry.projectId !== projectId)
   for (const bySong of [state.songs, state.drafts]) {
     for (const record of Object.values(bySong)) {
@@ -48,16 +35,10 @@ const slice = createSlice({
 
 export const commentsReducer = slice.reducer
 
+/** Only sagas answer these. */
+const SIGNALS = ['arrived', 'songNeeded', 'rowsShown', 'goTo', 'goToTime', 'reload', 'send', 'boxTouched', 'boxLeft', 'stampNow', 'nudgeStamp', 'hearStamp']
+
 export const commentsActions = {
   ...slice.actions,
-  arrived: createAction('comments/arrived'),
-  songShown: createAction('comments/songShown'),
-  rowsShown: createAction('comments/rowsShown'),
-  goTo: createAction('comments/goTo'),
-  goToTime: createAction('comments/goToTime'),
-  reload: createAction('comments/reload'),
-  send: createAction('comments/send'),
-  stampNow: createAction('comments/stampNow'),
-  nudgeStamp: createAction('comments/nudgeStamp'),
-  hearStamp: createAction('comments/hearStamp')
+  ...Object.fromEntries(SIGNALS.map(name => [name, createAction(`comments/${name}`)]))
 }

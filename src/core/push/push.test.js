@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { commentsActions, selectSheetSongId } from '@core/comments'
+import { commentKey, commentsActions, selectSheet, selectSheetSongId } from '@core/comments'
 import { selectPlayback, selectPositionMs } from '@core/playback'
 import { projectsActions } from '@core/projects'
 import { selectNotificationsOn, settingsActions } from '@core/settings'
@@ -93,6 +93,23 @@ test("a general comment's alert opens its song's sheet", async () => {
   expect(toast.text).toBe(`Artist on One: ${'🎧'.repeat(80)}…`)
   app.dispatch(toast.action.dispatch)
   await app.until(state => selectSheetSongId(state) === song.id && selectPlayback(state).songId === song.id)
+})
+
+test.each([['comment', false], ['reply', true]])("with another song's sheet open, a %s's alert moves the sheet there, and the answer too", async (_, isReply) => {
+  const [first, song] = album.songs
+  const app = await startListening()
+  await openSheet(app, first)
+  const stamp = { versionId: song.versions[0].id, timestampMs: 2000 }
+  const thread = await post(app, song, { ...stamp, body: 'Boomy' })
+  const alerted = isReply ? await post(app, song, { parentId: thread.id, body: 'Very' }) : thread
+
+  app.dispatch(app.select(selectToast).action.dispatch)
+  expect(app.select(selectSheet)).toMatchObject({ songId: song.id, atKey: commentKey(alerted) })
+  await app.until(state => selectPositionMs(state) === 2000)
+  app.dispatch(commentsActions.typed({ text: 'Fixed' }))
+  app.dispatch(commentsActions.send())
+  const { body } = await until(() => app.network.requests.find(({ route }) => route === 'POST /comments'))
+  expect(body).toMatchObject({ songId: song.id, ...stamp })
 })
 
 test.each([

@@ -9,6 +9,7 @@ import { selectNotificationsOn } from '@core/settings'
 import { readStored, writeStored } from '@core/stored'
 import { toastsActions } from '@core/toasts'
 import { waitUntil } from '@core/watch-state'
+import { isPlayable } from '@rules/songs'
 
 import { createLocalPushService } from './local-push-service'
 
@@ -33,27 +34,38 @@ function preview (body) {
   return characters.slice(0, PREVIEW_CHARACTERS).join('') + (characters.length > PREVIEW_CHARACTERS ? '…' : '')
 }
 
+function selectHasNoVersions (state, songId) {
+  const song = selectSong(state, songId)
+  return Boolean(song) && !isPlayable(song)
+}
+
 function * alert ({ comment }) {
   const isBeingRead = comment.songId === (yield select(selectSheetSongId))
   if (isBeingRead || !(yield select(selectNotificationsOn))) return
 
   const song = yield select(selectSong, comment.songId)
   const source = song ? `${comment.authorName} on ${song.title}` : comment.authorName
+  const navigateTo = (yield select(selectHasNoVersions, comment.songId)) ? null : '/player'
   yield put(toastsActions.show({
     text: `${source}: ${preview(comment.body)}`,
-    action: { label: 'Open', dispatch: alertOpened({ comment }), navigateTo: '/player' }
+    action: { label: 'Open', dispatch: alertOpened({ comment }), navigateTo }
   }))
 }
 
-/** A comment with no moment, of its own or in its thread, opens in its song's sheet. */
+/** Goes to the comment's moment. An open sheet goes with it, and a comment with no moment to play opens in the sheet. */
 function * openAlert ({ payload: { comment: { key, projectId, songId } } }) {
   const hasMoment = state => Boolean(selectComment(state, key)?.momentKey)
+  const showInSheet = put(commentsActions.sheetOpened({ songId, atKey: key }))
+  if (yield select(selectHasNoVersions, songId)) return yield showInSheet
+
+  const isSheetOpen = Boolean(yield select(selectSheetSongId))
+  if (isSheetOpen) yield showInSheet
   yield put(commentsActions.goTo({ key }))
   yield call(waitUntil, state => hasMoment(state) || selectHasList(state, songId) || selectLoadError(state, songId))
   if (yield select(hasMoment)) return
 
   yield put(playbackActions.openSong({ projectId, songId }))
-  yield put(commentsActions.sheetOpened({ songId }))
+  if (!isSheetOpen) yield showInSheet
 }
 
 export function * pushSaga () {

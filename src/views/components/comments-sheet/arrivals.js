@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native'
+import { useAnnouncement } from '@components/announcement'
 import { NewDot } from '@components/badge'
 import { Text } from '@components/text'
 import { Touchable } from '@components/touchable'
@@ -7,32 +8,33 @@ import { CommentStamp } from './comment-stamp'
 
 const newer = (a, b) => b.createdAt > a.createdAt ? b : a
 
-/** Comments that wait for their place in the list. The newest can be read and heard from here. */
-export function Arrivals ({ comments, onShow }) {
-  if (comments.length === 0) return null
-  const comment = comments.reduce(newer)
+/** Comments that are `held` back from the list, or have come out of sight. The newest can be read and heard from here. */
+export function Arrivals ({ held, outOfSight, onShow }) {
+  const comments = [...new Set([...held, ...outOfSight])]
+  const comment = comments.reduce(newer, comments[0])
+  useAnnouncement(comment && `New comment by ${comment.authorName}`, comment?.key)
+  if (!comment) return null
+  // Any other comment may have a row with the same test ids.
+  const prefix = held.includes(comment) ? '' : 'arrival-'
 
   return (
     <View role='status' aria-live='polite' style={styles.card}>
-      <Touchable testID='show-arrivals' onPress={onShow} style={styles.words}>
+      <Touchable testID='show-arrivals' onPress={() => onShow(comment)} style={styles.words}>
         <View style={styles.heading}>
           <Text variant='strong' numberOfLines={1} style={styles.author}>{comment.authorName}</Text>
-          {comment.isNew && <NewDot testID={`new-${comment.id}`} />}
+          {comment.isNew && <NewDot testID={`${prefix}new-${comment.id}`} />}
           <Text variant='link' tone='accent'>{comments.length > 1 ? `Show ${comments.length}` : 'Show'}</Text>
         </View>
         <Text numberOfLines={1}>{comment.deleted ? 'Comment removed' : comment.body}</Text>
       </Touchable>
-      <CommentStamp comment={comment} />
+      <CommentStamp comment={comment} testID={`${prefix}stamp-${comment.id}`} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   card: {
-    position: 'absolute',
-    left: space.sm,
-    right: space.sm,
-    bottom: space.sm,
+    margin: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

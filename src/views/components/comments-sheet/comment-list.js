@@ -1,19 +1,20 @@
 import { mdiCommentOutline } from '@mdi/js'
 import { FlashList } from '@shopify/flash-list'
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { Notice } from '@components/notice'
 import { commentsActions, selectHasList, selectLoadError, selectRows } from '@core/comments'
 import { sizes } from '@styles'
 import { Arrivals } from './arrivals'
-import { CommentMenu } from './comment-menu'
 import { CommentRow } from './comment-row'
+import { useOutOfSight } from './use-out-of-sight'
+import { useReveal } from './use-reveal'
 import { useSteadyRows } from './use-steady-rows'
 import { useView } from './use-view'
 
-const VIEWABILITY = { minimumViewTime: 50 }
-const MIDDLE = 0.5
+const IN_VIEW = { minimumViewTime: 50 }
+const READABLE = { ...IN_VIEW, itemVisiblePercentThreshold: 50 }
 
 const EMPTY_TEXTS = {
   all: 'No comments yet. Write the first one below.',
@@ -23,6 +24,7 @@ const EMPTY_TEXTS = {
 
 const keyOf = row => row.key
 const typeOf = row => row.key === row.threadKey ? 'thread' : 'reply'
+const renderRow = ({ item }) => <CommentRow comment={item} />
 
 function NoRows ({ songId, filter }) {
   const dispatch = useDispatch()
@@ -35,44 +37,42 @@ function NoRows ({ songId, filter }) {
 }
 
 export function CommentList ({ songId, filter, versionId }) {
+  const dispatch = useDispatch()
   const list = useRef(null)
-  const [menu, setMenu] = useState(null)
   const [view, noteView] = useView()
   const rows = useSelector(state => selectRows(state, songId, filter, versionId))
-  const { shown, held, target, release } = useSteadyRows(rows, view)
-
-  const reveal = useEffectEvent(({ key }) => {
-    const index = shown.findIndex(row => row.key === key)
-    if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: MIDDLE })
-  })
-  useEffect(() => {
-    if (target) reveal(target)
-  }, [target])
+  const { shown, held, release } = useSteadyRows(rows, view)
+  const [outOfSight, noteReadable] = useOutOfSight(shown)
+  const noteLaidOut = useReveal(list, { songId, filter, rows: shown })
 
   // The list reports by index, and the same indexes may now hold other rows.
   useEffect(() => {
     list.current?.recomputeViewableItems()
   }, [shown])
 
-  const renderItem = useCallback(({ item }) => <CommentRow comment={item} onMenu={setMenu} />, [])
+  function show (comment) {
+    release()
+    if (!held.includes(comment)) dispatch(commentsActions.revealed({ key: comment.key }))
+  }
 
   return (
     <View style={styles.list}>
       <FlashList
         ref={list}
         data={shown}
-        renderItem={renderItem}
+        renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        viewabilityConfig={VIEWABILITY}
+        viewabilityConfig={IN_VIEW}
         onViewableItemsChanged={noteView}
+        viewabilityConfigCallbackPairs={[{ viewabilityConfig: READABLE, onViewableItemsChanged: noteReadable }]}
+        onLoad={noteLaidOut}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='interactive'
         ListEmptyComponent={<NoRows songId={songId} filter={filter} />}
         testID='comment-list'
       />
-      <Arrivals comments={held} onShow={release} />
-      {menu && <CommentMenu {...menu} onChange={setMenu} />}
+      <Arrivals held={held} outOfSight={outOfSight} onShow={show} />
     </View>
   )
 }

@@ -6,7 +6,9 @@ import { Badge, NewDot } from '@components/badge'
 import { CommentText } from '@components/comment-text'
 import { ErrorText } from '@components/error-text'
 import { IconButton } from '@components/icon-button'
+import { useNow } from '@components/now'
 import { Text, TextLimit } from '@components/text'
+import { useTapGuard } from '@components/touchable'
 import { commentsActions } from '@core/comments'
 import { formatAgo } from '@rules/time'
 import { colors, hairline, space, textScale } from '@styles'
@@ -19,34 +21,39 @@ function Highlight ({ comment }) {
   return useIsHeard(comment) && <View testID={`heard-${comment.id}`} style={styles.highlight} />
 }
 
-function Byline ({ comment }) {
+function Notes ({ comment }) {
+  useNow()
   const notes = [
     formatAgo(comment.createdAt),
     comment.editedAt && !comment.deleted && 'edited',
     comment.delivery === 'sending' && 'Sending…'
   ]
+  return <Text variant='caption' tone='secondary' style={styles.shrinking}>{notes.filter(Boolean).join(' · ')}</Text>
+}
 
+function Byline ({ comment }) {
   return (
     <View accessible style={styles.byline}>
       <Text variant='strong' numberOfLines={1} style={styles.shrinking}>{comment.authorName}</Text>
       {comment.isGuest && <Badge label='Guest' />}
       <View style={styles.notes}>
-        <Text variant='caption' tone='secondary' style={styles.shrinking}>{notes.filter(Boolean).join(' · ')}</Text>
+        <Notes comment={comment} />
         {comment.isNew && <NewDot testID={`new-${comment.id}`} />}
       </View>
     </View>
   )
 }
 
-function Row ({ comment, onMenu }) {
+function Row ({ comment }) {
   const dispatch = useDispatch()
   const { key, momentKey } = comment
   const isReply = key !== comment.threadKey
   const isRemoved = comment.deleted && comment.delivery === null
-  const choices = choicesFor(comment, { dispatch, onMenu })
+  const choices = choicesFor(comment, dispatch)
+  const admits = useTapGuard(key)
 
   const goTo = () => momentKey && dispatch(commentsActions.goTo({ key }))
-  const openMenu = () => onMenu({ commentKey: key, page: 'all' })
+  const openMenu = () => dispatch(commentsActions.menuOpened({ key, page: 'all' }))
 
   function openMenuByMouse (event) {
     event.preventDefault()
@@ -59,7 +66,7 @@ function Row ({ comment, onMenu }) {
       accessible={false}
       tabIndex={-1}
       testID={`comment-${comment.id ?? key}`}
-      onPress={goTo}
+      onPress={event => admits(event) && goTo()}
       onLongPress={openMenu}
       onContextMenu={openMenuByMouse}
       style={({ pressed }) => [styles.row, isReply ? styles.reply : styles.thread, pressed && styles.pressed]}

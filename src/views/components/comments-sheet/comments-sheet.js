@@ -2,7 +2,8 @@ import { useState } from 'react'
 import { Keyboard, Platform, StyleSheet } from 'react-native'
 import Modal from 'react-native-modal'
 import { useDispatch, useSelector } from 'react-redux'
-import { commentsActions, selectSheetSongId } from '@core/comments'
+import { commentsActions, selectMenuComment, selectSheetSongId } from '@core/comments'
+import { CommentMenu } from './comment-menu'
 import { SheetContent } from './sheet-content'
 
 const SLIDE_MS = 200
@@ -11,6 +12,7 @@ const SLIDE_MS = 200
 export function CommentsSheet () {
   const dispatch = useDispatch()
   const openSongId = useSelector(selectSheetSongId)
+  const hasMenu = useSelector(state => Boolean(selectMenuComment(state)))
   // The song is still shown while the sheet slides away.
   const [songId, setSongId] = useState(openSongId)
   if (openSongId && openSongId !== songId) setSongId(openSongId)
@@ -31,10 +33,11 @@ export function CommentsSheet () {
       useNativeDriver={Platform.OS !== 'web'}
       statusBarTranslucent
       navigationBarTranslucent
-      onBackButtonPress={close}
+      onBackButtonPress={hasMenu ? () => dispatch(commentsActions.menuClosed()) : close}
       style={styles.modal}
     >
-      <SheetContent key={songId} songId={songId} onClose={close} />
+      <SheetContent key={songId} songId={songId} isCovered={hasMenu} onClose={close} />
+      <CommentMenu />
     </Modal>
   )
 }

@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { commentsActions } from '@core/comments'
+import { Modal } from 'react-native'
+import { commentKey, commentsActions, selectComment, selectSheetSongId } from '@core/comments'
 import { playbackActions, selectPlayback, selectPositionMs } from '@core/playback'
 import { selectSong } from '@core/projects'
 import { until } from '../../../../test/support/app'
+import { makeTimeSkippable } from '../../../../test/support/app-conversation'
 import { startPlayer, withDelivery } from '../../../../test/support/app-playback'
 import { showApp, tap } from '../../../../test/support/app-screens'
 import { actAs } from '../../../../test/support/conversation'
@@ -25,12 +27,14 @@ beforeEach(async () => {
   await useProject(studio)
 })
 
-async function showSheet ({ positionMs = 0 } = {}) {
+afterEach(() => jest.useRealTimers())
+
+async function showSheet ({ songMs = 0, ...opening } = {}) {
   app.dispatch(playbackActions.chooseProfile({ profile: 'high' }))
   await app.open(song)
-  app.dispatch(playbackActions.seek({ positionMs }))
+  app.dispatch(playbackActions.seek({ songMs }))
   showApp(app)
-  app.dispatch(commentsActions.sheetOpened({ songId: song.id }))
+  app.dispatch(commentsActions.sheetOpened({ songId: song.id, ...opening }))
   await screen.findByText(/threads?$/)
 }
 
@@ -46,19 +50,20 @@ async function send (text) {
   return until(async () => (await asEngineer.list(song)).find(({ body }) => body === text))
 }
 
-test('the stamp holds still while the song moves on, and 45,999 ms reads 0:45', async () => {
-  await showSheet({ positionMs: 45_999 })
-  app.dispatch(playbackActions.seek({ positionMs: 55_000 }))
+test("a begun note's stamp holds still while the song moves on, and 45,999 ms reads 0:45", async () => {
+  await showSheet({ songMs: 45_999 })
+  type('V')
+  app.dispatch(playbackActions.seek({ songMs: 55_000 }))
   await untilText('sheet-position', '0:55')
   expect(screen.getByTestId('draft-stamp')).toHaveTextContent('B · 0:45')
   expect(await send('Vocal up')).toMatchObject({ versionLabel: 'B', timestampMs: 45_999 })
 })
 
 test('the stamp can be nudged, though not past the start, set to now, heard and removed', async () => {
-  await showSheet({ positionMs: 500 })
+  await showSheet({ songMs: 500 })
   for (const control of ['nudge-earlier', 'nudge-later', 'nudge-later']) await tap(control)
   await untilText('draft-stamp', 'B · 0:02')
-  app.dispatch(playbackActions.seek({ positionMs: 30_000 }))
+  app.dispatch(playbackActions.seek({ songMs: 30_000 }))
   await tap('use-now')
   await untilText('draft-stamp', 'B · 0:30')
 
@@ -75,7 +80,7 @@ test('a stamp of zero seeks, a general comment does not, and a reply goes to its
   const thread = await asArtist.post(song, 'Lead', { on: 'B', timestampMs: 34_000 })
   const reply = await asArtist.post(song, 'Agreed', { parentId: thread.id })
   const general = await asArtist.post(song, 'Nice')
-  await showSheet({ positionMs: 20_000 })
+  await showSheet({ songMs: 20_000 })
 
   await tap(`comment-${general.id}`)
   expect(app.actions.some(playbackActions.goToStamp.match)).toBe(false)
@@ -120,7 +125,7 @@ test("a deleted version's comment goes to the end of the latest, with a toast in
 })
 
 test('when the album moves on, the draft stays with its song and stamp, through a restart too', async () => {
-  await showSheet({ positionMs: 45_000 })
+  await showSheet({ songMs: 45_000 })
   type('Half a thought')
   app.dispatch(playbackActions.nextSong())
   await screen.findByLabelText(`Open the comments of ${nextSong.title}`)
@@ -192,4 +197,98 @@ test('text that cannot be posted gets its reason beside the input, and stays', a
   type('a'.repeat(4001))
   await screen.findByText('A comment can have at most 4,000 characters.')
   expect(screen.getByTestId('comment-input').props.value).toHaveLength(4001)
+})
+
+test("a typed time goes there in its thread's version, or else in the one heard, and a passage loops", async () => {
+  const [versionA, versionB] = song.versions
+  const thread = await asArtist.post(song, 'Try 4:1, as at 9:00', { on: 'A', timestampMs: 1000 })
+  await asArtist.post(song, 'And at 00:23.5?', { parentId: thread.id })
+  const general = await asArtist.post(song, 'Hear 0:40, then 0:05 to 0:20')
+  await showSheet()
+  expect((await screen.findAllByRole('link')).map(link => link.props.children)).toEqual(['00:23.5', '0:40', '0:05 to 0:20'])
+
+  fireEvent.press(screen.getByText('0:40'))
+  await untilHeard(versionB, 40_000)
+  fireEvent.press(screen.getByText('00:23.5'))
+  await untilHeard(versionA, 23_500)
+  fireEvent(screen.getByTestId(`body-${general.id}`), 'accessibilityAction', { nativeEvent: { actionName: 'Loop 0:05 to 0:20' } })
+  await untilHeard(versionA, 5000)
+  expect(app.playback().loop).toMatchObject({ fromSongMs: 5000, toSongMs: 20_000 })
+})
+
+test('the sheet opens ready to answer a thread', async () => {
+  const thread = await asArtist.post(song, 'Boomy', { on: 'A', timestampMs: 1000 })
+  await app.open(song)
+  await app.until(selectComment, commentKey(thread))
+  await showSheet({ replyToKey: commentKey(thread) })
+
+  await screen.findByText('Replying to Artist')
+  expect(await send('Fixed in B')).toMatchObject({ parentId: thread.id })
+})
+
+test('a comment that the filter hides comes on a card, whose Show lifts the filter', async () => {
+  await showSheet()
+  await tap('filter-version')
+  await asArtist.post(song, 'On A', { on: 'A', timestampMs: 1000 })
+
+  await tap('show-arrivals')
+  await untilBodies(['On A'])
+  await waitFor(() => expect(screen.queryByTestId('show-arrivals')).toBeNull())
+})
+
+test('"just now" ages while the sheet is open', async () => {
+  makeTimeSkippable()
+  await asArtist.post(song, 'Vocal up')
+  await showSheet()
+  await screen.findByText('just now')
+
+  jest.setSystemTime(Date.now() + 600_000)
+  jest.advanceTimersByTime(15_000)
+  await screen.findByText(/^1\d minutes ago$/)
+})
+
+test('the menu is no modal of its own: Back closes it before the sheet, and closing the sheet takes it along', async () => {
+  const comment = await asArtist.post(song, 'Vocal up')
+  await showSheet()
+  const goBack = () => screen.UNSAFE_getByType(Modal).props.onRequestClose()
+
+  for (const [leave, songId] of [[goBack, song.id], [() => app.dispatch(commentsActions.sheetClosed()), null]]) {
+    fireEvent(await screen.findByTestId(`comment-${comment.id}`), 'longPress')
+    await screen.findByTestId('menu-reply')
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1)
+    expect(screen.queryByTestId('comment-input')).toBeNull()
+    leave()
+    await waitFor(() => expect(screen.queryByTestId('menu-reply')).toBeNull())
+    expect(app.select(selectSheetSongId)).toBe(songId)
+  }
+})
+
+test('the question before discarding says "not been sent" only for as long as that is true', async () => {
+  await showSheet()
+  app.network.intercept(/^POST \/comments$/, () => new Promise(() => {}))
+  app.network.setConnected(false)
+  type('Rude')
+  await tap('comment-send')
+  fireEvent.press(await screen.findByLabelText('More actions'))
+  await tap('menu-discard')
+  await screen.findByText(/has not been sent/)
+
+  app.network.setConnected(true)
+  await screen.findByText(/may have reached the server/)
+})
+
+test('the comments of a song whose only version is deleted open from their alert, and stop being new', async () => {
+  const { deleteVersion } = await global.importNative('server/importer/index.js')
+  await useProject({ owner: studio.owner, project: studio.backend.addProject(studio.owner, { labels: ['A'] }) })
+  await deleteVersion(studio.backend.data, song.versions[0].id)
+  await app.until(state => selectSong(state, song.id).versions.length === 0 && state.comments.liveProjects[song.projectId])
+  showApp(app)
+  await asArtist.post(song, 'Where is 0:00?', { on: 'A', timestampMs: 1000 })
+
+  await tap('toast')
+  await untilBodies(['Where is 0:00?'])
+  await app.until(state => selectSong(state, song.id).newCommentCount === 1)
+  expect(await send('Deleted')).toMatchObject({ timestampMs: null })
+  await tap('close-comments')
+  await app.until(state => selectSong(state, song.id).newCommentCount === 0)
 })

@@ -6,7 +6,7 @@ import { Button } from '@components/button'
 import { Field } from '@components/field'
 import { IconButton } from '@components/icon-button'
 import { Text, TextLimit } from '@components/text'
-import { commentsActions, selectDraft, stampOf, textOf } from '@core/comments'
+import { commentsActions, selectDraft, selectSheet, stampOf, textOf } from '@core/comments'
 import { commentBody, commentLength, MAX_COMMENT_LENGTH } from '@rules/comment'
 import { colors, hairline, space, textScale } from '@styles'
 import { StampControls } from './stamp-controls'
@@ -17,10 +17,11 @@ const COUNTED_FROM = 0.9 * MAX_COMMENT_LENGTH
 // One word, since a second line would take room from the comments at large text sizes.
 const PLACEHOLDERS = { comment: 'Comment…', reply: 'Reply…' }
 
-/** Choosing Reply or Edit brings up the keyboard. Opening the sheet does not, since most visits are to read. */
+/** Choosing Reply or Edit brings up the keyboard. Merely opening the sheet does not, since most visits are to read. */
 function useFocusOn (purpose) {
   const input = useRef(null)
-  const last = useRef(purpose)
+  const isForReplying = useSelector(state => selectSheet(state).isForReplying)
+  const last = useRef(isForReplying ? null : purpose)
   useEffect(() => {
     if (purpose && purpose !== last.current) input.current?.focus()
     last.current = purpose
@@ -28,10 +29,13 @@ function useFocusOn (purpose) {
   return input
 }
 
-function Purpose ({ text, onCancel }) {
+function Purpose ({ text, hasNote, onCancel }) {
   return (
     <View style={styles.purpose}>
-      <Text variant='strong' numberOfLines={1} style={styles.grow}>{text}</Text>
+      <View style={styles.grow}>
+        <Text variant='strong' numberOfLines={1}>{text}</Text>
+        {hasNote && <Text variant='caption' tone='secondary' numberOfLines={1}>Your draft is kept.</Text>}
+      </View>
       <Button kind='link' label='Cancel' testID='composer-cancel' onPress={onCancel} />
     </View>
   )
@@ -48,6 +52,7 @@ export function Composer ({ songId }) {
   const length = commentLength(text)
   const problem = commentBody.safeParse(text).error?.issues[0].message
   const noun = replyTo && !editing ? 'reply' : 'comment'
+  const touch = () => dispatch(commentsActions.boxTouched())
 
   function change (text) {
     setWasRefused(false)
@@ -62,9 +67,12 @@ export function Composer ({ songId }) {
   return (
     <View style={[styles.composer, { paddingBottom: useBottomInset() + space.md }]}>
       <TextLimit scale={textScale.control}>
-        {editing && <Purpose text='Editing your comment' onCancel={() => dispatch(commentsActions.editCancelled())} />}
-        {replyTo && !editing && (
-          <Purpose text={`Replying to ${replyTo.authorName}`} onCancel={() => dispatch(commentsActions.replyCancelled())} />
+        {(editing || replyTo) && (
+          <Purpose
+            text={editing ? 'Editing your comment' : `Replying to ${replyTo.authorName}`}
+            hasNote={draft.body !== ''}
+            onCancel={() => dispatch(editing ? commentsActions.editCancelled() : commentsActions.replyCancelled())}
+          />
         )}
         {!editing && <StampControls songId={songId} stamp={stampOf(draft)} />}
       </TextLimit>
@@ -78,6 +86,9 @@ export function Composer ({ songId }) {
           testID='comment-input'
           value={text}
           onChangeText={change}
+          onTouchStart={touch}
+          onFocus={touch}
+          onBlur={() => dispatch(commentsActions.boxLeft())}
           hint={length >= COUNTED_FROM && `${MAX_COMMENT_LENGTH - length} characters left`}
           error={(wasRefused || length > 0) && problem}
           style={styles.grow}

@@ -7,7 +7,7 @@ import { IconButton } from '@components/icon-button'
 import { TextLimit } from '@components/text'
 import { ToastHost } from '@components/toast-host'
 import { selectIsOffline } from '@core/backend'
-import { selectHasList, selectSheetFilter, selectThreads } from '@core/comments'
+import { selectHasList, selectSheet, selectThreads } from '@core/comments'
 import { selectPlayback } from '@core/playback'
 import { selectSong } from '@core/projects'
 import { counted } from '@rules/words'
@@ -34,14 +34,21 @@ function useSubtitle (songId) {
   return [isOffline && 'Offline', title, threads].filter(Boolean).join(' · ')
 }
 
-export function SheetContent ({ songId, onClose }) {
-  const filter = useSelector(selectSheetFilter)
+export function SheetContent ({ songId, isCovered, onClose }) {
+  const filter = useSelector(state => selectSheet(state).filter)
   const version = useHeardVersion(songId)
   const versionId = filter === 'version' ? version?.id : null
 
   return (
     // Android draws edge to edge, so its window no more shrinks for the keyboard than iOS's does.
-    <KeyboardAvoidingView behavior='padding' testID='comments-sheet' onAccessibilityEscape={onClose} style={styles.sheet}>
+    <KeyboardAvoidingView
+      behavior='padding'
+      testID='comments-sheet'
+      aria-hidden={isCovered}
+      inert={isCovered}
+      onAccessibilityEscape={onClose}
+      style={styles.sheet}
+    >
       <View style={styles.reading}>
         <Header
           title='Comments'

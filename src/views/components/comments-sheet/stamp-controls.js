@@ -10,7 +10,7 @@ import { sizes } from '@styles'
 
 const SECOND_MS = 1000
 
-/** The draft's stamp, which changes only through these controls. */
+/** The draft's stamp. Using any of these controls stops it following the sound. */
 export function StampControls ({ songId, stamp }) {
   const dispatch = useDispatch()
   const isInPlayer = useSelector(state => selectPlayback(state).songId === songId)

@@ -16,19 +16,17 @@ function stillInTheWay (rows, waiting, view) {
 /**
  * Holds back other people's comments for as long as showing them would push rows that are being read.
  * @param {{ keys: string[], isAtTop: boolean }} view the rows on screen
- * @returns `shown` and `held` rows, `release()` to show them all, and `target`: `{ key }` of a row to scroll to
+ * @returns `shown` and `held` rows, and `release()` to show them all
  */
 export function useSteadyRows (rows, view) {
-  const [state, setState] = useState({ rows, view, held: NONE, target: null })
+  const [state, setState] = useState({ rows, view, held: NONE })
 
   if (state.rows !== rows || (state.view !== view && state.held !== NONE)) {
     const known = keysOf(state.rows)
     const added = rows.filter(row => !known.has(row.key))
-    const written = added.findLast(row => row.id === null)
     const waiting = new Set([...state.held, ...keysOf(added)])
-    setState(written
-      ? { rows, view, held: NONE, target: { key: written.key } }
-      : { ...state, rows, view, held: stillInTheWay(rows, waiting, view) })
+    // One's own comment moves the list anyway.
+    setState({ rows, view, held: added.some(row => row.id === null) ? NONE : stillInTheWay(rows, waiting, view) })
   }
 
   const { shown, held } = useMemo(() => ({
@@ -36,5 +34,5 @@ export function useSteadyRows (rows, view) {
     held: state.held === NONE ? [] : state.rows.filter(row => state.held.has(row.key))
   }), [state.rows, state.held])
 
-  return { shown, held, target: state.target, release: () => setState({ ...state, held: NONE }) }
+  return { shown, held, release: () => setState({ ...state, held: NONE }) }
 }
