@@ -9,13 +9,16 @@ export const settle = () => new Promise(resolve => setImmediate(resolve))
 
 /**
  * A network on which nothing moves until the test says so, into a real backend in this process.
- * A request's fate is 'answered', 'dropped', 'replyLost', 'replyLate' or 'refusedByProxy'.
+ * A request's fate is 'answered', 'dropped', 'replyLost', 'replyLate', 'refusedByProxy' or 'arrivesLate'. Only a new
+ * comment arrives late, whether or not the app still waits for it: other requests are dropped instead.
  */
 export function createHeldNetwork (app) {
   const listeners = new Set()
   const sockets = new Set()
   const requests = []
+  const lateRequests = []
   const lateReplies = []
+  let isServerUp = true
   let isConnected = true
 
   class HeldSocket {
@@ -49,7 +52,7 @@ export function createHeldNetwork (app) {
 
     /** Returns whether anything moved. */
     async flow () {
-      if (!isConnected) return this.drop()
+      if (!isConnected || !isServerUp) return this.drop()
       if (!this.line) await this.open()
       const [sent, received] = [this.outbox.splice(0), this.inbox.splice(0)]
       sent.forEach(text => this.line.send(text))
@@ -58,8 +61,10 @@ export function createHeldNetwork (app) {
     }
   }
 
-  async function serve ({ url, init, resolve, reject }, fate) {
-    if (fate === 'dropped' || !isConnected) return reject(unreachable())
+  async function serve (request, fate) {
+    const { url, init, resolve, reject } = request
+    if (fate === 'arrivesLate' && init.method === 'POST' && url.endsWith('/comments')) return lateRequests.push(request)
+    if (fate === 'dropped' || fate === 'arrivesLate' || !isConnected || !isServerUp) return reject(unreachable())
     if (fate === 'refusedByProxy') return resolve(answerOf(SERVICE_UNAVAILABLE, ''))
 
     const { pathname, search } = new URL(url)
@@ -89,7 +94,15 @@ export function createHeldNetwork (app) {
       listeners.forEach(listener => listener(value))
     },
 
-    deliverLateReplies: () => lateReplies.splice(0).forEach(reply => reply()),
+    setServerUp (value) {
+      isServerUp = value
+      if (!value) dropSockets()
+    },
+
+    deliverLate () {
+      requests.push(...lateRequests.splice(0))
+      lateReplies.splice(0).forEach(reply => reply())
+    },
 
     /** Moves traffic until none is left. Requests meet `fates` in turn, and are answered when those run out. */
     async flow ({ fates = [], holdsSockets = false } = {}) {

@@ -61,12 +61,13 @@ function expectOneRowEach (world) {
 }
 
 function expectNothingLostOrDoubled (world) {
-  const rows = world.project.songs.flatMap(song => world.rows(song.id))
+  const rows = world.allRows()
   const mine = rows.filter(row => row.isMine)
   expect(mine.filter(row => !world.written.has(row.key))).toEqual([])
+  expect(rows.filter(row => world.discardedTexts.has(row.body))).toEqual([])
 
   for (const [key, text] of world.written) {
-    if (world.discarded.has(key)) continue
+    if (world.forgone.has(key)) continue
     expect(mine.filter(row => row.key === key).map(row => row.deleted ? text : row.body)).toEqual([text])
   }
   for (const [subject, on] of world.reactions) {
@@ -76,7 +77,7 @@ function expectNothingLostOrDoubled (world) {
   }
 }
 
-test('app and backend agree after any mix of dropped requests, lost replies, reconnects and restarts', async () => {
+test('app and backend agree after any mix of dropped and late requests, lost replies, discards, outages, restarts and restores', async () => {
   await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 5, maxLength: 18, size: 'max' }), async steps => {
     const world = new World({ backend, server, engineer, artist })
     try {

@@ -12,10 +12,8 @@ export const DEEDS = {
   write: world => world.write(),
   reply: (world, index) => world.write(pick(world.rows(), index)),
   edit: (world, index) => withPicked(world.rows().filter(row => row.isMine && !row.deleted), index, comment => {
-    const text = world.nextText()
     world.dispatch(commentsActions.editStarted({ comment }))
-    world.send(text)
-    world.written.set(comment.key, text)
+    world.send()
   }),
   react: (world, index) => withPicked(world.rows().filter(row => row.id && !row.deleted), index, comment => {
     const emoji = pick(REACTIONS.slice(0, 2), index)
@@ -23,11 +21,8 @@ export const DEEDS = {
     world.dispatch(commentsActions.reacted({ comment, emoji, on }))
     world.reactions.set(`${comment.id} ${emoji}`, on)
   }),
-  discard: (world, index) => withPicked(world.rows().filter(row => row.delivery === 'failed'), index, ({ key }) => {
-    world.dispatch(commentsActions.discarded({ key }))
-    world.discarded.add(key)
-  }),
-  retry: world => world.retryAll(),
+  discard: (world, index) => withPicked(world.rows().filter(row => row.delivery !== null), index, row => world.discard(row)),
+  retry: world => world.retry(world.allRows()),
   open: (world, index) => world.open(index),
 
   otherWrites: (world, index) => world.onServer('createComment', {
@@ -46,17 +41,22 @@ export const DEEDS = {
   goOffline: world => world.network.setConnected(false),
   goOnline: world => world.network.setConnected(true),
   dropSockets: world => world.network.dropSockets(),
-  lateReplies: world => world.network.deliverLateReplies(),
+  serverDown: world => world.network.setServerUp(false),
+  serverUp: world => world.network.setServerUp(true),
+  deliverLate: world => world.network.deliverLate(),
+  backUp: world => world.backUp(),
+  restore: world => world.restore(),
   wait: (world, index) => world.pass(pick([500, 3000, LONGEST_BACKOFF_MS], index)),
+  outlastRetries: world => world.outlastRetries(),
   restart: world => world.restart()
 }
 
-const OFTEN = ['write', 'reply', 'otherWrites', 'otherWrites', 'wait', 'wait', 'wait', 'goOnline']
+const OFTEN = ['write', 'write', 'reply', 'edit', 'discard', 'otherWrites', 'otherWrites', 'wait', 'wait', 'wait', 'goOnline']
 
 export const step = fc.record({
   deed: fc.constantFrom(...Object.keys(DEEDS), ...OFTEN),
   index: fc.nat(11),
   holdsRequests: fc.constantFrom(false, false, false, true),
   holdsSockets: fc.constantFrom(false, false, true),
-  fates: fc.array(fc.constantFrom('answered', 'dropped', 'replyLost', 'replyLate', 'refusedByProxy'), { maxLength: 4 })
+  fates: fc.array(fc.constantFrom('answered', 'dropped', 'replyLost', 'replyLate', 'refusedByProxy', 'arrivesLate'), { maxLength: 4 })
 })

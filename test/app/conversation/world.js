@@ -1,7 +1,8 @@
 import { takeEvery } from 'redux-saga/effects'
-import { commentsActions, selectRows, selectSheetSongId } from '@core/comments'
+import { commentKey, commentsActions, selectRows, selectSheetSongId } from '@core/comments'
 import { projectsActions } from '@core/projects'
 import { createStore } from '@core/store'
+import { backUpConversations } from '../../support/conversation'
 import { createHeldNetwork, settle } from '../../support/held-network'
 import { createTestPhone } from '../../support/test-device'
 
@@ -15,7 +16,9 @@ const openAudioOutput = () => ({ context: { sampleRate: 48_000, currentTime: 0 }
 export class World {
   /** The last text that the user gave each comment, by key. */
   written = new Map()
-  discarded = new Set()
+  /** The keys of comments whose last text was discarded, or was saved and then lost to a backup. */
+  forgone = new Set()
+  discardedTexts = new Set()
   reactions = new Map()
   seen = new Set()
   faults = []
@@ -33,6 +36,7 @@ export class World {
     this.phone = await createTestPhone(backend.url)
     const { refreshToken } = server.tokensFor(backend.app, server.beginSignIn(backend.data, engineer.id))
     this.phone.signIn = { userId: engineer.id, refreshToken }
+    this.backUp()
     await this.start()
     await this.network.flow()
     this.dispatch(projectsActions.opened({ projectId: this.project.id }))
@@ -72,6 +76,8 @@ export class World {
   /** Calls one of the backend's functions on its data. */
   onServer = (name, ...args) => this.server[name](this.backend.data, ...args)
   saved = songId => this.onServer('listComments', songId)
+  allSaved = () => this.project.songs.flatMap(song => this.saved(song.id))
+  allRows = () => this.project.songs.flatMap(song => this.rows(song.id))
   nextText = () => `Note ${++this.texts}`
 
   async open (index) {
@@ -81,16 +87,52 @@ export class World {
     await settle()
   }
 
-  send (text) {
+  send () {
+    const text = this.nextText()
     this.dispatch(commentsActions.typed({ text }))
     this.dispatch(commentsActions.send())
+    const { key } = this.rows().find(row => row.body === text)
+    this.written.set(key, text)
+    this.forgone.delete(key)
   }
 
   write (parent) {
-    const text = this.nextText()
     if (parent) this.dispatch(commentsActions.replyStarted({ comment: parent }))
-    this.send(text)
-    this.written.set(this.rows().find(row => row.body === text).key, text)
+    this.send()
+  }
+
+  discard ({ key, body }) {
+    this.dispatch(commentsActions.discarded({ key }))
+    this.forgone.add(key)
+    this.discardedTexts.add(body)
+  }
+
+  backUp () {
+    this.restoreBackup = backUpConversations(this.backend)
+  }
+
+  /** The backend stops for this, so nothing that it said before is still on its way, and its clock moves on. */
+  async restore () {
+    this.network.deliverLate()
+    this.network.dropSockets()
+    await settle()
+    const before = this.allSaved()
+    while (before.some(({ updatedAt }) => Date.parse(updatedAt) >= jest.getRealSystemTime())) await settle()
+    this.restoreBackup()
+
+    for (const comment of before) {
+      if (comment.deleted || comment.body === this.written.get(commentKey(comment))) this.forgone.add(commentKey(comment))
+    }
+    this.allSaved().forEach(({ body }) => this.discardedTexts.delete(body))
+    this.reactions.clear()
+  }
+
+  async outlastRetries () {
+    this.network.setServerUp(false)
+    for (let attempt = 0; attempt < 3; attempt++) {
+      await this.network.flow()
+      await this.pass(LONGEST_BACKOFF_MS / 3)
+    }
   }
 
   async pass (ms) {
@@ -98,24 +140,25 @@ export class World {
     await settle()
   }
 
-  retryAll () {
-    for (const row of this.project.songs.flatMap(song => this.rows(song.id))) {
-      if (row.delivery === 'failed' && row.refusal === null) this.dispatch(commentsActions.retried({ key: row.key }))
-    }
+  retry (rows) {
+    for (const { key } of rows.filter(row => row.delivery === 'failed' && !row.deleted)) this.dispatch(commentsActions.retried({ key }))
   }
 
-  /** Gives the phone a good network, and the time to finish. */
+  isSettled = () => this.select(state => state.comments.outbox.every(({ refusal }) => refusal === 'This comment has been removed.'))
+
+  /** Gives the phone a good network and the time to finish. The user retries only a text whose comment is gone. */
   async heal () {
     this.network.setConnected(true)
+    this.network.setServerUp(true)
     for (const index of [0, 1]) {
       await this.open(index)
       for (let round = 0; round < MOST_ROUNDS_TO_HEAL; round++) {
-        this.network.deliverLateReplies()
-        this.retryAll()
+        this.network.deliverLate()
+        this.retry(this.allRows().filter(row => row.refusal))
         await this.network.flow()
         await this.pass(LONGEST_BACKOFF_MS / 3)
         await this.network.flow()
-        if (round >= 2 && this.rows().every(row => row.delivery === null || row.refusal)) break
+        if (round >= 2 && this.isSettled()) break
       }
     }
   }
