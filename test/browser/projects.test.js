@@ -69,7 +69,7 @@ test("an alert covers no control and opens its comment's song, and a removed mem
   const album = backend.addProject(owner, { songCount: 2, members: [artist] })
   const [first, second] = album.songs
   const page = await openAs(t, artist)
-  const socket = page.waitForEvent('websocket').then(socket => socket.waitForEvent('framereceived'))
+  const socket = page.waitForEvent('websocket', socket => socket.url().includes(album.id)).then(socket => socket.waitForEvent('framereceived'))
   await openSong(page, album, first)
   await socket
 

@@ -67,12 +67,12 @@ test('a download that fails in an outage makes that known', async () => {
   await app.until(selectIsOffline)
 })
 
-test('a request that hung in an outage does not start another after it', async () => {
+test('a request that fails after a later one was answered is no outage', async () => {
   const app = await start()
   let fail
   app.network.intercept(/storage/, () => new Promise((resolve, reject) => { fail = reject }))
   const late = ask(app, endpoints.getStorage())
-  ;[false, true].forEach(app.network.setConnected)
+  await ask(app, endpoints.listProjects())
   fail(new TypeError('Network request failed'))
 
   expect((await late).error.isUnreachable).toBe(true)

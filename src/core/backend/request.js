@@ -2,7 +2,7 @@ import { call, getContext, put, select } from 'redux-saga/effects'
 
 import { attempt } from './attempt'
 import { signedOutError, UNAUTHORIZED } from './backend-error'
-import { selectIsReachable, selectReconnects } from './selectors'
+import { selectIsReachable } from './selectors'
 import { send } from './send'
 import { backendActions } from './slice'
 import { currentAccessToken, refreshAccess } from './tokens'
@@ -36,12 +36,14 @@ function * noteReach (isReachable) {
 /** Calls an entry of `endpoints` and returns its parsed body, or throws a BackendError. */
 export function * request (endpoint) {
   if (endpoint.isPublic) return yield call(send, endpoint)
-  const reconnects = yield select(selectReconnects)
+  const answers = yield getContext('answers')
+  const countAtStart = answers.count
   const { answer, error } = yield attempt(sendWithToken, endpoint)
 
-  // A download may only have been slow, and a request sent into an outage may fail after that has ended.
-  const provesOutage = endpoint.as !== 'audio' && reconnects === (yield select(selectReconnects))
-  yield error?.isUnreachable && !provesOutage ? put(backendActions.reachDoubted()) : call(noteReach, !error?.isUnreachable)
+  // A download may only have been slow, and if another request was answered meanwhile, this one may have failed alone.
+  const isInDoubt = error?.isUnreachable && (endpoint.as === 'audio' || answers.count > countAtStart)
+  if (!error?.isUnreachable) answers.count += 1
+  yield isInDoubt ? put(backendActions.reachDoubted()) : call(noteReach, !error?.isUnreachable)
   if (!error) return answer
 
   const { projectId } = endpoint

@@ -6,5 +6,3 @@ export const selectIsForeground = state => state.backend.isForeground
 export const selectIsReachable = state => state.backend.isReachable
 
 export const selectIsOffline = state => !selectIsConnected(state) || !selectIsReachable(state)
-
-export const selectReconnects = state => state.backend.reconnects

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit'
 
 export const { actions: backendActions, reducer: backendReducer } = createSlice({
   name: 'backend',
-  initialState: { isConnected: true, isReachable: true, isForeground: true, reconnects: 0 },
+  initialState: { isConnected: true, isReachable: true, isForeground: true },
   reducers: {
     networkChanged (state, { payload }) {
       state.isConnected = payload.isConnected
@@ -13,9 +13,7 @@ export const { actions: backendActions, reducer: backendReducer } = createSlice(
     /** Something failed that can fail without an outage, so a probe decides. */
     reachDoubted () {},
     /** The network or the server is back. */
-    reconnected (state) {
-      state.reconnects += 1
-    },
+    reconnected () {},
     foregrounded (state) {
       state.isForeground = true
     },
