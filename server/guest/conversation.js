@@ -23,10 +23,10 @@ function selectPage (data, songFilter, page) {
 }
 
 /** What a tap on a stamp plays: its version, or else the same bar of the latest. Null if there is nothing to play. */
-function targetOf (song, comment) {
-  const version = versionOrLatest(song.versions, comment)
-  if (!version || comment.timestampMs === null) return null
-  const ms = Math.round(toOwnMs(version, stampSongMs(song, comment)))
+function targetOf (song, stamp) {
+  const version = versionOrLatest(song.versions, stamp)
+  if (!version || stamp.timestampMs === null) return null
+  const ms = stamp.versionId ? Math.round(toOwnMs(version, stampSongMs(song, stamp))) : stamp.timestampMs
   return { version, ms: Math.min(Math.max(ms, 0), version.durationMs) }
 }
 

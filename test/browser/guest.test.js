@@ -120,6 +120,13 @@ test('a lost password cookie brings the password box, and then the comment or th
   assert.deepEqual((await link.events()).map(event => event.kind), ['opened', 'commented', 'played'])
 })
 
+test('a download has the delivered name, and leaves the page as it is', async () => {
+  await open()
+  await box.fill('Half a thought')
+  const [download] = await Promise.all([page.waitForEvent('download'), latest.getByRole('link', { name: 'Download' }).click()])
+  assert.deepEqual([download.suggestedFilename(), await box.inputValue()], ['v2.wav', 'Half a thought'])
+})
+
 test('turning to older comments keeps what is being written', async () => {
   const busy = backend.addProject(owner)
   backend.addComments(busy.songs[0], owner, COMMENTS_PER_PAGE + 1)

@@ -29,19 +29,22 @@ export const showProblem = (anchor, text, ...controls) => showNotice(anchor, sen
 
 export const retryButton = retry => Object.assign(create('button', 'action', 'Retry'), { onclick: retry })
 
-/** Says why an answer was a refusal. If it asks for the link's password, that is asked here, and `retry` follows. */
-export function showRefusal (anchor, { page, problem }, retry, ...controls) {
-  const gate = page?.getElementById('gate')
-  if (!gate) return showProblem(anchor, problem, ...controls)
+const gateIn = answer => answer.page?.getElementById('gate')
 
-  document.getElementById('gate')?.closest('.notice').remove()
-  showNotice(anchor, gate)
+/** Says why an answer was a refusal. If it asks for the link's password, that is asked here, and `retry` follows. */
+export function showRefusal (anchor, refusal, retry, ...controls) {
+  const gate = gateIn(refusal)
+  if (!gate) return showProblem(anchor, refusal.problem, ...controls)
+
+  document.getElementById('gate')?.remove()
+  showNotice(anchor, gate, ...controls)
   gate.elements.password.focus()
   gate.addEventListener('submit', async event => {
     event.preventDefault()
     // Following the redirect would count as opening the link again.
     const answer = await post(gate, { redirect: 'manual' })
     if (answer.isOk) retry()
-    else showRefusal(anchor, answer, retry, gate)
+    else if (gateIn(answer)) showRefusal(anchor, answer, retry, ...controls)
+    else showProblem(gate, answer.problem)
   })
 }
