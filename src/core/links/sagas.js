@@ -10,8 +10,6 @@ import { linkState } from '@rules/link'
 import { selectLink } from './selectors'
 import { linksActions } from './slice'
 
-const REVOKED = 'Link revoked'
-
 const say = text => put(toastsActions.show({ text }))
 
 /** The refresh cancels an answer that would undo the change on screen, and shows a change whose reply was lost. */
@@ -27,17 +25,14 @@ function * create ({ payload: { projectId, clientId, fields } }) {
   const first = yield send
   // If only the reply was lost, asking again gives the link.
   const { link, error } = first.error?.isUnreachable ? yield send : first
-  if (error) {
-    const message = error.isUnreachable ? "Can't reach the server. Trying again will not make a second link." : error.message
-    return yield put(linksActions.createFailed({ clientId, message, fields: error.fields }))
-  }
-  yield put(linksActions.created({ clientId, link }))
-  if (linkState(link) === 'active') yield put(linksActions.share({ link }))
+  const message = error?.isUnreachable ? "Can't reach the server. Trying again will not make a second link." : error?.message
+  yield put(linksActions.createEnded({ projectId, clientId, linkId: link?.id, message, fields: error?.fields }))
+  if (link && linkState(link) === 'active') yield put(linksActions.share({ link }))
 }
 
 /** After a failure, the refreshed list says what happened. */
 function selectRevokeOutcome (state, { projectId, id }, failure) {
-  if (selectLink(state, projectId, id)?.revoked) return REVOKED
+  if (!failure || selectLink(state, projectId, id)?.revoked) return 'Link revoked'
   const { isLoading, error } = selectListStatus(state, lists.links(projectId))
   if (isLoading) return null
   return error && failure.isUnreachable ? "Can't reach the server, so the link may still work." : `Couldn't revoke the link. ${failure.message}`
@@ -45,7 +40,7 @@ function selectRevokeOutcome (state, { projectId, id }, failure) {
 
 function * revoke ({ payload: { link } }) {
   const { error } = yield call(change, endpoints.revokeLink(link))
-  yield say(error ? yield call(waitUntil, state => selectRevokeOutcome(state, link, error)) : REVOKED)
+  yield say(yield call(waitUntil, state => selectRevokeOutcome(state, link, error)))
   yield put(linksActions.revokeEnded({ link }))
 }
 

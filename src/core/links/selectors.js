@@ -1,6 +1,6 @@
 import { lists, selectList } from '@core/lists'
 
-const NOT_SENT = { isBusy: false }
+const NOT_SENT = {}
 
 const selectLinks = (state, projectId) => selectList(state, lists.links(projectId))
 
@@ -12,7 +12,7 @@ export function selectLinkDraft (state, projectId) {
   return !draft || selectLinks(state, projectId)?.some(({ clientId }) => clientId === draft.clientId) ? null : draft
 }
 
-/** `{ isBusy }` of a form's request, with `linkId` once it has worked, or `message` and `fields` if it failed. */
+/** A form's request: `{ isBusy }`, then `{ linkId }` if it worked or `{ message, fields }` if it failed. */
 export const selectCreation = (state, clientId) => state.links.creation?.clientId === clientId ? state.links.creation : NOT_SENT
 
 export const selectIsRevoking = (state, linkId) => linkId in state.links.revoking

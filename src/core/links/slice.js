@@ -14,12 +14,9 @@ export const { actions: linksActions, reducer: linksReducer } = createSlice({
     create (state, { payload: { clientId } }) {
       state.creation = { clientId, isBusy: true }
     },
-    created (state, { payload: { clientId, link } }) {
-      delete state.drafts[link.projectId]
-      state.creation = { clientId, isBusy: false, linkId: link.id }
-    },
-    createFailed (state, { payload: { clientId, message, fields } }) {
-      state.creation = { clientId, isBusy: false, message, fields }
+    createEnded (state, { payload: { projectId, ...outcome } }) {
+      state.creation = outcome
+      if (outcome.linkId) delete state.drafts[projectId]
     },
 
     revoke (state, { payload: { link } }) {

@@ -13,6 +13,21 @@ function copySummary (data, { songs, ...summary }) {
 const withLoadedCount = data => summary =>
   ({ ...summary, newCommentCount: (data[lists.songs(summary.id).name] ?? summary).newCommentCount })
 
+function dropProject ({ data, status }, { payload: { projectId } }) {
+  data[lists.projects.name] &&= data[lists.projects.name].filter(({ id }) => id !== projectId)
+  for (const byName of [data, status]) {
+    for (const name of Object.keys(byName)) {
+      if (name.startsWith(`${projectFolder(projectId)}/`)) delete byName[name]
+    }
+  }
+}
+
+function forgetOutage ({ data, status }) {
+  for (const { list, error } of Object.values(status)) {
+    if (error?.isUnreachable && data[list.name]) Object.assign(status[list.name], { error: undefined, isLoading: true })
+  }
+}
+
 /** By each List's name: its `data`, and its `status` for as long as it is kept fresh. */
 export const { actions: listsActions, reducer: listsReducer } = createSlice({
   name: 'lists',
@@ -54,12 +69,7 @@ export const { actions: listsActions, reducer: listsReducer } = createSlice({
       else links.unshift(link)
     }
   },
-  extraReducers: builder => builder.addCase(backendActions.accessLost, ({ data, status }, { payload: { projectId } }) => {
-    data[lists.projects.name] &&= data[lists.projects.name].filter(({ id }) => id !== projectId)
-    for (const byName of [data, status]) {
-      for (const name of Object.keys(byName)) {
-        if (name.startsWith(`${projectFolder(projectId)}/`)) delete byName[name]
-      }
-    }
-  })
+  extraReducers: builder => builder
+    .addCase(backendActions.accessLost, dropProject)
+    .addCase(backendActions.reconnected, forgetOutage)
 })

@@ -20,10 +20,6 @@ export function * loadProject (projectId) {
   throw new BackendError((yield select(selectRefresh, projectId)).error ?? NO_LONGER_A_MEMBER)
 }
 
-function * refresh (projectId) {
-  yield put(projectsActions.refresh({ projectId }))
-}
-
 function * announceProject ({ payload: { data } }) {
   if (data.songs) yield put(projectsActions.received({ project: data }))
 }
@@ -50,11 +46,11 @@ function * dropUnlisted () {
 }
 
 export function * projectsSaga () {
-  yield takeEvery(projectsActions.opened.type, ({ payload }) => refresh(payload.projectId))
+  yield takeEvery(projectsActions.opened.type, function * ({ payload }) { yield put(projectsActions.refresh(payload)) })
   yield takeEvery(listsActions.received.type, announceProject)
   yield takeEvery(isListReceived, refreshChanged)
   // A list that is already on its way would bring the project back.
-  yield takeEvery(backendActions.accessLost.type, () => refresh())
+  yield takeEvery(backendActions.accessLost.type, function * () { yield put(projectsActions.refresh()) })
   yield fork(dropUnlisted)
-  yield call(refresh)
+  yield put(projectsActions.refresh())
 }

@@ -26,7 +26,6 @@ export const selectOpenProjectId = state => state.projects.openProjectId
 /** An object whose keys are the projects that were deleted, or that the user has been removed from. */
 export const selectLostProjects = state => state.projects.lost
 
-/** The status of a project's songs, or of the projects if none is named. */
 export const selectRefresh = (state, projectId) => selectListStatus(state, listOf(projectId))
 
 /** 'ready' as soon as there is a list, cached or fetched; before that 'loading' or 'failed'. */

@@ -7,6 +7,7 @@ import { ErrorText } from '@components/error-text'
 import { IconButton } from '@components/icon-button'
 import { Notice } from '@components/notice'
 import { TextLimit } from '@components/text'
+import { selectIsOffline } from '@core/backend'
 import { selectListStatus } from '@core/lists'
 import { hairline, space, textScale } from '@styles'
 
@@ -18,16 +19,12 @@ const FOLLOW_THE_TOP = { disabled: true }
 
 const useAnyStatus = (sources, field) => useSelector(state => sources.map(list => selectListStatus(state, list)[field]).find(Boolean))
 
-function OutOfDate ({ error, pull }) {
-  return (
-    <View testID='out-of-date' style={styles.outOfDate}>
-      <TextLimit scale={textScale.bar}>
-        <ErrorText style={styles.reason}>{`Couldn't refresh. ${error.message}`}</ErrorText>
-      </TextLimit>
-      <IconButton icon={mdiRefresh} label='Try again' onPress={pull} />
-    </View>
-  )
-}
+const OutOfDate = ({ error, pull }) => (
+  <View testID='out-of-date' style={styles.outOfDate}>
+    <TextLimit scale={textScale.bar}><ErrorText style={styles.reason}>{`Couldn't refresh. ${error.message}`}</ErrorText></TextLimit>
+    <IconButton icon={mdiRefresh} label='Try again' onPress={pull} />
+  </View>
+)
 
 /**
  * Rows that a pull refreshes. `sources` are the Lists that the screen shows, and `data` is missing until it has been
@@ -37,6 +34,7 @@ export function RefreshingList ({ sources, data, empty, ...props }) {
   const isLoading = useAnyStatus(sources, 'isLoading')
   const isPulled = useAnyStatus(sources, 'isPulled')
   const error = useAnyStatus(sources, 'error')
+  const isOffline = useSelector(selectIsOffline)
   const pull = usePull(sources)
 
   const failure = error && { kind: 'error', text: error.message, action: { label: 'Try again', onPress: pull } }
@@ -44,8 +42,7 @@ export function RefreshingList ({ sources, data, empty, ...props }) {
 
   return (
     <>
-      {/* An outage has the Offline banner. */}
-      {error && !error.isUnreachable && data?.length > 0 && <OutOfDate error={error} pull={pull} />}
+      {error && !isOffline && data?.length > 0 && <OutOfDate error={error} pull={pull} />}
       <FlashList
         data={data}
         keyExtractor={idOf}

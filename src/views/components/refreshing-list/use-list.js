@@ -1,17 +1,22 @@
 import { useEffect } from 'react'
-import { useDispatch, useSelector } from 'react-redux'
+import { useDispatch, useSelector, useStore } from 'react-redux'
 
 import { listsActions, selectIsKeptFresh, selectList } from '@core/lists'
 
-/** A List's data, or null, kept fresh while the component is mounted. When one screen releases it, another asks again. */
+/** A List's data, or null, kept fresh while the component is mounted. */
 export function useList (list) {
-  const dispatch = useDispatch()
+  const { dispatch, getState } = useStore()
   const isKeptFresh = useSelector(state => selectIsKeptFresh(state, list))
 
   useEffect(() => {
-    if (!isKeptFresh) dispatch(listsActions.refresh({ list }))
-  }, [dispatch, list, isKeptFresh])
-  useEffect(() => () => { dispatch(listsActions.released({ list })) }, [dispatch, list])
+    dispatch(listsActions.refresh({ list }))
+    return () => { dispatch(listsActions.released({ list })) }
+  }, [dispatch, list])
+
+  // A screen above this one may have released the same list.
+  useEffect(() => {
+    if (!selectIsKeptFresh(getState(), list)) dispatch(listsActions.refresh({ list }))
+  }, [dispatch, getState, list, isKeptFresh])
 
   return useSelector(state => selectList(state, list))
 }

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { selectRefresh } from '@core/projects'
+
 import { startApp } from '../../../../test/support/app'
 import { showApp } from '../../../../test/support/app-screens'
 import { failWith500, WITHOUT_SOCKETS } from '../../../../test/support/test-network'
@@ -57,7 +59,7 @@ test('a failure shows above the rows that are held, until it has passed', async 
   await waitFor(() => expect(screen.queryByTestId('out-of-date')).toBeNull())
 })
 
-test('offline, the list stays under the banner', async () => {
+test('offline, the list stays under the banner, and no failure outlasts that', async () => {
   backend.addProject(user, { title: 'Undertow' })
   const app = await startApp({ backend, user })
   showApp(app)
@@ -66,6 +68,12 @@ test('offline, the list stays under the banner', async () => {
 
   expect(screen.getByText('Offline')).toBeOnTheScreen()
   expect(await screen.findByText('Undertow')).toBeOnTheScreen()
+
+  fireEvent(screen.getByTestId('projects'), 'refresh')
+  await app.until(state => selectRefresh(state).error)
+  act(() => app.network.setConnected(true))
+  await waitFor(() => expect(screen.queryByText('Offline')).toBeNull())
+  expect(screen.queryByTestId('out-of-date')).toBeNull()
 })
 
 test('a list that cannot be loaded says why and can be tried again', async () => {
