@@ -23,7 +23,7 @@ function PlaceInAlbum ({ song, project }) {
   return (
     <View accessible style={styles.place}>
       <Text variant='caption' tone='secondary' numberOfLines={1} style={styles.album}>{project.title}</Text>
-      <Text variant='caption' tone='secondary' testID='place-in-album' style={styles.number}>{` · song ${song.position} of ${project.songs.length}`}</Text>
+      <Text variant='caption' tone='secondary' style={styles.number}>{` · song ${song.position} of ${project.songs.length}`}</Text>
     </View>
   )
 }
