@@ -76,7 +76,9 @@ export function accessTable ({ project, song, version, comment, link }) {
     ['POST /versions/:id/renditions', inProject, { id: version.id, body: { profile: 'standard' } }],
 
     ['GET /songs/:id/comments', inProject, { id: song.id }],
+    ['GET /songs/:id/comment-checksum', inProject, { id: song.id, query: { before: comment.createdAt } }],
     ['POST /comments', inProject, { body: () => ({ clientId: randomUUID(), songId: song.id, body: 'A note' }) }],
+    ['POST /comments/withdraw', members(204, 204, NOT_A_MEMBER), { body: { songId: song.id, clientId: 'never sent' } }],
     ['PATCH /comments/:id', authorOnly, { id: comment.id, body: { body: 'Changed' } }],
     ['POST /comments/:id/reactions', inProject, { id: comment.id, body: { emoji: '👍' } }],
     ['DELETE /comments/:id/reactions/:emoji', inProject, { id: comment.id, emoji: '👍' }],
