@@ -109,4 +109,15 @@ onBothEngines('a failing output', engine => {
     onStop(cause)
     await assertPausesAndPlaysAgain(rig, cause)
   })
+
+  it('is no error when it stops during the fade of a pause', async t => {
+    const rig = await openRig(engine, { seconds: 1, stepBlocks: 8 })
+    const { mock } = t.mock.method(rig.output, 'start')
+    await rig.play([rulers('A')])
+    rig.clock.pause()
+    mock.calls[0].arguments[1](new Error('A call has come'))
+
+    assert.deepEqual(rig.errors, [])
+    await rig.finish()
+  })
 })

@@ -38,7 +38,7 @@ onBothEngines('a loop', engine => {
   it('keeps the level through its wrap, whenever a switch comes and wherever a segment ends', async () => {
     // It starts 24 frames before a segment does, and its fade ends 48 frames into another.
     const rig = await openRig(engine, { seconds: 13, stepBlocks: 2 })
-    await rig.play([song({ A: steady(0.5, 0.5), B: steady(0.5, -0.5) })], moment(3, 'A'))
+    await rig.play([song({ A: steady(0.5, 0.5), B: steady(0.5, -0.5) }, { profile: 'standard' })], moment(3, 'A'))
     rig.clock.loop(passage(1.9995, 3.991))
     const first = rig.frame()
     for (const [turn, early] of [0.012, 0.006, 0, -0.004, -0.008].entries()) {

@@ -1,5 +1,5 @@
 import { createCrossfader } from './crossfader.js'
-import { toFrames } from './frames.js'
+import { BLOCK_FRAMES, toFrames } from './frames.js'
 import { RESERVE, START } from './horizons.js'
 import { createRun } from './run.js'
 import { segmentsBetween, soundsBetween } from './segments.js'
@@ -7,15 +7,21 @@ import { framesAhead } from './stretches.js'
 import { audibleLane } from './timeline.js'
 
 /** A start is given up when the clock overtakes it; after this many tries it waits for the next pulse. */
-const START_TRIES = 3
+const START_TRIES = 5
+
+/** A run is allowed several times what recent ones took to build, within these limits, and double that at each new try. */
+const SETUP = { times: 6, leastFrames: BLOCK_FRAMES, mostFrames: 4 * BLOCK_FRAMES }
+/** How much a slow build still counts at the next one. */
+const MEMORY = 0.7
 
 /** Keeps the output running while there is sound, and hands over from one run to the next with a crossfade. */
-export function createDeck ({ output, cache, meter, onPulse, onFailure }) {
+export function createDeck ({ output, cache, meter, readTimeMs, onPulse, onStop, onFailure }) {
   let crossfader = createCrossfader(output)
   let run = null
   let fading = []
   /** @type {'off'|'starting'|'on'} */
   let power = 'off'
+  let buildMs = 2
 
   const isRunning = () => output.context.state === 'running'
 
@@ -35,7 +41,7 @@ export function createDeck ({ output, cache, meter, onPulse, onFailure }) {
     power = 'starting'
     try {
       dropSilent()
-      await output.start(onPulse, onFailure)
+      await output.start(onPulse, onStop)
       power = 'on'
     } catch (error) {
       power = 'off'
@@ -78,11 +84,14 @@ export function createDeck ({ output, cache, meter, onPulse, onFailure }) {
   function start (cueAt) {
     if (power !== 'on') return false
 
-    for (let failedStarts = 0; failedStarts < START_TRIES; failedStarts++) {
-      const next = createRun({ output, cache, crossfader, cueAt, failedStarts })
+    const setupFrames = Math.min(Math.max(toFrames(SETUP.times * buildMs), SETUP.leastFrames), SETUP.mostFrames)
+    const startMs = readTimeMs()
+    for (let tries = 0; tries < START_TRIES; tries++) {
+      const next = createRun({ output, cache, crossfader, cueAt, setupFrames: setupFrames * 2 ** tries })
       // Until it has begun it counts as fading, so that it is dropped if it fails or throws.
       fading.push(next)
       if (next.begin()) {
+        buildMs = Math.max(readTimeMs() - startMs, buildMs * MEMORY)
         replaceRun(fading.pop())
         return true
       }

@@ -1,14 +1,24 @@
 import { JUST_HEARD, START } from './horizons.js'
-import { planLoads } from './load-plan.js'
+import { FETCHED_BUDGET_BYTES, planLoads } from './load-plan.js'
 import { cueAt } from './moments.js'
 import { rationLanes } from './rationing.js'
 import { audibleSegments, segmentsBetween } from './segments.js'
 import { audibleLane } from './timeline.js'
 
-/** The segments needed to start at each of the moments, in their order and without repeats. */
+/** The segments needed to start at each of the moments, in their order, without repeats, and no more than can be held. */
 function segmentsAt (moments, { timeline, choice }) {
-  const segments = moments.map(moment => cueAt(timeline, moment, choice)).flatMap(cue => cue ? audibleSegments(cue, START) : [])
-  return [...new Map(segments.map(segment => [segment.key, segment])).values()]
+  const segments = new Map()
+  let room = FETCHED_BUDGET_BYTES
+
+  for (const moment of moments) {
+    if (room <= 0) break
+    const cue = cueAt(timeline, moment, choice)
+    for (const segment of cue ? audibleSegments(cue, START) : []) {
+      if (!segments.has(segment.key)) room -= segment.expectedBytes
+      segments.set(segment.key, segment)
+    }
+  }
+  return [...segments.values()]
 }
 
 /** Tells the cache what to hold, from where playback is and where the next tap may lead. */

@@ -4,20 +4,17 @@ import { createRunGain } from './run-gain.js'
 import { createSchedule } from './schedule.js'
 import { firstStretch } from './stretches.js'
 
-/** Time to build a run before it sounds. */
-const SETUP_FRAMES = 512
-
 /**
  * One unbroken spell of playback, from a start until a pause, a move or the end. All its versions have one mapping
  * from song frames to context frames, so they cannot drift. A move crossfades from one run to the next.
  *
  * @param {function(number): import('./timeline.js').Cue} options.cueAt Where to start, given the context frame.
- * @param {number} options.failedStarts Each start that the clock overtook doubles the time allowed for this one.
+ * @param {number} options.setupFrames The time allowed to build it before it sounds.
  */
-export function createRun ({ output, cache, crossfader, cueAt, failedStarts }) {
+export function createRun ({ output, cache, crossfader, cueAt, setupFrames }) {
   const { context, leadFrames } = output
   const gain = createRunGain(output)
-  const startFrame = currentFrame(context) + leadFrames + SETUP_FRAMES * 2 ** failedStarts
+  const startFrame = currentFrame(context) + leadFrames + setupFrames
   const cue = cueAt(startFrame)
   const schedule = createSchedule({ output, cache, destination: gain.node, timeline: cue.timeline, stretch: firstStretch(cue), startFrame })
 
@@ -27,13 +24,13 @@ export function createRun ({ output, cache, crossfader, cueAt, failedStarts }) {
   const fadeIn = (choice, frame) => crossfader.handTo(schedule.gainsOf(choice), frame)
   const moveLastFade = choice => gain.endAt(schedule.reachFrom(after(JOIN), choice))
 
-  function scheduleAudible (choice, onNewGain) {
-    schedule.fillAudible(choice, { from: playhead(), to: playhead() + SCHEDULE_AUDIBLE, leadFrames, onNewGain })
+  function scheduleAudible (choice, length, onNewGain) {
+    schedule.fillAudible(choice, { from: playhead(), to: playhead() + length, leadFrames, onNewGain })
   }
 
   /** Schedules the audible version and fades it in. False when the clock has overtaken the start meanwhile. */
   function begin () {
-    scheduleAudible(cue.choice)
+    scheduleAudible(cue.choice, START)
     if (!covers(cue.choice, startFrame) || after(leadFrames) > startFrame) return false
     fadeIn(cue.choice, startFrame)
     return true
@@ -41,7 +38,7 @@ export function createRun ({ output, cache, crossfader, cueAt, failedStarts }) {
 
   /** Schedules more of the audible version, and says whether there is enough to play on. */
   function keepUp (choice) {
-    scheduleAudible(choice, crossfader.include)
+    scheduleAudible(choice, SCHEDULE_AUDIBLE, crossfader.include)
     moveLastFade(choice)
     return covers(choice) && !gain.isEnding()
   }

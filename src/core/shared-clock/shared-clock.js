@@ -50,7 +50,7 @@ export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus,
   const cache = createSegmentCache({
     output, fetchSegment, meter, readTimeMs, onChange: () => refill(), onError: (cause, { key }) => reportError(cause, { kind: 'segment', segmentKey: key })
   })
-  const deck = createDeck({ output, cache, meter, onPulse: () => refill(), onFailure: giveUp })
+  const deck = createDeck({ output, cache, meter, readTimeMs, onPulse: () => refill(), onStop, onFailure: giveUp })
   const transport = createTransport({ context, deck })
   const commands = createCommands({ transport, deck })
   const loader = createLoader({ transport, deck, cache, meter })
@@ -101,12 +101,18 @@ export function createSharedClock ({ output, fetchSegment, readTimeMs, onStatus,
   }
 
   /** The output has stopped or one of its nodes has thrown, so nothing that was scheduled can be trusted to sound. */
-  function giveUp (error) {
-    const errors = [error, ...deck.abandon()]
+  function giveUp (...causes) {
+    const errors = [...deck.abandon(), ...causes]
     commands.pause()
     transport.advance()
     loadAndReport()
-    for (const cause of errors.reverse()) reportError(cause, { kind: 'output' })
+    for (const cause of errors) reportError(cause, { kind: 'output' })
+  }
+
+  /** A phone call stops the output along with pausing, which is no error. */
+  function onStop (error) {
+    if (transport.wanted.isPlaying) giveUp(error)
+    else giveUp()
   }
 
   function close () {
