@@ -1,3 +1,3 @@
 export { linksSaga } from './sagas'
-export { selectCreation, selectIsRevoking, selectLink, selectLinkDraft } from './selectors'
+export { selectCreation, selectIsRevoking, selectLinkDraft } from './selectors'
 export { linksActions, linksReducer } from './slice'

@@ -4,7 +4,8 @@ import { selectToast } from '@core/toasts'
 
 import { startApp, until } from '../../../test/support/app'
 import { failWith500, loseReply, WITHOUT_SOCKETS } from '../../../test/support/test-network'
-import { linksActions, selectCreation, selectIsRevoking, selectLink } from '.'
+import { linksActions, selectCreation, selectIsRevoking } from '.'
+import { selectLink } from './selectors'
 
 const CREATE = /^POST .*links$/
 const REVOKE = /revoke$/
