@@ -4,41 +4,41 @@ import { stereoFilter } from './channels.js'
 import { ffmpegOutput, inputArguments } from './ffmpeg.js'
 
 export const FRAME_BYTES = CHANNELS * Float32Array.BYTES_PER_ELEMENT
-
-/** Describes raw playback audio to ffmpeg, as an input or as an output. */
-export const RAW_FORMAT = ['-f', 'f32le', '-ar', `${PLAYBACK_RATE}`, '-ac', `${CHANNELS}`]
+export const RESAMPLE = `aresample=${PLAYBACK_RATE}:resampler=soxr:precision=28`
 
 const BLOCK_FRAMES = 16384
-const RESAMPLE = `aresample=${PLAYBACK_RATE}:resampler=soxr:precision=28`
 const STOP_AT_DAMAGE = ['-xerror', '-err_detect', 'crccheck+explode']
+
+/** Describes raw stereo audio to ffmpeg, as an input or as an output. */
+export const rawFormat = (rate = PLAYBACK_RATE) => ['-f', 'f32le', '-ar', `${rate}`, '-ac', `${CHANNELS}`]
 
 /** Plain samples have nothing to check, and ffmpeg takes the end of a streamed WAV for damage. */
 export const damageChecks = source => source.codec.startsWith('pcm_') ? [] : STOP_AT_DAMAGE
 
-/**
- * ffmpeg's arguments, up to the output, that read a probed file as stereo at the playback rate and at its own level.
- * `lastFilters` work on that audio.
- */
-export function playbackArguments (source, lastFilters = []) {
-  const { exactFrames } = source
-  const filters = [
+/** The filters that give a probed file, or its first `frames`, as stereo at its own rate and level. */
+export function stereoFilters (source, frames = source.exactFrames) {
+  return [
     'asetpts=N/SR/TB',
-    exactFrames && `atrim=end_sample=${exactFrames}`,
+    ...(frames ? [`atrim=end_sample=${frames}`] : []),
     // Blocks larger than a file's own take a third less time to pass on.
     `asetnsamples=${BLOCK_FRAMES}:pad=0`,
     // In float before anything is summed or resampled, so that nothing clips.
     'aformat=sample_fmts=flt',
-    stereoFilter(source),
-    RESAMPLE,
-    ...lastFilters
+    stereoFilter(source)
   ]
-  return [...inputArguments(source), '-map', '0:a:0', '-af', filters.filter(Boolean).join(',')]
 }
 
-/** Yields a probed file as interleaved playback frames, in buffers of any size, no faster than they are taken. */
-export async function * decode (source, { signal } = {}) {
+/** ffmpeg's arguments, up to the output, that read a probed file as stereo: at the playback rate, unless `atOwnRate`. */
+export function playbackArguments (source, { atOwnRate = false } = {}) {
+  const filters = [...stereoFilters(source), ...(atOwnRate ? [] : [RESAMPLE])]
+  return [...inputArguments(source), '-map', '0:a:0', '-af', filters.join(',')]
+}
+
+/** Yields a probed file as interleaved frames, in buffers of any size, no faster than they are taken. */
+export async function * decode (source, { signal, atOwnRate = false } = {}) {
+  const output = [...rawFormat(atOwnRate ? source.sampleRate : PLAYBACK_RATE), 'pipe:1']
   try {
-    yield * ffmpegOutput([...damageChecks(source), ...playbackArguments(source), ...RAW_FORMAT, 'pipe:1'], { signal })
+    yield * ffmpegOutput([...damageChecks(source), ...playbackArguments(source, { atOwnRate }), ...output], { signal })
   } catch (cause) {
     throw cause.exitCode === undefined ? cause : new AudioError('is damaged or cut off', { cause })
   }

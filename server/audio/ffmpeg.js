@@ -1,6 +1,6 @@
 import os from 'node:os'
 import { execa } from 'execa'
-import pLimit from 'p-limit'
+import { createTurns, UNAWAITED } from '../jobs/turns.js'
 import { missingLibraries } from './libraries.js'
 
 const MOST_JOBS = 8
@@ -14,8 +14,13 @@ export const MAX_JOBS = Math.min(os.availableParallelism(), MOST_JOBS)
 /** No step that is asked of ffmpeg takes a second on an idle core. */
 export const HUNG_AFTER_MS = 30_000
 
-/** Runs a task once fewer than MAX_JOBS others are running, first come first served. */
-export const inJobSlot = pLimit(MAX_JOBS)
+/** The first file descriptor after the standard ones. */
+export const FIRST_OUTPUT = 3
+
+export const inTurn = createTurns(MAX_JOBS)
+
+/** Runs a task that no listener is waiting for, when a core is free. */
+export const inJobSlot = (task, ...args) => inTurn({ requester: null, urgency: UNAWAITED }, () => task(...args))
 
 /** Opens a local audio file up to `endByte`, and nothing that a playlist or an address in it might point to. */
 export function inputArguments ({ file, endByte, decoder }) {
@@ -56,14 +61,20 @@ export async function * ffmpegOutput (args, { signal } = {}) {
   }
 }
 
-/** Runs ffmpeg in a job slot. `input` is a buffer for its standard input; the other options are execa's. */
-export function runFfmpeg (args, { input, ...options } = {}) {
-  return inJobSlot(() => {
-    const child = startFfmpeg(args, { stdout: 'ignore', ...options })
-    // execa's own `input` option would copy the buffer.
-    child.stdin.end(input)
-    return child
+/** Runs ffmpeg on the buffers of `input`, and returns what it wrote to each of `count` pipes, from FIRST_OUTPUT on. */
+export async function collectOutputs (args, { count, input = [], signal, isPressing }) {
+  const pipes = Array.from({ length: count }, (_, index) => FIRST_OUTPUT + index)
+  const child = startFfmpeg(args, {
+    isPressing,
+    cancelSignal: signal,
+    stdio: ['pipe', 'ignore', 'pipe', ...pipes.map(() => 'pipe')],
+    // execa would quote the audio in its error.
+    buffer: Object.fromEntries(pipes.map(pipe => [`fd${pipe}`, false]))
   })
+  for (const buffer of input) child.stdin.write(buffer)
+  child.stdin.end()
+  const [, ...outputs] = await unlessHung(child, Promise.all([child, ...pipes.map(pipe => child.stdio[pipe].toArray())]))
+  return outputs.map(chunks => Buffer.concat(chunks))
 }
 
 export async function runFfprobe (args) {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { existsSync } from 'node:fs'
-import { readdir } from 'node:fs/promises'
+import { readdir, truncate } from 'node:fs/promises'
+import path from 'node:path'
 import { after, test } from 'node:test'
 import { execa } from 'execa'
 import { makeDelivery, tone } from '../../test/support/audio-files.js'
@@ -60,6 +61,14 @@ test('every format plays as MP3 within 0.1 dB of its own level, in both ears', a
       assert.ok(Math.abs(errorDb) < 0.1, `Version ${versions[index].label} is off by ${errorDb} dB`)
     }
   }
+})
+
+test('a copy that is cut short is made again', async () => {
+  const guest = visit(await makeLink())
+  const play = async () => (await guest.get(`/versions/${versions[0].id}/audio`)).bytes
+  const whole = await play()
+  await truncate(path.join(versionDir(backend.data, versions[0].id), 'guest.mp3'), whole.length - 4096)
+  assert.deepEqual(await play(), whole)
 })
 
 test('a deleted version leaves the page and the disk, and its events keep its label', async () => {

@@ -51,7 +51,7 @@ for (const rate of [22050, 44100, 96000]) {
   })
 }
 
-test('Standard segments have exact lengths, with the neighbouring audio in their margins and silence past the ends', async () => {
+test('Standard segments have exact lengths, with the neighbouring audio in their margins and its mirror image past the ends', async () => {
   const frames = 5 * SEGMENT_FRAMES + 100
   const { rendition, segments, left } = await (await importOne('tone.wav', tone(0, { hertz: 997.3, frames }))).heard('standard')
   const { marginFrames } = rendition.segments
@@ -61,8 +61,34 @@ test('Standard segments have exact lengths, with the neighbouring audio in their
   assert.ok(largestDifference(inner(left), inner(expected)) < 0.01)
   const lateMargin = segments[4].left.subarray(marginFrames / 2, marginFrames)
   assert.ok(largestDifference(lateMargin, expected.subarray(4 * SEGMENT_FRAMES - marginFrames / 2)) < 0.01)
-  assert.ok(peak(segments[0].left.subarray(0, marginFrames / 2)) < 1e-4)
-  assert.ok(peak(segments[5].left.subarray(-marginFrames / 2)) < 1e-4)
+  const mirrored = samples => samples.subarray(0, marginFrames / 2).map(sample => 2 * samples[0] - sample)
+  const outwards = samples => samples.subarray(0, marginFrames + 1).toReversed().subarray(0, marginFrames / 2)
+  assert.ok(largestDifference(outwards(segments[0].left), mirrored(expected)) < 0.02)
+  assert.ok(largestDifference(outwards(segments[5].left.toReversed()), mirrored(expected.toReversed())) < 0.02)
+})
+
+for (const rate of [44100, 48000, 96000]) {
+  test(`a tone at ${rate} Hz that is split into two songs on a CD frame joins without a tick`, async () => {
+    const frames = 37 * rate / 75
+    const half = start => ({ channels: [`0.5*sin(2*PI*220*(n+${start})/${rate})`], frames, rate })
+    const songs = await Promise.all([importOne('one.wav', half(0)), importOne('two.wav', half(frames))])
+    for (const [profile, limit] of [['high', 0.002], ['standard', 0.02]]) {
+      const [one, two] = await Promise.all(songs.map(song => song.heard(profile)))
+      const join = [...one.left.subarray(-2000), ...two.left.subarray(0, 2000)]
+      // This is zero all along an unbroken tone.
+      const tick = peak(join.slice(2).map((sample, at) => sample - 2 * Math.cos(2 * Math.PI * 220 / RATE) * join[at + 1] + join[at]))
+      assert.ok(tick < limit, `${profile} ticks by ${tick}`)
+    }
+  })
+}
+
+test('a version that is shorter than a margin keeps its length, and segments carry none of its tags', async () => {
+  const { version, heard } = await importOne('blip.flac', tone(0, { frames: 147, rate: 44100, args: ['-metadata', 'title=Secret'] }))
+  for (const profile of ['standard', 'high']) {
+    const { left, segments } = await heard(profile)
+    assert.equal(left.length, version.frames)
+    assert.ok(!segments[0].bytes.includes('Secret'))
+  }
 })
 
 test('a length of whole segments leaves no empty one at the end', async () => {
@@ -106,6 +132,9 @@ test('High does not clip a float file above full scale', async () => {
   assert.ok(peak(source.left) > 1.99)
   assert.deepEqual(high.segments.map(segment => segment.left.length), [SEGMENT_FRAMES, SEGMENT_FRAMES, 0.1 * RATE])
   assert.deepEqual(high.left, source.left)
+  for (const { bytes, left } of high.segments) {
+    assert.deepEqual([bytes.readUInt32LE(4), bytes.readUInt32LE(bytes.indexOf('data') + 4)], [bytes.length - 8, left.length * 8])
+  }
 })
 
 test('High does not clip peaks that resampling uncovers between a master\'s samples', async () => {

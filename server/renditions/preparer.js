@@ -1,75 +1,99 @@
-import { randomUUID } from 'node:crypto'
-import path from 'node:path'
-import { checkFfmpeg } from '../audio/ffmpeg.js'
-import { probe } from '../audio/probe.js'
-import { transact } from '../database/index.js'
-import { createLoose, discardUnlessKept, keep, sweepAbandoned } from '../storage/loose-folders.js'
-import { originalPath, versionFolder } from '../storage/paths.js'
-import { cutSegments } from './cut-segments.js'
-import { nextInQueue, updateRendition } from './queries.js'
+import { URGENCY } from '../../rules/media.js'
+import { notFound, Refusal } from '../http/refusal.js'
+import { removeFolder, sweepAbandoned } from '../storage/loose-folders.js'
+import { explainFailure, logFailure, preparingFailed } from './failures.js'
+import { createJob } from './job.js'
+import { findRendition, listQueue, recordFailure } from './queries.js'
+import { findMissing, isIntact, renditionFolder } from './segment-files.js'
+
+const MOST_ATTEMPTS = 3
 
 /**
- * Works through the queued renditions one at a time, so that the one a listener waits for is ready soonest. Apps poll
- * while they wait, so the song asked about last goes ahead of songs that have been left.
- * The queue is in the database and outlives a restart.
+ * Keeps a job for each rendition that lacks segments. The queue is in the database and outlives a restart.
+ * `work` is `{ rendition, version }` throughout.
  */
 export function createPreparer (data, log) {
-  const stopping = new AbortController()
-  const { signal } = stopping
-  let working = Promise.resolve()
-  let isDue = false
-  let awaitedSongId = null
+  const jobs = new Map()
+  /** The song that each user asked about last. The rest of it goes ahead of the songs that they have left. */
+  const currentSongs = new Map()
+  let isStopping = false
+  let resuming
 
-  async function drain () {
-    isDue = false
-    await sweepAbandoned(data)
-    for (let job; !signal.aborted && (job = nextInQueue(data, awaitedSongId));) {
-      await prepare(data, job, signal).catch(error => signal.aborted || fail(job, error))
+  /** The job, with an `outcome` that resolves once all is cleared up: to a refusal, if it failed. */
+  function jobFor (work, requester) {
+    const { rendition: { id }, version: { songId } } = work
+    if (isStopping) throw new Refusal(503, 'The server is stopping.')
+    if (!jobs.has(id)) {
+      const job = createJob(data, work, { requester, isCurrent: () => currentSongs.get(job.lastAsker) === songId })
+      job.outcome = job.ended.then(error => error && fail(work, error)).finally(() => jobs.delete(id))
+      jobs.set(id, job)
     }
+    return Object.assign(jobs.get(id), { lastAsker: requester })
   }
 
-  async function fail ({ rendition }, error) {
-    const cause = await checkFfmpeg().then(() => error, lack => lack)
-    const isStillWanted = updateRendition(data, rendition.id, { state: 'failed', bytes: 0, progress: 0, hasUnreportedFailure: true })
-    if (isStillWanted) log.error(cause, `Could not prepare the ${rendition.profile} rendition of version ${rendition.versionId}`)
+  /** A rendition that was ready keeps what it has. One that never was gives its space back. */
+  async function fail ({ rendition, version }, error) {
+    const message = explainFailure(data, version, error)
+    try {
+      const current = findRendition(data, version.id, rendition.profile)
+      if (!current) return notFound(`Version ${version.label} has been deleted.`)
+      await logFailure(log, error, `the ${rendition.profile} rendition of version ${version.id}`)
+      if (current.state === 'preparing') {
+        await removeFolder(data, renditionFolder(rendition))
+        recordFailure(data, rendition, message)
+      }
+    } catch (fault) {
+      log.error(fault, 'Could not record a failed rendition')
+    }
+    return preparingFailed(message)
   }
+
+  const takeOnQueue = requester => listQueue(data).filter(work => !jobs.has(work.rendition.id)).map(work => jobFor(work, requester))
 
   return {
-    wake (songId = null) {
-      awaitedSongId = songId
-      if (isDue || signal.aborted) return
-      isDue = true
-      working = working.then(drain).catch(error => log.error(error, 'Could not work through the rendition queue'))
+    /** Clears up after a backend that was killed, and goes on with its queue. */
+    resume () {
+      resuming = sweepAbandoned(data)
+        .then(() => isStopping || takeOnQueue(null).forEach(job => job.makeRest()))
+        .catch(error => log.error(error, 'Could not work through the rendition queue'))
     },
-    stop () {
-      stopping.abort()
-      return working
+
+    /** Starts on what a rendition lacks, at the segment `index` if there is one, and then on those queued with it. */
+    begin (work, { requester, index }) {
+      const { rendition, version } = work
+      currentSongs.set(requester, version.songId)
+      const isNew = !jobs.has(rendition.id)
+      if (isNew && rendition.state === 'ready' && findMissing(data, work).size === 0) return
+
+      const begun = [jobFor(work, requester), ...(isNew ? takeOnQueue(requester) : [])]
+      const first = index === undefined ? Promise.resolve() : begun[0].make(index, { requester, urgency: URGENCY.switching })
+      first.then(() => begun.forEach(job => job.makeRest()))
+    },
+
+    /**
+     * Resolves once a segment is on the disk and intact, or is no longer wanted, to the milliseconds that it waited.
+     * @param {{ requester: string, urgency: number, isWanted: () => boolean }} claim
+     */
+    async awaitSegment (work, index, claim) {
+      const start = performance.now()
+      let attempts = 0
+      currentSongs.set(claim.requester, work.version.songId)
+      while (claim.isWanted() && !await isIntact(data, work.rendition, index)) {
+        if (++attempts > MOST_ATTEMPTS) throw new Error('A segment did not read back as it was written.')
+        const job = jobFor(work, claim.requester)
+        job.markMissing(index)
+        const isMade = await job.make(index, claim)
+        job.makeRest()
+        const refusal = !isMade && claim.isWanted() && await job.outcome
+        if (refusal) throw refusal
+      }
+      return attempts > 0 ? performance.now() - start : 0
+    },
+
+    async stop () {
+      isStopping = true
+      for (const job of jobs.values()) job.stop()
+      await Promise.all([resuming, ...[...jobs.values()].map(job => job.outcome)])
     }
-  }
-}
-
-async function prepare (data, { rendition, version }, signal) {
-  // A folder per attempt: encoders that outlive a killed backend cannot write into the next one.
-  const folderName = `${rendition.profile}-${randomUUID()}`
-  const folder = path.join(versionFolder(version.id), folderName)
-  const update = fields => {
-    if (!updateRendition(data, rendition.id, fields)) throw new Error('The version was deleted.')
-  }
-
-  try {
-    const bytes = await cutSegments({
-      folder: await createLoose(data, folder),
-      source: await probe(originalPath(data, version)),
-      version,
-      layout: rendition,
-      signal,
-      onProgress: progress => update({ progress })
-    })
-    transact(data, () => {
-      update({ state: 'ready', progress: 1, bytes, folder: folderName })
-      keep(data, folder)
-    })
-  } finally {
-    await discardUnlessKept(data, folder)
   }
 }

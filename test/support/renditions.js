@@ -15,13 +15,17 @@ export async function until (check, pollMs = POLL_MS) {
   }
 }
 
-export async function askFor (backend, user, version, profile) {
-  const { status, body } = await backend.request(user, 'POST', `/versions/${version.id}/renditions`, { profile })
+export async function askFor (backend, user, version, profile, options) {
+  const { status, body } = await backend.request(user, 'POST', `/versions/${version.id}/renditions`, { profile, ...options })
   if (status !== 200) throw new Error(body.message)
   return body
 }
 
-/** Polls as the app does, until the rendition is no longer being prepared. */
+export function getSegment (backend, user, version, profile, index, urgency = 0) {
+  return backend.request(user, 'GET', `/versions/${version.id}/audio?profile=${profile}&segment=${index}&urgency=${urgency}`)
+}
+
+/** Polls until the rendition is no longer being prepared. */
 export function prepared (backend, user, version, profile, pollMs) {
   return until(async () => {
     const rendition = await askFor(backend, user, version, profile)
@@ -47,7 +51,7 @@ export async function hear (backend, user, version, profile) {
   const { count, marginFrames } = rendition.segments
   const folder = await makeFolder()
   const segments = await Promise.all(Array.from({ length: count }, async (_, index) => {
-    const { body } = await backend.request(user, 'GET', `${rendition.url}&segment=${index}`)
+    const { body } = await getSegment(backend, user, version, profile, index)
     const file = path.join(folder, `${index}`)
     await writeFile(file, body)
     return { bytes: body, ...await decodeFile(file) }
