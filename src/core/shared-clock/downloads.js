@@ -1,8 +1,8 @@
-import { AHEAD, NEAR, URGENT, VITAL } from './load-plan.js'
+import { URGENCY } from '../../../rules/media.js'
 import { isWholeFile } from './segments.js'
 
 /** A download starts only while fewer than this many are under way, so the network is never full of what can wait. */
-const AT_ONCE = { [NEAR]: 4, [AHEAD]: 2 }
+const AT_ONCE = { [URGENCY.switching]: 4, [URGENCY.prefetch]: 2 }
 /** Nor does one start while those under way take this long: on a slow network, more would only make all of them late. */
 const BUSY_SECONDS = 0.7
 const FIRST_REST_MS = 500
@@ -71,11 +71,11 @@ export function createDownloads ({ fetchSegment, meter, readTimeMs, onAudio, onR
   function raceIfLate (load) {
     const { segment, urgency } = load
     const [original, second] = underWay.filter(({ key }) => key === segment.key)
-    const name = `${segment.key}/${urgency <= VITAL}`
+    const name = `${segment.key}/${urgency <= URGENCY.playing}`
     if (!original || first?.name !== name) first = { name, sinceMs: readTimeMs() }
 
     const expectedMs = 1000 * segment.expectedBytes * (underWay.length - (second ? 1 : 0)) / meter.bytesPerSecond()
-    if (urgency === AHEAD || isWholeFile(segment) || readTimeMs() - first.sinceMs < Math.max(PATIENCE_MS, 2 * expectedMs)) return
+    if (urgency === URGENCY.prefetch || isWholeFile(segment) || readTimeMs() - first.sinceMs < Math.max(PATIENCE_MS, 2 * expectedMs)) return
 
     first.sinceMs = readTimeMs()
     stop(other => other === second)
@@ -84,7 +84,7 @@ export function createDownloads ({ fetchSegment, meter, readTimeMs, onAudio, onR
 
   /** What the sound depends on has the network to itself. Of that, what is not needed at once comes one by one. */
   function want (missing) {
-    const pressing = missing.filter(({ urgency }) => urgency <= VITAL)
+    const pressing = missing.filter(({ urgency }) => urgency <= URGENCY.playing)
     const allowed = pressing.length ? pressing : missing
     const keys = new Set(allowed.map(({ segment }) => segment.key))
     stop(({ key }) => !keys.has(key))
@@ -93,8 +93,8 @@ export function createDownloads ({ fetchSegment, meter, readTimeMs, onAudio, onR
     if (readTimeMs() < rest.untilMs) return
 
     function hasTurn (load) {
-      if (load.urgency === URGENT) return true
-      if (load.urgency === VITAL) return load === pressing.find(({ segment }) => segment.versionId === load.segment.versionId)
+      if (load.urgency === URGENCY.waiting) return true
+      if (load.urgency === URGENCY.playing) return load === pressing.find(({ segment }) => segment.versionId === load.segment.versionId)
       return underWay.length < AT_ONCE[load.urgency] && underWay.length * load.segment.expectedBytes < meter.bytesPerSecond() * BUSY_SECONDS
     }
     for (const load of allowed) if (hasTurn(load) && !underWay.some(({ key }) => key === load.segment.key)) download(load)

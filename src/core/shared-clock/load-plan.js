@@ -1,3 +1,4 @@
+import { URGENCY } from '../../../rules/media.js'
 import { decodedBytes, RAMP_FRAMES } from './frames.js'
 import { FETCH_AUDIBLE, FETCH_MUTED, RESERVE, SCHEDULE_AUDIBLE, SCHEDULE_MUTED, START } from './horizons.js'
 import { audibleSegments, decodedFrames, isWholeFile, segmentsBetween } from './segments.js'
@@ -8,12 +9,6 @@ import { audibleLane } from './timeline.js'
 const DECODED_BUDGET_BYTES = 52_000_000
 
 export const FETCHED_BUDGET_BYTES = 24_000_000
-
-/** The listener is waiting for it; the sound will stop without it; a switch would need it; it may be needed. */
-export const URGENT = 0
-export const VITAL = 1
-export const NEAR = 2
-export const AHEAD = 3
 
 /**
  * @typedef {{segment: import('./segments.js').Segment, urgency: number, need: 'decode'|'keep'|'fetch'}} Load
@@ -50,8 +45,8 @@ export function planLoads ({ playhead, awaited, shown, listed, ration, isSchedul
     if (need !== 'fetch') decodedRoom -= sizeDecoded(segment)
   }
 
-  const addIfRoom = (segment, need) => add(segment, AHEAD, sizeDecoded(segment) <= decodedRoom ? need : 'fetch')
-  const fetchIfRoom = segment => segment.expectedBytes <= fetchedRoom && add(segment, AHEAD, 'fetch')
+  const addIfRoom = (segment, need) => add(segment, URGENCY.prefetch, sizeDecoded(segment) <= decodedRoom ? need : 'fetch')
+  const fetchIfRoom = segment => segment.expectedBytes <= fetchedRoom && add(segment, URGENCY.prefetch, 'fetch')
 
   const audible = span => [audibleLane(span, choice)]
   const carried = span => ration(span).carried
@@ -72,15 +67,15 @@ export function planLoads ({ playhead, awaited, shown, listed, ration, isSchedul
   const othersNear = new Map(due(others, SCHEDULE_MUTED).map(segment => [segment.key, segment]))
   for (const segment of othersNear.values()) decodedRoom -= sizeDecoded(segment)
 
-  for (const segment of [...awaited.flatMap(cue => audibleSegments(cue, START)), ...due(audible, START)]) add(segment, URGENT, 'decode')
-  for (const segment of due(audible, RESERVE)) add(segment, VITAL, 'decode')
-  for (const segment of [...due(audible, SCHEDULE_AUDIBLE), ...due(carried, SCHEDULE_MUTED)]) add(segment, NEAR, 'decode')
+  for (const segment of [...awaited.flatMap(cue => audibleSegments(cue, START)), ...due(audible, START)]) add(segment, URGENCY.waiting, 'decode')
+  for (const segment of due(audible, RESERVE)) add(segment, URGENCY.playing, 'decode')
+  for (const segment of [...due(audible, SCHEDULE_AUDIBLE), ...due(carried, SCHEDULE_MUTED)]) add(segment, URGENCY.switching, 'decode')
   for (const segment of shown) addIfRoom(segment, 'decode')
   for (const segment of [...coming(audible, SCHEDULE_AUDIBLE), ...coming(carried, SCHEDULE_MUTED)]) addIfRoom(segment, 'keep')
   for (const segment of [...coming(carried, FETCH_MUTED), ...coming(audible, FETCH_AUDIBLE)]) fetchIfRoom(segment)
   for (const lane of loop ? carried(loop.span) : []) segmentsBetween(lane, loop.from, loop.to + RAMP_FRAMES).forEach(fetchIfRoom)
   for (const segment of due(others, FETCH_MUTED)) {
-    if (othersNear.has(segment.key)) add(segment, AHEAD, 'decode')
+    if (othersNear.has(segment.key)) add(segment, URGENCY.prefetch, 'decode')
     else fetchIfRoom(segment)
   }
   listed.forEach(fetchIfRoom)

@@ -1,12 +1,13 @@
+import { URGENCY } from '../../../rules/media.js'
 import { decodeSegment } from './decode-segment.js'
 import { createDownloads } from './downloads.js'
 import { createFailures } from './failures.js'
 import { decodedBytes } from './frames.js'
-import { AHEAD, FETCHED_BUDGET_BYTES, NEAR, URGENT, VITAL } from './load-plan.js'
+import { FETCHED_BUDGET_BYTES } from './load-plan.js'
 import { isOfVersion } from './segments.js'
 
 /** A decode starts only while fewer than this many are under way. */
-const DECODES = { [URGENT]: Infinity, [VITAL]: Infinity, [NEAR]: 2, [AHEAD]: 1 }
+const DECODES = { [URGENCY.waiting]: Infinity, [URGENCY.playing]: Infinity, [URGENCY.switching]: 2, [URGENCY.prefetch]: 1 }
 
 /** People go back to what they just heard, and no HTTP cache keeps it, so it has room beyond what is planned. */
 const HELD_BUDGET_BYTES = FETCHED_BUDGET_BYTES + 16_000_000
