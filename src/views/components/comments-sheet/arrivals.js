@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 import { useAnnouncement } from '@components/announcement'
 import { NewDot } from '@components/badge'
-import { Text } from '@components/text'
+import { Text, TextLimit } from '@components/text'
 import { Touchable } from '@components/touchable'
-import { colors, sizes, space } from '@styles'
+import { colors, sizes, space, textScale } from '@styles'
 import { CommentStamp } from './comment-stamp'
 
 const newer = (a, b) => b.createdAt > a.createdAt ? b : a
@@ -20,12 +20,14 @@ export function Arrivals ({ held, outOfSight, onShow }) {
   return (
     <View role='status' aria-live='polite' style={styles.card}>
       <Touchable testID='show-arrivals' onPress={() => onShow(comment)} style={styles.words}>
-        <View style={styles.heading}>
-          <Text variant='strong' numberOfLines={1} style={styles.author}>{comment.authorName}</Text>
-          {comment.isNew && <NewDot testID={`${prefix}new-${comment.id}`} />}
-          <Text variant='link' tone='accent'>{comments.length > 1 ? `Show ${comments.length}` : 'Show'}</Text>
-        </View>
-        <Text numberOfLines={1}>{comment.deleted ? 'Comment removed' : comment.body}</Text>
+        <TextLimit scale={textScale.bar}>
+          <View style={styles.heading}>
+            <Text variant='strong' numberOfLines={1} style={styles.author}>{comment.authorName}</Text>
+            {comment.isNew && <NewDot testID={`${prefix}new-${comment.id}`} />}
+            <Text variant='link' tone='accent'>{comments.length > 1 ? `Show ${comments.length}` : 'Show'}</Text>
+          </View>
+          <Text numberOfLines={1}>{comment.deleted ? 'Comment removed' : comment.body}</Text>
+        </TextLimit>
       </Touchable>
       <CommentStamp comment={comment} testID={`${prefix}stamp-${comment.id}`} />
     </View>

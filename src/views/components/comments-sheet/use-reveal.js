@@ -17,7 +17,8 @@ export function useReveal (list, { songId, filter, rows }) {
     const index = rows.findIndex(row => row.key === atKey)
     if (index < 0 && filter !== 'all') dispatch(commentsActions.filterChosen({ filter: 'all' }))
     if (index < 0 || !isLaidOut) return
-    list.current.scrollToIndex({ index, viewPosition: rows[index].threadKey === atKey ? TOP : MIDDLE })
+    // On the way of an animated scroll, rows are measured and the place that it aims for moves.
+    list.current.scrollToIndex({ index, animated: false, viewPosition: rows[index].threadKey === atKey ? TOP : MIDDLE })
     dispatch(commentsActions.scrolledTo())
   }, [dispatch, list, filter, rows, atKey, awaitsList, isLaidOut])
 
