@@ -31,6 +31,12 @@ describe('a long list of comments', () => {
     return tops.at(-1)
   })
 
+  /** Waits until a finger on the start of this text would land on it. */
+  const untilInSight = async (page, text) => page.waitForFunction(element => {
+    const { x, y } = element.getBoundingClientRect()
+    return document.elementFromPoint(x + 10, y + 10) === element
+  }, await text.elementHandle())
+
   /** Opens the sheet and drags the list up with a finger, which lands on a comment. */
   async function openScrolled (t) {
     const { page, close } = await openPlayer(studio.backend, studio.engineer, project, { profile: 'standard', record: false })
@@ -81,6 +87,33 @@ describe('a long list of comments', () => {
     assert.equal(await topOf(page, among), top)
   })
 
+  test('a comment that arrives below the rows in view comes on a card, whose Show shows it; the sheet then opens at it while it is pinned', async t => {
+    const page = await openScrolled(t)
+    const below = await studio.asArtist.post(song, 'Below, and at 1:35', { on: 'A', timestampMs: 81_000 })
+    const body = page.getByTestId(`body-${below.id}`)
+
+    await page.getByTestId('show-arrivals').getByText('Below').tap()
+    await untilInSight(page, body)
+    await page.getByTestId('show-arrivals').waitFor({ state: 'detached' })
+
+    await body.getByRole('link').tap()
+    await page.getByTestId('sheet-position').getByText('1:35').waitFor()
+    await page.getByTestId('close-comments').tap()
+    await page.getByTestId('comments-sheet').waitFor({ state: 'detached' })
+    await openComments(page)
+    await untilInSight(page, body)
+  })
+
+  test('a long address wraps inside its alert', async t => {
+    const page = await openScrolled(t)
+    await page.getByTestId('close-comments').tap()
+    await studio.asArtist.post(song, `https://example.com/${'w'.repeat(100)}`)
+
+    const toast = page.getByTestId('toast').last()
+    await page.getByTestId('comments-sheet').waitFor({ state: 'detached' })
+    assert.equal(await toast.evaluate(element => element.scrollWidth - element.clientWidth), 0)
+  })
+
   test("one's own comment is scrolled into view, and its markup stays text", async t => {
     const page = await openScrolled(t)
     const text = '<script>alert(1)</script> <b>صوت</b> 🎸'
@@ -89,10 +122,7 @@ describe('a long list of comments', () => {
     await writeComment(page, text)
 
     const body = page.getByTestId('comment-list').getByText(text, { exact: true })
-    await page.waitForFunction(element => {
-      const { x, y } = element.getBoundingClientRect()
-      return document.elementFromPoint(x + 10, y + 10) === element
-    }, await body.elementHandle())
+    await untilInSight(page, body)
     assert.equal(await body.evaluate(element => element.childElementCount), 0)
   })
 })
