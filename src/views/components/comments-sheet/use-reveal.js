@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
-import { commentsActions, selectHasList, selectLoadError, selectSheet } from '@core/comments'
+import { commentsActions, selectComment, selectHasList, selectLoadError, selectSheet } from '@core/comments'
 
 // A thread's replies follow it, and what a reply answers lies above it.
 const [TOP, MIDDLE] = [0, 0.5]
@@ -9,7 +9,7 @@ const [TOP, MIDDLE] = [0, 0.5]
 export function useReveal (list, { songId, filter, rows }) {
   const dispatch = useDispatch()
   const [isLaidOut, setIsLaidOut] = useState(false)
-  const atKey = useSelector(state => selectSheet(state).atKey)
+  const atKey = useSelector(state => selectComment(state, selectSheet(state).atKey)?.key)
   const awaitsList = useSelector(state => !selectHasList(state, songId) && !selectLoadError(state, songId))
 
   useEffect(() => {
