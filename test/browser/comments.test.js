@@ -37,10 +37,15 @@ describe('a long list of comments', () => {
     return document.elementFromPoint(x + 10, y + 10) === element
   }, await text.elementHandle())
 
-  /** Opens the sheet and drags the list up with a finger, which lands on a comment. */
-  async function openScrolled (t) {
+  async function open (t) {
     const { page, close } = await openPlayer(studio.backend, studio.engineer, project, { profile: 'standard', record: false })
     t.after(close)
+    return page
+  }
+
+  /** Opens the sheet and drags the list up with a finger, which lands on a comment. */
+  async function openScrolled (t) {
+    const page = await open(t)
     await openComments(page)
     const { x, y } = await page.getByTestId(`body-${comments[3].id}`).boundingBox()
     const devtools = await page.context().newCDPSession(page)
@@ -105,12 +110,16 @@ describe('a long list of comments', () => {
   })
 
   test('a long address wraps inside its alert', async t => {
-    const page = await openScrolled(t)
-    await page.getByTestId('close-comments').tap()
-    await studio.asArtist.post(song, `https://example.com/${'w'.repeat(100)}`)
+    const page = await open(t)
+    await page.getByTestId('comments-new').waitFor()
+    const toast = page.getByTestId('toast')
 
-    const toast = page.getByTestId('toast').last()
-    await page.getByTestId('comments-sheet').waitFor({ state: 'detached' })
+    // Alerts come by the socket, which may not be open yet.
+    while (!await toast.isVisible()) {
+      await studio.asArtist.post(song, `https://example.com/${'w'.repeat(100)}`)
+      await page.waitForTimeout(250)
+    }
+
     assert.equal(await toast.evaluate(element => element.scrollWidth - element.clientWidth), 0)
   })
 
