@@ -1,4 +1,4 @@
-import { createPhone, launch } from '../support/native'
+import { createPhone, launch, PLATFORM } from '../support/native'
 import { launchSignedIn, savedTokens, useStudio } from './studio'
 
 const provider = { name: 'Studio ID', issuer: 'https://id.example.com', clientId: 'mix-review', clientSecret: 'unused' }
@@ -62,6 +62,36 @@ test('a sign-out that follows a save at once leaves the keychain empty', async (
   await Promise.all([keychain.save({ userId: 'user', refreshToken: 'token' }), keychain.clear()])
   expect(await keychain.status()).toBe('empty')
 })
+
+test('a save that fails, or finds the screen lock out of reach, leaves the last token behind its guard', async () => {
+  const phone = createPhone()
+  const { device: { keychain } } = await launch(studio.backend, phone)
+
+  for (const refreshToken of ['first', 'second', 'third']) {
+    await keychain.save({ userId: 'user', refreshToken })
+    for (const fault of [{ keychainWritesLeft: 0 }, { hasPasscode: false }]) {
+      Object.assign(phone, fault)
+      await expect(keychain.save({ userId: 'user', refreshToken: 'unsaved' })).rejects.toThrow()
+      Object.assign(phone, { keychainWritesLeft: Infinity, hasPasscode: true })
+
+      expect([...phone.keychain.values()]).toEqual([{ username: 'user', password: refreshToken, isGuarded: true }])
+      expect(await keychain.read()).toEqual({ userId: 'user', refreshToken })
+    }
+  }
+})
+
+if (PLATFORM === 'android') {
+  test('Android 10, whose prompt takes no passcode, guards the token as soon as it has a fingerprint', async () => {
+    const phone = createPhone({ apiLevel: 29 })
+    const { device: { keychain } } = await launch(studio.backend, phone)
+
+    for (const [hasBiometrics, status] of [[false, 'open'], [true, 'locked']]) {
+      phone.hasBiometrics = hasBiometrics
+      await keychain.save({ userId: 'user', refreshToken: status })
+      expect([await keychain.status(), (await keychain.read()).refreshToken, phone.keychain.size]).toEqual([status, status, 1])
+    }
+  })
+}
 
 describe("the provider's return link", () => {
   const link = 'mixreview://sign-in?error=The+login+was+cancelled.'

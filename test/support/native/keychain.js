@@ -1,14 +1,21 @@
 // react-native-keychain's native module, after RNKeychainManager.mm and KeychainModule.kt.
 
 const RSA_LIMIT_BYTES = 245
+const ANDROID_11 = 30
 const WRITABLE_WHILE_LOCKED = /^AccessibleAfterFirstUnlock/
 
 const refusal = code => Object.assign(new Error(code), { code })
 
-/** `phone` has `keychain` (a Map by service), `hasPasscode`, `isLocked`, `isRecognised` and `prompts`. */
+/**
+ * `phone` has `keychain` (a Map by service), `apiLevel`, `hasPasscode`, `hasBiometrics`, `isLocked`, `isRecognised`,
+ * `prompts`, and `keychainWritesLeft` before writing fails.
+ */
 export function createKeychainModule (platform, phone) {
+  const takesPasscode = platform === 'ios' || phone.apiLevel >= ANDROID_11
+
   function prompt () {
     phone.prompts++
+    if (!takesPasscode && !phone.hasBiometrics) throw refusal('E_BIOMETRIC_NOT_ENROLLED')
     if (phone.isLocked) throw refusal('E_AUTH_INTERACTION_NOT_ALLOWED')
     if (!phone.isRecognised) throw refusal('E_AUTH_CANCELED')
   }
@@ -33,12 +40,14 @@ export function createKeychainModule (platform, phone) {
   }
 
   return {
-    isPasscodeAuthAvailable: async () => phone.hasPasscode,
+    isPasscodeAuthAvailable: async () => takesPasscode && phone.hasPasscode,
+    getSupportedBiometryType: async () => phone.hasBiometrics ? 'Fingerprint' : null,
     hasGenericPasswordForOptions: async ({ service }) => phone.keychain.has(service),
     resetGenericPasswordForOptions: async ({ service }) => phone.keychain.delete(service),
 
     async setGenericPasswordForOptions (options, username, password) {
       const isGuarded = writers[platform](options, password)
+      if (phone.keychainWritesLeft-- <= 0) throw refusal('E_INTERNAL_ERROR')
       phone.keychain.set(options.service, { username, password, isGuarded })
       return { service: options.service }
     },
