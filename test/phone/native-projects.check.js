@@ -36,6 +36,17 @@ describe('the iOS project', () => {
     assert.match(read('ios/Podfile'), /setup_permissions\(\['Notifications'\]\)/)
   })
 
+  test("explains the recording calls that audio-api links, and raises the pods' resource bundles to the app's iOS", () => {
+    assert.match(info.NSMicrophoneUsageDescription, /recording/)
+    assert.match(read('ios/Podfile'), /resource_bundle_targets[^]*\['IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/)
+  })
+
+  test('empties and turns off the HTTP cache, and sets the audio session up again after a reset', () => {
+    const delegate = read(`${IOS}/AppDelegate.swift`)
+    assert.match(delegate, /removeAllCachedResponses\(\)[^}]*memoryCapacity = 0[^}]*diskCapacity = 0/)
+    assert.match(delegate, /#selector\(prepareAudioSession\),\s+name: AVAudioSession\.mediaServicesWereResetNotification/)
+  })
+
   test("has a compiled delegate for the phone's scene and the car's, and the CarPlay entitlement", () => {
     const scenes = info.UIApplicationSceneManifest.UISceneConfigurations
     for (const role of ['UIWindowSceneSessionRoleApplication', 'CPTemplateApplicationSceneSessionRoleApplication']) {
@@ -103,6 +114,15 @@ describe('the Android project', () => {
     for (const way of ['cloud-backup', 'device-transfer']) {
       assert.deepEqual(rules[way].exclude.map(({ domain }) => domain), ['root', 'file', 'database', 'sharedpref'])
     }
+  })
+
+  test("has no HTTP cache, and deletes the folder of React Native's own", () => {
+    const provider = read('node_modules/react-native/ReactAndroid/src/main/java/com/facebook/react/modules/network/OkHttpClientProvider.kt')
+    const [, folder] = provider.match(/File\(context\.cacheDir, (".+")\)/)
+    const ours = read(`${ANDROID}/java/app/mixreview/MainApplication.kt`)
+
+    assert.ok(ours.includes(`File(cacheDir, ${folder}).deleteRecursively()`))
+    assert.match(ours, /setOkHttpClientFactory[^]*createClientBuilder\(\)/)
   })
 
   test('has well-formed resources, and every file that they refer to', () => {
