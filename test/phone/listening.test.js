@@ -14,7 +14,7 @@ test('a version button switches on the same clock, and the lock screen names the
   expect(after.position - after.at).toBe(before.position - before.at)
   await app.eventually(() => expect(app.lockScreen.read()).toEqual({
     title: 'Harbour',
-    artist: 'Version A · Night Ferry',
+    artist: 'Version A · 1.wav · Night Ferry',
     isPlaying: true,
     buttons: ['play', 'pause', 'next', 'previous']
   }))
@@ -97,6 +97,33 @@ test('pulled headphones pause', async () => {
 
   await fallSilent(app)
   expect(app.screen.getByTestId('play-pause')).toHaveAccessibleName('Play')
+})
+
+test('an engine that stops without a word shows as paused, says why, and plays again', async () => {
+  const warn = jest.spyOn(console, 'warn')
+  const app = await launchPlaying(studio)
+  warn.mockImplementationOnce(() => {})
+  app.speaker.interrupt()
+
+  await fallSilent(app)
+  await app.screen.findByText(/The audio engine stopped by itself/)
+  expect(app.screen.getByTestId('play-pause')).toHaveAccessibleName('Play')
+  expect(warn).toHaveBeenCalledWith(expect.objectContaining({ kind: 'output' }))
+
+  await app.tap('play-pause')
+  await hear(app, 'B')
+})
+
+test('the position is what has come out of slow headphones, not what has gone in', async () => {
+  const app = await launchPlaying(studio)
+  const { selectPositionMs } = require('@core/playback')
+  app.speaker.setDelay(0.5)
+  await hear(app, 'B', app.speaker.now() + toFrames(0.6))
+
+  await app.eventually(() => {
+    const { position, frames } = app.speaker.runs().at(-1)
+    expect((position + frames) / toFrames(1) - app.select(selectPositionMs) / 1000).toBeCloseTo(0.5, 1)
+  })
 })
 
 test('a token that expires on a locked phone is replaced with no prompt, and the album plays on', async () => {

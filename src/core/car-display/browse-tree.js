@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import { selectAccountStatus } from '@core/account'
 import { selectLostProjects, selectProject, selectProjects, selectProjectsStatus, selectRefresh } from '@core/projects'
+import { playableSongs } from '@rules/songs'
 import { counted, TYPE_NAMES } from '@rules/words'
 
 /**
@@ -17,14 +18,14 @@ export const TOP_LIST = { id: 'projects', title: 'Projects' }
 const message = (title, subtitle = '') => [{ title, subtitle, isPlayable: false }]
 
 const LOADING = message('Loading…')
-const FAILED = message("Can't reach the server", 'Tap to try again')
 const LOST = message('You no longer have this project')
 const NO_PROJECTS = message('No projects yet')
 const NO_SONGS = message('No songs yet')
+// CarPlay forbids text that sends the driver to the phone, so these say only how things stand.
 const UNTIL_SIGNED_IN = {
   starting: LOADING,
-  locked: message('Mix Review is locked', 'Unlock it on your phone when you have stopped'),
-  signedOut: message('You are signed out', 'Sign in on your phone when you have stopped')
+  locked: message('Mix Review is locked'),
+  signedOut: message('You are signed out')
 }
 
 const idOf = (projectId, songId) => [TOP_LIST.id, projectId, songId].filter(Boolean).join('/')
@@ -35,8 +36,10 @@ export function readId (id) {
   return { projectId, songId }
 }
 
-function listProjects (status, projects) {
-  if (status !== 'ready') return status === 'failed' ? FAILED : LOADING
+const untilLoaded = error => error ? message(error.message, 'Tap to try again') : LOADING
+
+function listProjects (status, projects, error) {
+  if (status !== 'ready') return untilLoaded(error)
   if (projects.length === 0) return NO_PROJECTS
 
   return projects.map(({ id, title, type }) => ({
@@ -49,9 +52,9 @@ function listProjects (status, projects) {
 
 function listSongs (project, isLost, error) {
   if (isLost) return LOST
-  if (!project?.songs) return error ? FAILED : LOADING
+  if (!project?.songs) return untilLoaded(error)
 
-  const songs = project.songs.filter(({ versions }) => versions.length > 0)
+  const songs = playableSongs(project.songs)
   if (songs.length === 0) return NO_SONGS
 
   return songs.map(({ id, title, versions }) => ({
@@ -68,13 +71,10 @@ function listSongs (project, isLost, error) {
  */
 export function makeSelectCarItems (listId) {
   const { projectId } = readId(listId)
+  const selectError = state => selectRefresh(state, projectId).error
   const selectRows = projectId
-    ? createSelector([
-      state => selectProject(state, projectId),
-      state => projectId in selectLostProjects(state),
-      state => selectRefresh(state, projectId).error
-    ], listSongs)
-    : createSelector([selectProjectsStatus, selectProjects], listProjects)
+    ? createSelector([state => selectProject(state, projectId), state => projectId in selectLostProjects(state), selectError], listSongs)
+    : createSelector([selectProjectsStatus, selectProjects, selectError], listProjects)
 
   // Android Auto hides rows that do nothing, so a message leads to its own list, which is then tried again.
   return createSelector([selectAccountStatus, selectRows], (status, rows) =>

@@ -18,10 +18,7 @@ function * serveList (carDisplay, id) {
   })
 }
 
-/**
- * Runs for the life of the app, with or without a screen. The device's `carDisplay.onEvent(topList, listener)` reports
- * `{ type: 'browse' | 'play', id }`, and `carDisplay.show({ id, items })` fills a list that was browsed.
- */
+/** Runs for the life of the app, with or without a screen. */
 export function * carDisplaySaga () {
   const { carDisplay } = yield getContext('device')
   if (!carDisplay) return

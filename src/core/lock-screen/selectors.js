@@ -13,7 +13,7 @@ export const selectNowPlaying = createSelector(
     const version = song.versions.find(({ id }) => id === versionId)
     return {
       title: song.title,
-      subtitle: version ? `Version ${version.label} · ${projectTitle}` : projectTitle,
+      subtitle: [version && `Version ${version.label}`, version?.name, projectTitle].filter(Boolean).join(' · '),
       isPlaying,
       canSkip: hasPrevious || hasNext
     }
