@@ -44,8 +44,7 @@ export const hear = (app, label, from = app.speaker.now()) => app.eventually(() 
 })
 
 /** Leaves version B of "Harbour" playing on the Player screen, in the profile that carries rulers exactly. */
-export async function launchPlaying (studio, phone) {
-  const app = await launchSignedIn(studio, phone)
+export async function playHarbour (studio, app) {
   await app.tap(`project-${studio.album.id}`)
   await app.tap(`song-${studio.album.songs[0].id}`)
   await app.tap('profile-high')
@@ -54,6 +53,8 @@ export async function launchPlaying (studio, phone) {
   await app.eventually(() => expect(app.screen.getByTestId('version-A')).toBeEnabled())
   return app
 }
+
+export const launchPlaying = async (studio, phone) => playHarbour(studio, await launchSignedIn(studio, phone))
 
 export const fallSilent = app => app.eventually(() => {
   expect(app.lockScreen.read()?.isPlaying).toBeFalsy()

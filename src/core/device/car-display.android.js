@@ -1,6 +1,7 @@
 import { TurboModuleRegistry } from 'react-native'
 import TrackPlayer, { Event } from 'react-native-track-player'
 
+import { stayAwake } from './headless-task'
 import { withMediaSession } from './media-session'
 import { unsubscribeFrom } from './subscriptions'
 
@@ -13,18 +14,20 @@ function show ({ id, items }) {
   withMediaSession(() => nativePlayer.setBrowseChildren(id, items))
 }
 
+const onRequest = (event, answer) => TrackPlayer.addEventListener(event, ({ id }) => {
+  stayAwake()
+  answer(id)
+})
+
 function onEvent (top, listener) {
-  function browse ({ id }) {
+  function browse (id) {
     // The root's children become tabs, of which a car shows four at most. So the whole tree hangs from one.
     if (id === SERVICE_ROOT) show({ id, items: [{ ...top, subtitle: '', isPlayable: false }] })
     else listener({ type: 'browse', id })
   }
 
-  return unsubscribeFrom(
-    TrackPlayer.addEventListener(BROWSE_EVENT, browse),
-    TrackPlayer.addEventListener(Event.RemotePlayId, ({ id }) => listener({ type: 'play', id }))
-  )
+  return unsubscribeFrom(onRequest(BROWSE_EVENT, browse), onRequest(Event.RemotePlayId, id => listener({ type: 'play', id })))
 }
 
-/** Android Auto, which browses track-player's media service. The shapes are those of @core/car-display. */
+/** @type {import('./device').CarDisplay} Android Auto, which browses track-player's media service. */
 export const carDisplay = { show, onEvent }

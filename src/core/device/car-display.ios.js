@@ -50,5 +50,5 @@ function onEvent (top, listener) {
   return () => CarPlay.unregisterOnConnect(connect)
 }
 
-/** CarPlay. The shapes are those of @core/car-display. */
+/** @type {import('./device').CarDisplay} CarPlay. */
 export const carDisplay = { show, onEvent }

@@ -31,7 +31,14 @@ async function requestPermission () {
   return status === RESULTS.GRANTED
 }
 
-/** An iPhone or an Android phone. */
+/** A car can start the app with no screen, and CarPlay leaves it 'inactive' for as long as the phone's is off. */
+function onAppState (listener) {
+  const report = state => listener(state === 'active')
+  report(AppState.currentState)
+  return unsubscribeFrom(AppState.addEventListener('change', report))
+}
+
+/** @type {import('./device').Device} An iPhone or an Android phone. */
 export const device = {
   backendUrl,
   fetch: (url, init) => fetch(url, init),
@@ -45,9 +52,7 @@ export const device = {
     // Null means not known yet.
     onChange: listener => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false))
   },
-  appState: {
-    onChange: listener => unsubscribeFrom(AppState.addEventListener('change', state => listener(state === 'active')))
-  },
+  appState: { onChange: onAppState },
   sharing: {
     // Android's sheet ignores `url`.
     share: ({ title, url }) => Share.share(Platform.select({ ios: { url }, android: { title, message: url } }), { subject: title }),

@@ -21,7 +21,7 @@ async function share (link) {
   }
 }
 
-/** The browser preview, which the backend serves from its own origin. */
+/** @type {import('./device').Device} The browser preview, which the backend serves from its own origin. */
 export const device = {
   backendUrl: window.location.origin,
   fetch: (url, init) => window.fetch(url, init),

@@ -3,6 +3,7 @@ import TrackPlayer, { AppKilledPlaybackBehavior, Capability, Event } from 'react
 
 import artwork from './assets/artwork.png'
 import silence from './assets/silence.m4a'
+import { notePlaying } from './headless-task'
 import { withMediaSession } from './media-session'
 import { unsubscribeFrom } from './subscriptions'
 
@@ -15,8 +16,11 @@ const COMMANDS = {
   [Event.RemoteNext]: 'next'
 }
 
+const REMOVE_AFTER_MS = 1000
+
 /** What track-player was last told, or null while its queue is empty. */
 let shown = null
+let removal
 
 function offerControls (canSkip) {
   const skips = canSkip ? [Capability.SkipToPrevious, Capability.SkipToNext] : []
@@ -31,18 +35,30 @@ const toMetadata = ({ title, subtitle }) => ({ title, artist: subtitle, artwork,
 async function apply (next) {
   const previous = shown
   // The controls appear with the first play, not when a song is merely opened.
-  if (!previous && !next?.isPlaying) return
+  if (!previous && !next.isPlaying) return
 
-  if (!next) {
-    await TrackPlayer.reset()
-  } else {
-    const changed = field => next[field] !== previous?.[field]
-    if (changed('canSkip')) await offerControls(next.canSkip)
-    if (!previous) await TrackPlayer.add({ url: silence, ...toMetadata(next) })
-    else if (changed('title') || changed('subtitle')) await TrackPlayer.updateMetadataForTrack(0, toMetadata(next))
-    if (changed('isPlaying')) await (next.isPlaying ? TrackPlayer.play() : TrackPlayer.pause())
-  }
+  const changed = field => next[field] !== previous?.[field]
+  if (changed('isPlaying')) notePlaying(next.isPlaying)
+  if (changed('canSkip')) await offerControls(next.canSkip)
+  if (!previous) await TrackPlayer.add({ url: silence, ...toMetadata(next) })
+  else if (changed('title') || changed('subtitle')) await TrackPlayer.updateMetadataForTrack(0, toMetadata(next))
+  if (changed('isPlaying')) await (next.isPlaying ? TrackPlayer.play() : TrackPlayer.pause())
   shown = next
+}
+
+async function removeControls () {
+  if (shown) await TrackPlayer.reset()
+  shown = null
+}
+
+/**
+ * On iOS, removing the controls deactivates the audio session, which stops our engine. So an empty player is only
+ * paused, and the controls go once it has stayed empty.
+ */
+function show (nowPlaying) {
+  clearTimeout(removal)
+  withMediaSession(() => apply(nowPlaying ?? { ...shown, isPlaying: false }))
+  if (!nowPlaying) removal = setTimeout(() => withMediaSession(removeControls), REMOVE_AFTER_MS)
 }
 
 function onCommand (listener) {
@@ -72,10 +88,6 @@ function onCommand (listener) {
 
 /**
  * The system's media controls follow track-player's own player, so that plays a loop of silence whenever ours plays.
- * `show` takes `{ title, subtitle, isPlaying, canSkip }` or null. `onCommand` reports 'play', 'pause', 'toggle',
- * 'previous' and 'next'; an interruption is a 'pause'.
+ * @type {import('./device').LockScreen}
  */
-export const lockScreen = {
-  show: nowPlaying => withMediaSession(() => apply(nowPlaying)),
-  onCommand
-}
+export const lockScreen = { show, onCommand }

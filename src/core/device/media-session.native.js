@@ -1,7 +1,9 @@
 import pLimit from 'p-limit'
 import { Platform } from 'react-native'
 import { AudioManager } from 'react-native-audio-api'
-import TrackPlayer, { IOSCategory, RepeatMode } from 'react-native-track-player'
+import TrackPlayer, { Event, IOSCategory, RepeatMode } from 'react-native-track-player'
+
+import { registerHeadlessTask } from './headless-task'
 
 const inTurn = pLimit(1)
 
@@ -28,7 +30,7 @@ export function startMediaSession () {
   AudioManager.disableSessionManagement()
   // Unobserved, audio-api restarts its engine when a call ends. On Android the same call would fight for audio focus.
   if (Platform.OS === 'ios') AudioManager.observeAudioInterruptions(true)
-  // Android runs timers behind a dark screen only while a headless task is unfinished.
-  TrackPlayer.registerPlaybackService(() => () => new Promise(() => {}))
+  if (Platform.OS === 'android') registerHeadlessTask()
+  TrackPlayer.addEventListener(Event.PlaybackError, cause => console.error("The lock screen's player failed:", cause))
   withMediaSession(setUpPlayer)
 }

@@ -141,6 +141,7 @@ export async function launch (backend, phone, { byCar = false, link = null } = {
     testing.cleanup()
     root.props.store.stop()
     hardware.speaker.unplug()
+    lifeCycle.dropTimers()
   }
 
   const tap = async testID => testing.fireEvent.press(await testing.screen.findByTestId(testID))

@@ -5,21 +5,30 @@ import { EventEmitter, once } from 'node:events'
 const MINUTE_MS = 60_000
 const { setTimeout: nodeSetTimeout, clearTimeout: nodeClearTimeout } = global
 
-/** Timers of a minute or more fire only in the `passMinutes` that this returns. */
-function holdLongTimers () {
-  const held = new Set()
-  global.setTimeout = (callback, ms, ...args) => {
-    if (!(ms >= MINUTE_MS)) return nodeSetTimeout(callback, ms, ...args)
-    const timer = { ms, fire: () => callback(...args) }
-    held.add(timer)
-    return timer
-  }
-  global.clearTimeout = timer => held.delete(timer) || nodeClearTimeout(timer)
+/** Timers of a minute or more fire only in `passMinutes`, and none outlives the app. */
+function takeOverTimers () {
+  const short = []
+  const long = new Set()
 
-  return minutes => [...held].forEach(timer => {
-    timer.ms -= minutes * MINUTE_MS
-    if (timer.ms <= 0 && held.delete(timer)) timer.fire()
-  })
+  global.setTimeout = (callback, ms, ...args) => {
+    if (ms >= MINUTE_MS) {
+      const timer = { ms, fire: () => callback(...args) }
+      long.add(timer)
+      return timer
+    }
+    short.push(nodeSetTimeout(callback, ms, ...args))
+    return short.at(-1)
+  }
+  global.clearTimeout = timer => long.delete(timer) || nodeClearTimeout(timer)
+
+  function passMinutes (minutes) {
+    for (const timer of [...long]) {
+      timer.ms -= minutes * MINUTE_MS
+      if (timer.ms <= 0 && long.delete(timer)) timer.fire()
+    }
+  }
+
+  return { passMinutes, dropTimers: () => short.forEach(nodeClearTimeout) }
 }
 
 /** The app begins with no screen. `phone.hasHeadlessTask` says whether Android's media service has one unfinished. */
@@ -49,5 +58,5 @@ export function createLifeCycle ({ AppRegistry, AppState, Platform }, phone, bun
     if (Platform.OS === 'android' && AppState.currentState !== 'active' && !phone.hasHeadlessTask) await once(events, 'wake')
   }
 
-  return { setAppState, startHeadlessTask, whenTimersRun, passMinutes: holdLongTimers() }
+  return { setAppState, startHeadlessTask, whenTimersRun, ...takeOverTimers() }
 }
