@@ -48,9 +48,8 @@ test("a failure of the lock screen's own player is reported with its cause", asy
   const app = await launch(studio.backend, createPhone())
   const cause = { message: 'The media services were reset' }
   app.emit('playback-error', cause)
-  await app.settle()
 
-  expect(app.takeFaults()).toContain(cause)
+  expect(await app.nextFault()).toContain(cause)
 })
 
 if (PLATFORM === 'android') {

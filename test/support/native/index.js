@@ -159,8 +159,8 @@ export async function launch (backend, phone, { byCar = false, link = null } = {
     putAway: () => lifeCycle.setAppState('background'),
     passMinutes: lifeCycle.passMinutes,
     select: selector => selector(root.props.store.getState()),
-    /** The faults reported so far, which then do not fail the test. */
-    takeFaults: () => faults.mock.calls.splice(0).flat(),
+    /** The next fault that is reported, which then does not fail the test. */
+    nextFault: () => new Promise(resolve => faults.mockImplementationOnce(() => resolve(faults.mock.calls.pop()))),
     /** Retries an assertion until it holds. */
     eventually: testing.waitFor,
     act: testing.act,
