@@ -93,31 +93,44 @@ if (PLATFORM === 'android') {
   })
 }
 
-describe("the provider's return link", () => {
+describe('a provider login', () => {
   const link = 'mixreview://sign-in?error=The+login+was+cancelled.'
+  const options = { ios: { ephemeralWebSession: true }, android: { showInRecents: true } }[PLATFORM]
 
-  async function leaveForProvider (phone) {
-    const app = await relaunch(phone)
+  async function continueWithProvider (app) {
+    const { opened } = app.signInPage
+    opened.length = 0
     await app.tap('provider-sign-in')
-    await app.eventually(() => expect(app.native.Linking.openURL).toHaveBeenCalledWith(
-      expect.stringMatching(/\/auth\/provider\/start\?returnTo=app&challenge=[\w-]{43}$/)))
-    return app
+    await app.eventually(() => expect(opened).toEqual([
+      expect.objectContaining({ url: expect.stringMatching(/\/auth\/provider\/start\?returnTo=app&challenge=[\w-]{43}$/), ...options })
+    ]))
   }
 
-  test('reaches the running app, which ignores other links', async () => {
-    const app = await leaveForProvider(createPhone())
-    const [[, onLink]] = app.native.Linking.addEventListener.mock.calls
+  test('opens over the app, also after it was closed or tapped twice, and returns once, among other links', async () => {
+    const phone = createPhone()
+    const app = await relaunch(phone)
+    await continueWithProvider(app)
+    app.signInPage.close()
+    await app.settle()
 
-    await app.act(async () => {
-      onLink({ url: 'trackplayer://notification.click?error=Not+ours' })
-      onLink({ url: link })
-    })
+    await continueWithProvider(app)
+    const withVerifier = [...phone.stored]
+    await app.tap('provider-sign-in')
+    await app.settle()
+    expect([...phone.stored]).toEqual(withVerifier)
+
+    app.emit('url', { url: 'trackplayer://notification.click?error=Not+ours' })
+    await app.settle()
+    app.signInPage.redirectTo(link)
     await app.screen.findByText('The login was cancelled.')
+    await app.settle()
+    expect(app.screen.getByText('The login was cancelled.')).toBeOnTheScreen()
+    expect(app.native.Linking.openURL).not.toHaveBeenCalled()
   })
 
-  test('reaches an app that was closed meanwhile', async () => {
+  test('returns to an app that was closed meanwhile', async () => {
     const phone = createPhone()
-    await leaveForProvider(phone)
+    await continueWithProvider(await relaunch(phone))
 
     const app = await relaunch(phone, { link })
     await app.screen.findByText('The login was cancelled.')

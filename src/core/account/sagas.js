@@ -1,4 +1,4 @@
-import { call, fork, getContext, put, race, select, take, takeEvery, takeLatest } from 'redux-saga/effects'
+import { call, fork, getContext, put, race, select, take, takeEvery, takeLeading } from 'redux-saga/effects'
 
 import { backendActions, dropTokens, endpoints, keepTokens, request, resumeTokens, watchSource } from '@core/backend'
 import { readStored, writeStored } from '@core/stored'
@@ -111,7 +111,8 @@ function * rememberUser ({ payload }) {
 export function * accountSaga () {
   const { browser } = yield getContext('device')
   yield takeEvery(watchSource(browser.onReturn), noteReturnLink)
-  yield takeLatest(accountActions.providerLoginRequested.type, startProviderLogin)
+  // A second tap would replace the verifier of the page that is opening.
+  yield takeLeading(accountActions.providerLoginRequested.type, startProviderLogin)
   yield takeEvery(backendActions.userConfirmed.type, rememberUser)
 
   let user = yield call(start)

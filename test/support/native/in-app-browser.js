@@ -6,7 +6,7 @@ export function createInAppBrowser (platform, { openLink }) {
   let settle = null
 
   function end (result) {
-    settle?.(result)
+    settle(result)
     settle = null
   }
 
@@ -18,14 +18,19 @@ export function createInAppBrowser (platform, { openLink }) {
 
   const module = {
     ios: { openAuth: (url, returnLink, options) => present(url, options) },
-    android: { open: options => present(options.url, options), close: () => end({ type: 'dismiss' }) }
+    android: { open: options => present(options.url, options) }
   }[platform]
 
   const page = {
     opened,
-    close: () => end({ type: 'cancel' }),
+    /** On Android, by a tap on the app's icon. */
+    close: () => end({ type: platform === 'ios' ? 'cancel' : 'dismiss' }),
     /** iOS gives the link to the session alone, and Android to the app alone. */
-    redirectTo: url => platform === 'ios' ? end({ type: 'success', url }) : openLink(url)
+    redirectTo (url) {
+      if (platform === 'ios') return end({ type: 'success', url })
+      openLink(url)
+      page.close()
+    }
   }
 
   return { module, page }
