@@ -1,9 +1,6 @@
 import { framesOf, songExtent } from '../../../rules/song-time.js'
 import { playableSongs } from '../../../rules/songs.js'
 
-/** A song lasts as long as its longest version. */
-export const durationOf = song => Math.max(0, ...song.versions.map(version => version.durationMs))
-
 const laneOf = (version, renditionOf) =>
   ({ id: version.id, label: version.label, frames: framesOf(version), rendition: renditionOf(version.id) })
 
