@@ -1,3 +1,5 @@
+import { IDLE } from '@core/shared-clock'
+
 /**
  * @typedef {import('./destinations').Stamp} Stamp
  *
@@ -50,26 +52,14 @@ export const NEW_SONG = {
 
 /** @type {Player} */
 export const NOTHING_OPEN = {
+  ...IDLE,
+  ...NEW_SONG,
   mode: null,
   projectId: null,
   excerpts: null,
   pickedLabel: null,
   pickedProfile: 'standard',
   profile: 'standard',
-  spanId: null,
-  songId: null,
-  versionId: null,
-  chosenLabel: null,
   heardProfile: null,
-  isPlaying: false,
-  isBuffering: false,
-  isRationed: false,
-  isTooSlow: false,
-  jump: null,
-  loop: null,
-  versionStates: {},
-  neededVersionIds: [],
-  failure: null,
-  outputFailure: null,
-  ...NEW_SONG
+  outputFailure: null
 }
