@@ -1,6 +1,6 @@
 import { PLAYBACK_RATE } from '../../rules/media.js'
 import { withBytes } from './read-bytes.js'
-import { checkSampleChunk, hasChunks } from './sample-chunk.js'
+import { checkSampleChunk, hasSampleChunk } from './sample-chunk.js'
 
 const OGG = { longestPage: 65307, headerBytes: 27, flagsAt: 5, segmentCountAt: 26, lastPageFlag: 4 }
 
@@ -10,8 +10,8 @@ const SLACK_SECONDS = 0.001
 
 /** Whether a probed file, which decoded to `frames` at the playback rate, ends before its headers say it should. */
 export async function isCutOff (source, frames) {
-  // ffmpeg reads a shortened WAV, AIFF or Ogg file as a shorter whole one.
-  if (hasChunks(source)) return (await checkSampleChunk(source)).lacksEnd
+  // ffmpeg reads a shortened file of these kinds as a shorter whole one.
+  if (hasSampleChunk(source)) return (await checkSampleChunk(source)).lacksEnd
   if (source.container === 'ogg') return withBytes(source.file, lacksLastPage)
   return isShorterThanStated(source, frames)
 }

@@ -1,59 +1,59 @@
 import { withBytes } from './read-bytes.js'
 
-// ffmpeg plays whatever lies where a WAV or AIFF says its samples are, so the file's own records are read here.
+// ffmpeg finds where a file's samples start, but does not tell how many bytes of them a WAV states, or in which order.
 
-const FILE_HEADER_BYTES = 12
+// A tagger may have put a tag with a picture in front.
+const SEARCHED_BYTES = 2 ** 24
+const WAV_SIGNATURE = /(RIFF|RIFX|RF64|BW64)....WAVE/s
+const SIGNATURE_BYTES = 12
+const RF64_SIZE_AT = 28
+const W64_HEADER_BYTES = 24
 const CHUNK_HEADER_BYTES = 8
-const ID3 = { headerBytes: 10, sizeAt: 6 }
-const DS64_DATA_SIZE_AT = 16
-const MOST_CHUNKS = 1000
 const CHUNK_OR_TAG = /^[A-Za-z_][\w ]{2}/
-// What recorders write when they stream, and RF64 when the size is in its ds64 chunk.
-const UNKNOWN_SIZE = 0xFFFFFFFF
-// SoX, arecord and GStreamer write a size of about 2 GiB instead.
-const isPlaceholder = bytes => bytes >= 0x7FFF0000 && bytes <= 0x80000000
+// A recorder that streams states the largest size. SoX, arecord and GStreamer state about 2 GiB.
+const isPlaceholder = bytes => bytes === 0xFFFFFFFF || (bytes >= 0x7EFF0000 && bytes <= 0x80000000) || !Number.isSafeInteger(bytes)
 
 const AS_STATED = { lacksEnd: false, isEmpty: false, strayBytes: 0 }
 
-export const hasChunks = source => ['wav', 'aiff'].includes(source.container)
+const statedByFrames = ({ statedSampleBytes }) => statedSampleBytes
+
+const STATED_BYTES = {
+  aiff: statedByFrames,
+  caf: statedByFrames,
+  w64: async ({ startByte }, { read }) => Number((await read(startByte - 8, 8)).readBigUInt64LE()) - W64_HEADER_BYTES,
+  async wav (source, bytes) {
+    const { 1: kind, index } = await findSignature(source, bytes)
+    if (kind.endsWith('64')) return Number((await bytes.read(index + RF64_SIZE_AT, 8)).readBigUInt64LE())
+    const size = await bytes.read(source.startByte - 4, 4)
+    return kind === 'RIFX' ? size.readUInt32BE() : size.readUInt32LE()
+  }
+}
+
+export const hasSampleChunk = source => source.container in STATED_BYTES
+
+export const isBigEndianWav = input => withBytes(input.file, async bytes => (await findSignature(input, bytes))[1] === 'RIFX')
+
+async function findSignature ({ startByte = SIGNATURE_BYTES }, { read }) {
+  return (await read(0, Math.min(startByte, SEARCHED_BYTES))).toString('latin1').match(WAV_SIGNATURE) ?? { 1: 'RIFF' }
+}
 
 /**
- * How a probed WAV's or AIFF's samples lie in the file. `strayBytes` follow them and are no chunk or tag,
+ * How a probed file's samples lie in it. `strayBytes` follow them and are no chunk or tag,
  * as when a recorder stopped before it could update the header.
  */
 export async function checkSampleChunk (source) {
-  if (!hasChunks(source)) return AS_STATED
+  if (!hasSampleChunk(source)) return AS_STATED
   return withBytes(source.file, async bytes => {
-    const chunks = await readChunks(bytes)
-    const samples = chunks.find(({ name }) => name === 'data' || name === 'SSND')
-    if (!samples) return AS_STATED
+    const length = await STATED_BYTES[source.container](source, bytes)
+    if (length === null) return AS_STATED
+    const after = bytes.size - source.startByte - length
+    if (after < 0) return { ...AS_STATED, lacksEnd: !isPlaceholder(length) }
 
-    const length = samples.length === UNKNOWN_SIZE ? chunks.find(({ name }) => name === 'ds64')?.longLength : samples.length
-    if (!length) return { ...AS_STATED, isEmpty: length === 0 && chunks.at(-1).end === bytes.size }
-    const end = samples.start + length
-    if (end > bytes.size) return { ...AS_STATED, lacksEnd: !isPlaceholder(length) }
+    const next = await bytes.read(bytes.size - after, CHUNK_HEADER_BYTES)
     // Not every writer pads a chunk to an even length.
-    const next = (await bytes.read(end, CHUNK_HEADER_BYTES)).toString('latin1').replace(/^\0/, '')
-    return { ...AS_STATED, strayBytes: CHUNK_OR_TAG.test(next) ? 0 : bytes.size - end }
+    const isChunk = CHUNK_OR_TAG.test(next.toString('latin1').replace(/^\0/, ''))
+    // With a size of 0, ffmpeg plays the rest of the file, which is right unless that is another chunk.
+    if (length <= 0) return { ...AS_STATED, isEmpty: length === 0 && isChunk && next.readUInt32LE(4) <= after }
+    return { ...AS_STATED, strayBytes: isChunk ? 0 : after }
   })
-}
-
-async function readChunks ({ size, read }) {
-  const fileStart = id3Bytes(await read(0, ID3.headerBytes))
-  const isBigEndian = ['FORM', 'RIFX'].includes(String(await read(fileStart, 4)))
-  const chunks = []
-  for (let position = fileStart + FILE_HEADER_BYTES; chunks.length < MOST_CHUNKS && position < size; position = chunks.at(-1).end) {
-    const header = await read(position, DS64_DATA_SIZE_AT + BigUint64Array.BYTES_PER_ELEMENT)
-    const name = header.toString('latin1', 0, 4)
-    const length = isBigEndian ? header.readUInt32BE(4) : header.readUInt32LE(4)
-    const start = position + CHUNK_HEADER_BYTES
-    chunks.push({ name, start, length, end: start + length + length % 2, longLength: Number(header.readBigUInt64LE(DS64_DATA_SIZE_AT)) })
-  }
-  return chunks
-}
-
-/** Some taggers put an ID3v2 tag in front of any file. Its size has seven bits to a byte. */
-function id3Bytes (header) {
-  if (header.toString('latin1', 0, 3) !== 'ID3') return 0
-  return ID3.headerBytes + header.subarray(ID3.sizeAt).reduce((size, byte) => size * 128 + byte, 0)
 }

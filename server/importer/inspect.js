@@ -4,19 +4,20 @@ import { AudioError } from '../audio/audio-error.js'
 import { ASSUMED_CHANNELS, canMakeStereo } from '../audio/channels.js'
 import { isBareMp3, isCutOff } from '../audio/cut-off.js'
 import { measure } from '../audio/measure.js'
-import { probe } from '../audio/probe.js'
 import { checkSampleChunk } from '../audio/sample-chunk.js'
+import { oddLayout } from '../audio/sample-layout.js'
 
 const MAX_HOURS = 4
 const SECONDS_PER_HOUR = 3600
 const SAMPLE_RATES = { min: 8000, max: 384_000 }
 const HARMLESS_PADDING_BYTES = 2 ** 15
+// Samples that are read as narrower ones last at least a third longer.
+const MISREAD_LENGTH = 1.3
 // The last step is reported once the file has passed every check.
 const ALMOST_DONE = 0.99
 
-/** Decodes a file to its end, and returns what its version records. Throws an AudioError if it is refused. */
-export async function inspectAudio (file, onProgress) {
-  const source = await probe(file)
+/** Decodes a probed file to its end, and returns what its version records. Throws an AudioError if it is refused. */
+export async function inspectAudio (source, onProgress = () => {}) {
   const statedSeconds = source.statedFrames / source.sampleRate
   checkFormat(source)
   checkLength(statedSeconds)
@@ -29,6 +30,7 @@ export async function inspectAudio (file, onProgress) {
     if (statedSeconds > 0) onProgress(Math.min(seconds / statedSeconds, ALMOST_DONE))
   })
   if (await isCutOff(source, measured.frames)) throw new AudioError('is cut off: it ends before its headers say it should')
+  if (source.statedSampleBytes && measured.frames / PLAYBACK_RATE > MISREAD_LENGTH * statedSeconds) throw oddLayout()
   return { ...measured, sampleRate: source.sampleRate, notices: noticesFor(source, { peak: measured.peak, strayBytes }) }
 }
 
@@ -44,6 +46,9 @@ function checkFormat (source) {
 function checkLength (seconds) {
   if (seconds > MAX_HOURS * SECONDS_PER_HOUR) throw new AudioError(`is longer than the limit of ${MAX_HOURS} hours`)
 }
+
+const lateStart = amount =>
+  `It starts with ${amount} ms of silence, which lining up allows for, but which is a gap at a gapless album's join.`
 
 /** Whatever a listener might not expect from this file. */
 function noticesFor (source, { peak, strayBytes }) {
@@ -62,11 +67,10 @@ function noticesFor (source, { peak, strayBytes }) {
       'If the length is wrong, export it again.')
   }
   if (isBareMp3(source)) {
-    notices.push('Has no gapless (LAME) header, so it may start some 25 ms later than the other versions, ' +
-      'and a missing end would go unnoticed.')
+    notices.push(`Has no gapless (LAME) header, so a missing end would go unnoticed. ${lateStart('some 25')}`)
   }
   if (source.codec === 'aac' && source.primingFrames === 0) {
-    notices.push('Does not state its encoder\'s delay, so it may start up to 50 ms later than the other versions.')
+    notices.push(`Does not state its encoder's delay. ${lateStart('up to 50')}`)
   }
   return notices
 }

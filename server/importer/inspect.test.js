@@ -18,7 +18,7 @@ const FASTSTART = ['-movflags', '+faststart']
 
 const place = async name => path.join(await makeFolder(), name)
 const make = async (name, sound) => writeAudio(await place(name), sound)
-const inspect = file => inspectAudio(file, () => {})
+const inspect = async file => inspectAudio(await probe(file))
 const play = async file => splitChannels(await buffer(decode(await probe(file))))
 const refuses = (file, message) => assert.rejects(inspect(file), error => error instanceof AudioError && message.test(error.message))
 
@@ -41,6 +41,9 @@ describe('files import at the right length, start and level', SIDE_BY_SIDE, () =
     ['streamed.wav', 44100, '-c:a pcm_s24le -seekable 0'],
     ['24-bit.aiff', 44100, '-c:a pcm_s24be'],
     ['float.aifc', 48000, '-c:a pcm_f32be'],
+    ['24-bit.caf', 44100, '-c:a pcm_s24be'],
+    ['alac.caf', 48000, '-c:a alac'],
+    ['float.w64', 96000, '-c:a pcm_f32le'],
     ['24-bit.flac', 176400, '-sample_fmt s32'],
     ['no-length.flac', 44100, '-seekable 0'],
     ['alac.m4a', 96000, '-c:a alac'],
@@ -137,6 +140,8 @@ describe('cut-off files are refused', SIDE_BY_SIDE, () => {
     'a.wav': [],
     'rf64.wav': ['-rf64', 'always'],
     'a.aiff': [],
+    'a.caf': [],
+    'a.w64': [],
     'a.flac': [],
     'no-length.flac': ['-seekable', '0'],
     'a.mp3': [],
