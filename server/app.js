@@ -17,6 +17,7 @@ import { BODY_LIMIT_BYTES, rateLimits, REQUEST_TIMEOUT_MS } from './http/limits.
 import { loggerOptions } from './http/logging.js'
 import { previewRoutes } from './http/preview.js'
 import { noContent } from './http/schemas.js'
+import { catchUp } from './importer/catch-up.js'
 import { linkRoutes } from './links/routes.js'
 import { socketRoutes, websocketOptions } from './realtime/routes.js'
 import { renditionRoutes } from './renditions/routes.js'
@@ -76,5 +77,6 @@ export function buildApp ({ data, settings }) {
 
   app.register(appRoutes)
   app.register(guestRoutes)
+  app.register(catchUp)
   return app
 }

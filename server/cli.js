@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { createRequire } from 'node:module'
-import { Command } from 'commander'
+import { Command, Option } from 'commander'
 import { sayError } from './admin/output.js'
 
 const { version } = createRequire(import.meta.url)('../package.json')
@@ -31,8 +31,9 @@ program.command('serve')
 
 program.command('import')
   .description('import a folder of mixes as a project, or add what is new in it')
-  .argument('<folder>', "its name is the title; it holds a single's versions, or a subfolder per song of an album")
+  .argument('<folder>', "its name is the title; it holds a single's versions, or an album's songs as subfolders or numbered files")
   .requiredOption('--owner <email>', "the project's owner")
+  .addOption(new Option('--as <type>', 'what the files directly in the folder are, where their names and music should not decide').choices(['album', 'single']))
   .action(admin('import', 'importMixes'))
 
 const user = program.command('user').description('add and list users, and reset passwords')
@@ -47,11 +48,15 @@ user.command('reset-password <email>')
   .action(admin('users', 'changePassword'))
 user.command('list').description('list users, with their storage').action(admin('users', 'list'))
 
-const project = program.command('project').description('list projects, and show the ids in one')
+const project = program.command('project').description('list and delete projects, and show the ids in one')
 project.command('list').description('list projects, with their ids').action(admin('projects', 'list'))
 project.command('show <project-id>')
   .description("show a project's members, songs and versions, with their ids")
   .action(admin('projects', 'show'))
+project.command('delete <project-id>')
+  .description('delete a project for good, with its audio, comments and links; it asks first')
+  .option('-y, --yes', 'do not ask')
+  .action(admin('projects', 'remove'))
 
 const member = program.command('member').description("add and remove a project's collaborators")
 member.command('add <project-id> <email>').description('make a user a collaborator').action(admin('projects', 'invite'))

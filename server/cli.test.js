@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { existsSync } from 'node:fs'
 import { writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { after, test } from 'node:test'
@@ -6,6 +7,8 @@ import { execa } from 'execa'
 import { makeDelivery, makeFolder, tone } from '../test/support/audio-files.js'
 import { startBackend } from '../test/support/backend.js'
 import { joinProject } from '../test/support/socket.js'
+import { addMember } from './catalog/index.js'
+import { versionDir } from './storage/paths.js'
 
 const backend = await startBackend()
 after(() => backend.stop())
@@ -73,6 +76,31 @@ test('verdicts, members and deletions use the listed ids, and reach connected ap
 
   await succeed(['member', 'remove', project.id, artist.email])
   assert.equal(await socket.closed, 4403)
+})
+
+test('an import says which shape it chose, and a wrong one is deleted after a question', async () => {
+  const [engineer, artist] = [await backend.addUser(), await backend.addUser()]
+  const importing = ['import', await makeDelivery('Wrong', { '1 rough.wav': tone(0.1), '2 brighter.wav': tone(0.2) }), '--owner', engineer.email]
+  assert.match(await succeed(importing), /songs of an album.*--as single/)
+  const [{ id }] = (await request(engineer, 'GET', '/projects')).body
+  const { songs: [{ id: songId, versions: [version] }] } = (await request(engineer, 'GET', `/projects/${id}`)).body
+  addMember(backend.data, id, artist.id)
+  const { body: note } = await request(artist, 'POST', '/comments', { clientId: 'note', songId, versionId: version.id, timestampMs: 0, body: 'Odd' })
+  await request(engineer, 'POST', '/comments', { clientId: 'reply', songId, parentId: note.id, body: 'Yes' })
+  const { body: link } = await request(engineer, 'POST', `/projects/${id}/links`, { label: 'Label', canComment: true, canApprove: false, canDownload: false })
+  const openLink = async () => (await request(null, 'GET', new URL(link.url).pathname)).status
+  const socket = await joinProject(backend.url, artist, id)
+
+  await Promise.all(['', 'no\n'].map(input => fail(['project', 'delete', id], /Nothing was deleted/, { input })))
+  assert.equal(await openLink(), 200)
+  assert.match(await succeed(['project', 'delete', id], { input: 'yes\n' }), /Delete the album "Wrong" of .* for good/)
+  assert.equal(await socket.closed, 4403)
+  assert.equal(await openLink(), 404)
+  assert.equal((await request(engineer, 'GET', '/account/storage')).body.usedBytes, 0)
+  assert.ok(!existsSync(versionDir(backend.data, version.id)))
+
+  const [, again] = (await succeed([...importing, '--as', 'single'])).match(/Added 2 versions to the single "Wrong" \(id (.*)\)/)
+  assert.equal(await succeed(['project', 'delete', again, '--yes']), 'Deleted "Wrong".')
 })
 
 test('a storage limit is set with a unit', async () => {

@@ -1,20 +1,35 @@
+import { PLAYBACK_RATE } from '../../rules/media.js'
 import { formatPosition } from '../../rules/time.js'
 import { counted } from '../../rules/words.js'
 import { importFolder } from '../importer/index.js'
 import { say } from './output.js'
 
-export async function importMixes (data, folder, { owner }) {
-  const { projectId, title, type, added, unchangedCount, passedOver } =
-    await importFolder(data, { folder, ownerEmail: owner, onProgress: showProgress() }).finally(clearProgress)
+const CHOICES = {
+  album: 'The numbered files are different music, so they are the songs of an album. For a single, delete the project and add --as single.',
+  single: 'The numbered files are the same music, so they are the versions of a single. For an album, delete the project and add --as album.'
+}
+
+export async function importMixes (data, folder, { owner, as }) {
+  const { projectId, title, type, isTypeByMusic, added, restored, unchangedCount, passedOver } =
+    await importFolder(data, { folder, ownerEmail: owner, as, onProgress: showProgress() }).finally(clearProgress)
 
   for (const name of passedOver) say(`Passed over "${name}".`)
-  for (const { label, durationMs, file, notices } of added) {
+  for (const name of restored) say(`Restored "${name}", which the data folder had lost.`)
+  for (const { label, durationMs, file, notices, ...place } of added) {
     say(`${label}  ${formatPosition(durationMs)}  ${file}`)
-    for (const notice of notices) say(`   Note: ${notice}`)
+    for (const notice of [...notices, ...describePlace(place)]) say(`   Note: ${notice}`)
   }
+  if (isTypeByMusic) say(CHOICES[type])
   const outcome = added.length > 0 ? `Added ${counted(added.length, 'version')} to` : 'Nothing is new in'
   const unchanged = unchangedCount > 0 ? ` ${counted(unchangedCount, 'file')} had been imported before.` : ''
   say(`${outcome} the ${type} "${title}" (id ${projectId}).${unchanged}`)
+}
+
+function * describePlace ({ offsetFrames, editFromMs, matchesNone }) {
+  const seconds = Number((Math.abs(offsetFrames) / PLAYBACK_RATE).toFixed(3))
+  if (offsetFrames) yield `Its music comes ${seconds} s ${offsetFrames > 0 ? 'later' : 'earlier'} than the first version's, and is lined up.`
+  if (Number.isInteger(editFromMs)) yield `Is a different edit from ${formatPosition(editFromMs)}.`
+  if (matchesNone) yield 'Matches no other version, so it is not lined up.'
 }
 
 /** A line per finished file and, on a terminal, a running percentage below them. */

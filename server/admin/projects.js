@@ -1,11 +1,12 @@
-import { and, eq, isNull } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 import { formatPosition } from '../../rules/time.js'
 import { users } from '../accounts/tables.js'
-import { requireUserByEmail } from '../accounts/users.js'
+import { findUser, requireUserByEmail } from '../accounts/users.js'
 import { addMember, removeMember } from '../catalog/index.js'
-import { memberships, projects, songs, versions } from '../catalog/tables.js'
-import { groupBy } from '../database/group-by.js'
-import { printTable, say } from './output.js'
+import { readSongs } from '../catalog/queries.js'
+import { memberships, projects } from '../catalog/tables.js'
+import { deleteProject } from '../importer/delete.js'
+import { confirm, printTable, say } from './output.js'
 
 export function list (data) {
   const rows = data.db.select({ id: projects.id, type: projects.type, owner: users.email, title: projects.title })
@@ -25,17 +26,21 @@ export function show (data, projectId) {
     .all()
   printTable(members)
 
-  const rows = data.db.select().from(versions)
-    .innerJoin(songs, eq(songs.id, versions.songId))
-    .where(and(eq(songs.projectId, projectId), isNull(versions.deletedAt)))
-    .orderBy(versions.ordinal)
-    .all()
-  const versionsOf = groupBy(rows.map(row => row.versions), 'songId')
-  for (const song of data.db.select().from(songs).where(eq(songs.projectId, projectId)).orderBy(songs.position).all()) {
+  for (const song of readSongs(data, projectId)) {
     console.log()
     say(`Song ${song.position}: ${song.title} (id ${song.id})`)
-    printTable(versionsOf(song.id).map(describeVersion), 'No versions.')
+    printTable(song.versions.filter(version => !version.deletedAt).map(describeVersion), 'No versions.')
   }
+}
+
+export async function remove (data, projectId, { yes }) {
+  const { title, type, ownerId } = getProject(data, projectId)
+  const { email } = findUser(data, ownerId)
+  if (!yes && !await confirm(`Delete the ${type} "${title}" of ${email} for good, with all its audio, comments and links?`)) {
+    throw new Error('Nothing was deleted. Answer "yes", or add --yes.')
+  }
+  await deleteProject(data, projectId)
+  say(`Deleted "${title}".`)
 }
 
 export function invite (data, projectId, email) {

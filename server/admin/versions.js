@@ -1,5 +1,5 @@
 import { getSong, getVersion, setVerdict } from '../catalog/index.js'
-import { deleteVersion } from '../importer/delete-version.js'
+import { deleteVersion } from '../importer/delete.js'
 import { say } from './output.js'
 
 export function judge (data, versionId, verdict) {

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm'
+import { CHANGED } from '../../rules/socket.js'
 import { now } from '../database/columns.js'
 import { transact } from '../database/index.js'
 import { notFound, parseOrRefuse, Refusal } from '../http/refusal.js'
@@ -7,12 +8,15 @@ import { getVersion, membershipOf, refuseIfDeleted } from './access.js'
 import { verdictSchema } from './schemas.js'
 import { memberships, projects, versions } from './tables.js'
 
-/** Marks a project as changed, and tells its sockets. */
+/** Tells a project's sockets that it has changed. */
+export const announceProject = (data, projectId) => publish(data, projectId, { type: CHANGED.project })
+
+/** Announces a change, and moves the project to the top of its lists. */
 export function touchProject (data, projectId) {
   transact(data, () => {
     const { changes } = data.db.update(projects).set({ updatedAt: now() }).where(eq(projects.id, projectId)).run()
     if (changes === 0) throw notFound('This project does not exist.')
-    publish(data, projectId, { type: 'project.changed' })
+    announceProject(data, projectId)
   })
 }
 

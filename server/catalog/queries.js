@@ -43,11 +43,19 @@ function selectVersions (data, projectId) {
     .where(eq(songs.projectId, projectId))
     .orderBy(versions.ordinal)
     .all()
-    .map(version => ({ ...version, name: version.sourceName, offsetFrames: version.offsetFrames ?? 0 }))
 }
 
-const withVersions = (song, all) =>
-  ({ ...song, versions: all.filter(version => !version.deletedAt), deletedVersions: all.filter(version => version.deletedAt) })
+/** A project's songs in order, each with the rows of its versions, deleted or not. */
+export function readSongs (data, projectId) {
+  const versionsOf = groupBy(selectVersions(data, projectId), 'songId')
+  return data.db.select().from(songs).where(eq(songs.projectId, projectId)).orderBy(songs.position).all()
+    .map(song => ({ ...song, versions: versionsOf(song.id) }))
+}
+
+function withVersions (song, rows) {
+  const all = rows.map(row => ({ ...row, name: row.sourceName, offsetFrames: row.offsetFrames ?? 0 }))
+  return { ...song, versions: all.filter(version => !version.deletedAt), deletedVersions: all.filter(version => version.deletedAt) }
+}
 
 function summarize (project, projectSongs) {
   const countOf = verdict => projectSongs.filter(song => song.verdict === verdict).length

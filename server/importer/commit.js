@@ -2,59 +2,51 @@ import { PLAYBACK_RATE, VERSION_LABELS } from '../../rules/media.js'
 import { touchProject } from '../catalog/changes.js'
 import { memberships, projects, songs, versions } from '../catalog/tables.js'
 import { transact } from '../database/index.js'
+import { savePlaces } from '../line-up/index.js'
 import { keep } from '../storage/loose-folders.js'
 import { versionFolder } from '../storage/paths.js'
 import { planImport } from './plan.js'
-import { naturalOrder } from './scan.js'
+import { arrangeSongs } from './stored-project.js'
 
 /**
- * Makes a whole import visible at once. `staged` maps each new file to its stored copy.
+ * Makes a whole import visible at once. `staged` maps each new file to its version, and `places` each version's id to its place.
  * The plan is made again under the write lock, as another import may have finished meanwhile.
  */
-export function commitImport (data, { ownerId, delivery, staged }) {
+export function commitImport (data, { ownerId, delivery, staged, places }) {
   return transact(data, () => {
     const plan = planImport(data, ownerId, delivery)
-    const projectId = plan.project?.id ?? createProject(data, ownerId, delivery)
-    const songIds = placeSongs(data, projectId, plan)
-    const added = plan.songs.flatMap(song => song.newFiles.map((file, index) => {
-      const version = addVersion(data, { songId: songIds.get(song.name), ordinal: song.firstOrdinal + index }, file, staged.get(file))
-      return { ...version, song: song.name, file: file.shownAs }
-    }))
+    if (!plan.newFiles.every(file => staged.has(file))) throw new Error(`"${delivery.title}" was deleted meanwhile. Import it again.`)
+    const project = plan.project ?? createProject(data, ownerId, delivery)
+    const added = plan.songs.flatMap(song => {
+      const songId = saveSong(data, project.id, song)
+      return song.newFiles.map((file, index) => {
+        const version = addVersion(data, { songId, ordinal: song.firstOrdinal + index }, staged.get(file))
+        return { ...version, ...places.get(version.versionId), song: song.name, file: file.shownAs }
+      })
+    })
 
-    if (added.length > 0 || plan.songs.some(song => song.name !== song.stored.sourceName)) touchProject(data, projectId)
-    return { projectId, added }
+    if (added.length + arrangeSongs(data, project) + savePlaces(data, places) > 0) touchProject(data, project.id)
+    return { projectId: project.id, added }
   })
 }
 
 function createProject (data, ownerId, { title, type }) {
-  const { id } = data.db.insert(projects).values({ ownerId, title, type }).returning().get()
-  data.db.insert(memberships).values({ projectId: id, userId: ownerId, role: 'owner' }).run()
-  return id
+  const project = data.db.insert(projects).values({ ownerId, title, type }).returning().get()
+  data.db.insert(memberships).values({ projectId: project.id, userId: ownerId, role: 'owner' }).run()
+  return project
 }
 
-/** Puts old and new songs in natural order, and returns their ids by name. */
-function placeSongs (data, projectId, plan) {
-  const undelivered = plan.storedSongs
-    .filter(stored => !plan.songs.some(song => song.stored === stored))
-    .map(stored => ({ name: stored.sourceName, stored }))
-  const ordered = [...plan.songs, ...undelivered].sort((one, other) => naturalOrder(one.name, other.name))
-
-  return new Map(ordered.map(({ name, stored }, index) => {
-    const title = name === stored?.sourceName ? stored.title : name
-    const place = { position: index + 1, title, sourceName: name }
-    const { id } = data.db.insert(songs).values({ id: stored?.id, projectId, ...place })
-      .onConflictDoUpdate({ target: songs.id, set: place })
-      .returning().get()
-    return [name, id]
-  }))
+/** Its position and title depend on the other songs, and are set once all are saved. */
+function saveSong (data, projectId, { name, stored }) {
+  return data.db.insert(songs).values({ id: stored?.id, projectId, position: 0, title: name, sourceName: name })
+    .onConflictDoUpdate({ target: songs.id, set: { sourceName: name } })
+    .returning().get().id
 }
 
-function addVersion (data, { songId, ordinal }, file, { notices, ...copy }) {
+function addVersion (data, { songId, ordinal }, { notices, source, ...version }) {
   const label = VERSION_LABELS[ordinal]
-  const durationMs = Math.round(copy.frames * 1000 / PLAYBACK_RATE)
-  data.db.insert(versions)
-    .values({ ...copy, songId, ordinal, label, durationMs, sourceName: file.name, sourceHash: file.hash, bytes: file.bytes })
-    .run()
-  keep(data, versionFolder(copy.id))
-  return { versionId: copy.id, songId, label, durationMs, notices }
+  const durationMs = Math.round(version.frames * 1000 / PLAYBACK_RATE)
+  data.db.insert(versions).values({ ...version, songId, ordinal, label, durationMs }).run()
+  keep(data, versionFolder(version.id))
+  return { versionId: version.id, songId, label, durationMs, notices }
 }

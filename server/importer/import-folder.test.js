@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict'
-import { copyFile, mkdir, readdir, readFile, rename, symlink, truncate, writeFile } from 'node:fs/promises'
+import { mkdir, readdir, readFile, rename, rm, symlink, truncate, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { after, test } from 'node:test'
 import { makeFolder, tone, writeAudio } from '../../test/support/audio-files.js'
 import { startBackend } from '../../test/support/backend.js'
-import { readProject } from '../../test/support/rows.js'
+import { copyInto, deliverTo } from '../../test/support/deliveries.js'
 import { joinProject } from '../../test/support/socket.js'
+import { versionDir } from '../storage/paths.js'
 import { readStorage, setStorageLimit } from '../storage/usage.js'
-import { deleteVersion, importFolder } from './index.js'
+import { deleteVersion } from './index.js'
 
 const backend = await startBackend()
 after(() => backend.stop())
@@ -18,24 +19,17 @@ const TAKE_MS = 10
 const takes = await makeFolder()
 await Promise.all([1, 2, 3, 4, 5].map(take => writeAudio(path.join(takes, `${take}.wav`), tone(take * TAKE_MS / 1000))))
 
-/** Writes files into a folder: a number is a take, and a string is the file's text. */
-async function put (folder, files) {
-  for (const [name, content] of Object.entries(files)) {
-    const file = path.join(folder, name)
-    await mkdir(path.dirname(file), { recursive: true })
-    await (typeof content === 'string' ? writeFile(file, content) : copyFile(path.join(takes, `${content}.wav`), file))
-  }
+async function fileOf (content) {
+  if (typeof content === 'number') return path.join(takes, `${content}.wav`)
+  const file = path.join(await makeFolder(), 'text')
+  await writeFile(file, content)
+  return file
 }
 
-async function deliver (files, title = 'Mixes') {
-  const [owner, folder] = await Promise.all([backend.addUser(), makeFolder(title)])
-  await put(folder, files)
-  const run = async options => {
-    const result = await importFolder(data, { folder, ownerEmail: owner.email, ...options })
-    return { ...result, project: readProject(data, owner.id, result.projectId) }
-  }
-  return { owner, folder, run }
-}
+/** A number is a take, and a string is the file's text. */
+const filesOf = contents => Object.fromEntries(Object.entries(contents).map(([name, content]) => [name, fileOf(content)]))
+const put = (folder, contents) => copyInto(folder, filesOf(contents))
+const deliver = (contents, title) => deliverTo(backend, filesOf(contents), title)
 
 const takesOf = song => song.versions.map(({ label, durationMs }) => `${label}${durationMs / TAKE_MS}`).join(' ')
 const storedFolders = () => readdir(path.join(data.dataDir, 'versions')).catch(() => [])
@@ -66,7 +60,7 @@ test('subfolders are an album\'s songs, in natural order, and clutter is passed 
   })
   const { project, passedOver } = await run()
   assert.equal(project.type, 'album')
-  assert.deepEqual(project.songs.map(song => [song.position, song.title, takesOf(song)]), [[1, '2 First', 'A1'], [2, '10 Last', 'A2']])
+  assert.deepEqual(project.songs.map(song => [song.position, song.title, takesOf(song)]), [[1, 'First', 'A1'], [2, 'Last', 'A2']])
   assert.deepEqual(passedOver.sort(), ['2 First/Stems', '2 First/a.wav.asd', '2 First/a.wav.reapeaks', 'Artwork', 'notes.txt', 'order.m3u'])
 })
 
@@ -107,6 +101,23 @@ test('a deleted version frees its space, does not come back, and its label is no
   assert.equal(takesOf((await run()).project.songs[0]), 'A1 C3')
 })
 
+test('importing again restores an original that is missing or cut short, but not a deleted one', async () => {
+  const { owner, folder, run } = await deliver({ 'v1.wav': 1, 'v2.wav': 2, 'v3.wav': 3, 'v4.wav': 4 })
+  const [gone, short, deleted] = (await run()).added.map(({ versionId }) => versionId)
+  await deleteVersion(data, deleted)
+  const foldersBefore = await storedFolders()
+  await rm(versionDir(data, gone), { recursive: true })
+  await truncate(path.join(versionDir(data, short), 'original.wav'), 100)
+
+  const { added, restored } = await run()
+  assert.deepEqual([added, restored], [[], ['v1.wav', 'v2.wav']])
+  for (const [id, name] of [[gone, 'v1.wav'], [short, 'v2.wav']]) {
+    assert.deepEqual((await backend.request(owner, 'GET', `/versions/${id}/audio`)).body, await readFile(path.join(folder, name)))
+  }
+  assert.deepEqual(await storedFolders(), foldersBefore)
+  assert.deepEqual((await run()).restored, [])
+})
+
 test('a new song takes its natural place, and a renumbered one moves with its versions', async () => {
   const { folder, run } = await deliver({ '1 Open/a.wav': 1, '2 Close/a.wav': 2 })
   const before = (await run()).project.songs
@@ -114,7 +125,7 @@ test('a new song takes its natural place, and a renumbered one moves with its ve
   await put(folder, { '2 Middle/a.wav': 3 })
 
   const { songs } = (await run()).project
-  assert.deepEqual(songs.map(song => [song.position, song.title]), [[1, '1 Open'], [2, '2 Middle'], [3, '3 Close']])
+  assert.deepEqual(songs.map(song => [song.position, song.title]), [[1, 'Open'], [2, 'Middle'], [3, 'Close']])
   assert.deepEqual([songs[2].id, songs[2].versions], [before[1].id, before[1].versions])
 })
 

@@ -1,2 +1,2 @@
-export { deleteVersion } from './delete-version.js'
+export { deleteProject, deleteVersion } from './delete.js'
 export { importFolder } from './import-folder.js'

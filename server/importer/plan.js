@@ -1,54 +1,48 @@
-import { and, eq, getTableColumns } from 'drizzle-orm'
 import prettyBytes from 'pretty-bytes'
 import { VERSION_LABELS } from '../../rules/media.js'
-import { projects, songs, versions } from '../catalog/tables.js'
-import { groupBy } from '../database/group-by.js'
 import { freeBytes } from '../storage/usage.js'
+import { readStored } from './stored-project.js'
+import { nameOneSong } from './track-names.js'
+
+/** What makes a delivered song a stored one, the surest first. */
+const CLAIMS = [
+  (song, stored) => song.name === stored.sourceName,
+  (song, stored) => stored.versions.some(version => song.files.some(file => file.hash === version.sourceHash)),
+  (song, stored) => nameOneSong(song.name, stored.sourceName)
+]
 
 /**
  * Compares a hashed delivery with what the owner has, and throws if the difference cannot be added.
- * Returns `{ project, storedSongs, songs: [{ name, stored, firstOrdinal, newFiles }], newFiles }`.
+ * Returns `{ project, songs: [{ name, stored, firstOrdinal, newFiles }], newFiles }`.
+ * @param {import('./shape.js').Delivery} delivery
  */
 export function planImport (data, ownerId, delivery) {
-  const project = data.db.select().from(projects)
-    .where(and(eq(projects.ownerId, ownerId), eq(projects.title, delivery.title)))
-    .get()
-  if (project && project.type !== delivery.type) {
-    const layouts = { single: 'a single, with its versions directly in the folder', album: 'an album, with a subfolder per song' }
-    throw new Error(`"${delivery.title}" was imported as ${layouts[project.type]}. Keep that layout, or rename the folder to make a new project.`)
-  }
-
-  const storedSongs = project ? readSongs(data, project.id) : []
-  const unclaimed = new Set(storedSongs.filter(stored => !delivery.songs.some(song => song.name === stored.sourceName)))
+  const { project, songs: storedSongs } = readStored(data, ownerId, delivery.title)
+  const claimed = claimSongs(delivery.songs, storedSongs)
   const planned = delivery.songs.map(song => {
-    const stored = storedSongs.find(({ sourceName }) => sourceName === song.name) ?? claimRenamed(song, unclaimed)
-    return planSong(song, stored)
+    const stored = claimed.get(song)
+    // A file's name also says which mix it is, and the next mix must not rename the song.
+    const keepsName = delivery.isFlat && stored && nameOneSong(song.name, stored.sourceName)
+    return planSong(keepsName ? stored.sourceName : song.name, song.files, stored)
   })
   const newFiles = planned.flatMap(song => song.newFiles)
   checkRoom(data, ownerId, newFiles)
-  return { project, storedSongs, songs: planned, newFiles }
+  return { project, songs: planned, newFiles }
 }
 
-function readSongs (data, projectId) {
-  const { songId, sourceName, sourceHash } = getTableColumns(versions)
-  const rows = data.db.select({ songId, sourceName, sourceHash }).from(versions)
-    .innerJoin(songs, eq(songs.id, songId))
-    .where(eq(songs.projectId, projectId))
-    .all()
-  const versionsOf = groupBy(rows, 'songId')
-  return data.db.select().from(songs).where(eq(songs.projectId, projectId)).all()
-    .map(song => ({ ...song, versions: versionsOf(song.id) }))
+function claimSongs (delivered, storedSongs) {
+  const claimed = new Map()
+  const unclaimed = new Set(storedSongs)
+  for (const claims of CLAIMS) {
+    for (const song of delivered.filter(song => !claimed.has(song))) {
+      const stored = [...unclaimed].find(stored => claims(song, stored))
+      if (unclaimed.delete(stored)) claimed.set(song, stored)
+    }
+  }
+  return claimed
 }
 
-/** A subfolder with a new name is an old song if that song's folder is gone and its audio is here. */
-function claimRenamed (song, unclaimed) {
-  const hashes = new Set(song.files.map(file => file.hash))
-  const stored = [...unclaimed].find(({ versions }) => versions.some(version => hashes.has(version.sourceHash)))
-  unclaimed.delete(stored)
-  return stored
-}
-
-function planSong ({ name, files }, stored) {
+function planSong (name, files, stored) {
   const known = stored?.versions ?? []
   const isInPlace = version => files.some(file => file.name === version.sourceName && file.hash === version.sourceHash)
   const isImported = file => known.some(version =>

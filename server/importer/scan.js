@@ -1,9 +1,9 @@
 import { readdir, stat } from 'node:fs/promises'
 import path from 'node:path'
 
-const SUPPORTED = ['wav', 'wave', 'bwf', 'rf64', 'aif', 'aiff', 'aifc', 'flac', 'mp3', 'm4a', 'ogg', 'oga', 'opus']
+const SUPPORTED = ['wav', 'wave', 'bwf', 'rf64', 'w64', 'aif', 'aiff', 'aifc', 'caf', 'flac', 'mp3', 'm4a', 'ogg', 'oga', 'opus']
 // Passing these over like artwork would silently shift the labels of the other versions.
-const UNSUPPORTED = ['aac', 'ac3', 'ape', 'au', 'caf', 'dff', 'dsf', 'mka', 'mp2', 'sd2', 'w64', 'wma', 'wv']
+const UNSUPPORTED = ['aac', 'ac3', 'ape', 'au', 'dff', 'dsf', 'mka', 'mp2', 'sd2', 'wma', 'wv']
 const HIDDEN = /^(\.|__MACOSX$)/
 const UNDECODED = '\uFFFD'
 
@@ -15,16 +15,23 @@ export const naturalOrder = (one, other) => collator.compare(one, other)
 const extensionOf = name => path.extname(name).slice(1).toLowerCase()
 
 /** "Mix.wav" comes before "Mix v2.wav", which it would not if the dot took part. */
-const fileOrder = (one, other) =>
+export const fileOrder = (one, other) =>
   naturalOrder(path.parse(one.name).name, path.parse(other.name).name) || naturalOrder(one.name, other.name)
 
 export const isSupported = name => SUPPORTED.includes(extensionOf(name))
 const isAudio = name => isSupported(name) || UNSUPPORTED.includes(extensionOf(name))
 
 /**
- * Reads a delivery as `{ title, type, songs: [{ name, files: [{ name, path, shownAs, bytes }] }], passedOver }`.
- * Names are in composed Unicode, so that a copy made on macOS is the same delivery.
+ * @typedef {object} DeliveredFile
+ * @property {string} name In composed Unicode, so that a copy made on macOS is the same delivery.
+ * @property {string} path
+ * @property {string} shownAs
+ * @property {number} bytes
+ * @property {string} [hash] Once it has been read.
+ * @property {DeliveredFile[]} [sides] In place of a path, the left and right of a split stereo bounce.
  */
+
+/** Lists a folder's audio as `{ title, isFlat, groups: [{ name, files }], passedOver }`: one group if it is flat, else one per subfolder. */
 export async function scanFolder (folder) {
   const root = path.resolve(folder)
   const title = path.basename(root).normalize()
@@ -44,8 +51,8 @@ export async function scanFolder (folder) {
   if (top.files.length === 0 && songs.length === 0) {
     throw new Error(`There are no audio files in "${root}" or directly in its subfolders.`)
   }
-  const contents = songs.length > 0 ? { type: 'album', songs } : { type: 'single', songs: [{ name: title, files: top.files }] }
-  return { title, ...contents, passedOver: passedOver.map(entry => entry.shownAs) }
+  const isFlat = songs.length === 0
+  return { title, isFlat, groups: isFlat ? [{ name: title, files: top.files }] : songs, passedOver: passedOver.map(entry => entry.shownAs) }
 }
 
 async function list (folder, root) {

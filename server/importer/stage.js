@@ -4,10 +4,12 @@ import { stat } from 'node:fs/promises'
 import { pipeline } from 'node:stream/promises'
 import prettyBytes from 'pretty-bytes'
 import { AudioError } from '../audio/audio-error.js'
+import { probe } from '../audio/probe.js'
 import { createLoose } from '../storage/loose-folders.js'
 import { originalPath, versionFolder } from '../storage/paths.js'
 import { inspectAudio } from './inspect.js'
 import { isSupported } from './scan.js'
+import { joinSides } from './split-stereo.js'
 
 const MAX_FILE_BYTES = 16_000_000_000
 const READ_OPTIONS = { highWaterMark: 2 ** 18 }
@@ -29,14 +31,23 @@ export async function hashFile (file) {
   return hash.digest('hex')
 }
 
-/** Copies a file into a loose version folder, and inspects the copy, since that is what will be played. */
+/**
+ * Copies a file into a loose version folder, and inspects the copy, since that is what will be played.
+ * Returns the version's own fields, with its `notices` and its probed `source`.
+ */
 export async function stageFile (data, file, id, onProgress) {
   await createLoose(data, versionFolder(id))
-  const copy = originalPath(data, { id, sourceName: file.name })
+  const version = { id, sourceName: file.name, sourceHash: file.hash, offsetFrames: null }
+  const copy = originalPath(data, version)
+  await (file.sides ? joinSides(file.sides, copy) : copyWhole(file, copy))
+  const source = await probe(copy)
+  return { ...version, bytes: (await stat(copy)).size, source, ...await inspectAudio(source, onProgress) }
+}
+
+async function copyWhole (file, copy) {
   const output = createWriteStream(copy, { flush: true })
   await pipeline(createReadStream(file.path, READ_OPTIONS), output)
   if (output.bytesWritten !== file.bytes) throw new AudioError('is still being written')
-  return { id, ...await inspectAudio(copy, onProgress) }
 }
 
 function rethrowAsUnreadable (cause) {

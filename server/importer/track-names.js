@@ -1,0 +1,48 @@
+// What the names of an album's files and folders say: "2 Slow Wake", "02. Slow Wake v2", "1-02 Slow Wake", "B1 Slow Wake".
+
+const NUMBERED = /^(?:track[ _]?|[#([])?(?<side>\d[-.](?=\d\d)|[a-f](?=\d\W+\p{L}))?(?<digits>\d{1,2}|0\d\d)(?:[\s._)\]:–—-]+|(?<=0\d)(?=\p{L})|$)(?<title>.*)$/iu
+const BEFORE_NUMBER = /^\D.*?(?: [-–—] |_)(?=\d\d[\s._–—-]+\p{L})/u
+const REVISION = /[\s._(-]+(?:v|ver|version|rev|mix|master)[ ._]?\d+(?![\p{L}\d]).*$/iu
+const MOST_TRACKS = 30
+const WIDEST_GAP = 2
+const LETTERS_IN_COMMON = 4
+
+function read (name) {
+  const { side = '', digits, title = name } = name.match(NUMBERED)?.groups ?? {}
+  return { side: side.toUpperCase(), digits, number: digits && Number(digits), title }
+}
+
+const isMost = (list, isIt) => 2 * list.filter(isIt).length > list.length
+
+/** Files' names, without extensions, as their songs' names: "Artist - 02 Slow Wake v2" is "02 Slow Wake". */
+export function toSongNames (stems) {
+  const prefixOf = stem => stem.match(BEFORE_NUMBER)?.[0] ?? ''
+  return stems.map(stem => {
+    const isShared = isMost(stems, other => prefixOf(other) === prefixOf(stem))
+    return stem.slice(isShared ? prefixOf(stem).length : 0).replace(REVISION, '') || stem
+  })
+}
+
+export const areNumbered = names => isMost(names, name => read(name).digits)
+
+export const countNumbers = names => new Set(names.map(read).filter(({ digits }) => digits).map(({ side, number }) => side + number)).size
+
+/** They have one number and titles that begin alike, or else one title. */
+export function nameOneSong (oneName, otherName) {
+  const [one, other] = [read(oneName), read(otherName)]
+  const [oneText, otherText] = [one, other].map(({ title }) => title.toLowerCase().replace(/[\s\p{P}]/gu, ''))
+  if (!one.digits || !other.digits) return oneText === otherText
+  const length = Math.min(LETTERS_IN_COMMON, oneText.length, otherText.length)
+  return one.side === other.side && one.number === other.number && oneText.slice(0, length) === otherText.slice(0, length)
+}
+
+/** The titles of an album's songs, from their names in running order. A number goes only if it counts the tracks. */
+export function toTitles (names) {
+  const tracks = names.map(read)
+  const areAllCounted = tracks.length > 1 && tracks.every(({ number }) => number <= MOST_TRACKS)
+  return tracks.map(({ side, digits, number, title }, index) => {
+    const isInSequence = [tracks[index - 1], tracks[index + 1]].some(next => next?.title && Math.abs(next.number - number) <= WIDEST_GAP)
+    const isTrackNumber = areAllCounted || /^0\d$/.test(digits) || (!side && number === index + 1) || (isInSequence && areNumbered(names))
+    return (isTrackNumber && title) || names[index]
+  })
+}
