@@ -32,6 +32,8 @@ test('the demo is an album and a single, unclipped, with a conversation by roles
     assert.ok(peak > 0.5 && peak < 0.9)
     assert.equal(findRendition(data, id, 'standard').state, 'preparing')
   }
+  const moved = songs.flatMap(song => song.versions).filter(version => version.offsetFrames !== 0 || version.editFromMs !== null)
+  assert.deepEqual(moved.map(({ name, offsetFrames, editFromMs }) => [name, offsetFrames, editFromMs]), [['Last Crossing v3 master.wav', 72_000, null]])
   const slowWake = songs.find(song => song.title === 'Slow Wake')
   assert.deepEqual(slowWake.versions.map(({ durationMs }) => durationMs >= 150_000), [true, true, true])
   const comments = listComments(data, slowWake.id)
