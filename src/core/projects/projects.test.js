@@ -15,6 +15,7 @@ import {
 import { startApp, until } from '../../../test/support/app'
 import { actAs } from '../../../test/support/conversation'
 import { WITHOUT_SOCKETS } from '../../../test/support/test-network'
+import { isListReceived } from './slice'
 
 let backend, catalog, owner, artist, album
 
@@ -123,6 +124,18 @@ test('comments and verdicts move the counts of a project that is not open, and s
 
   catalog.setVerdict(backend.data, song.versions.at(-1).id, 'approved')
   await app.until(state => selectProjects(state)[0].approvedCount === 1 && selectSong(state, song.id).versions.at(-1).verdict === 'approved')
+})
+
+test('a deleted project leaves a connected app at once, whether it is playing or only listed', async () => {
+  const { deleteProject } = await global.importNative('server/importer/index.js')
+  const [playing, listing] = await Promise.all([owner, artist].map(user => startApp({ backend, user })))
+  playing.dispatch(playbackActions.openSong({ projectId: album.id, songId: album.songs[0].id }))
+  await playing.until(state => selectPlayback(state).songId)
+  await until(() => listing.actions.filter(isListReceived).length === 2)
+
+  await deleteProject(backend.data, album.id)
+  for (const app of [playing, listing]) await app.until(state => selectProjects(state).length === 0 && !storedText(app).includes(album.id))
+  expect(playing.select(selectPlayback).songId).toBeNull()
 })
 
 describe('a member who is removed', () => {
