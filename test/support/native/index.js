@@ -2,26 +2,17 @@
 
 import '@shopify/flash-list/jestSetup'
 
-import { Platform } from 'react-native'
-
-import { createAndroidAuto } from './android-auto'
-import { createAudioApi } from './audio-api'
-import { createCarPlay } from './carplay'
-import { createInAppBrowser } from './in-app-browser'
-import { createKeychainModule } from './keychain'
+import { installNativeSide } from './hardware'
 import { createLifeCycle } from './life-cycle'
-import { createBlobModules, installNetwork } from './network'
-import { createSystemModules } from './system'
-import { createTrackPlayer } from './track-player'
+import { installNetwork } from './network'
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 // Jest would take the library's prebuilt copy, which is not the one that Metro bundles and we patch.
 jest.mock('react-native-audio-api', () => require('react-native-audio-api/src'))
 
-export const PLATFORM = Platform.OS
+export { PLATFORM } from './hardware'
 
 const PATIENCE_MS = 30_000
-const EMITTER = { addListener () {}, removeListeners () {} }
 
 let stopApp = async () => {}
 let faults
@@ -54,52 +45,6 @@ export const createPhone = overrides => ({
   copied: [],
   permissionRequests: [],
   ...overrides
-})
-
-async function installNativeSide (native, phone, wake) {
-  const { DeviceEventEmitter, Image, Linking, NativeModules } = native
-  const emit = (name, body) => setImmediate(() => DeviceEventEmitter.emit(name, body))
-  Linking.addEventListener = (name, listener) => DeviceEventEmitter.addListener(name, listener)
-
-  const carPlay = createCarPlay({ emit })
-  const auto = createAndroidAuto({ emit, wake })
-  const audio = await createAudioApi()
-  const player = createTrackPlayer(PLATFORM, { emit, wake, onSetUp: auto.onSetUp, deactivateSession: audio.speaker.interrupt })
-  const browser = createInAppBrowser(PLATFORM, { openLink: url => emit('url', { url }) })
-  const modules = {
-    ...createSystemModules(phone),
-    ...createBlobModules(phone),
-    AudioAPIModule: audio.module,
-    RNInAppBrowser: browser.module,
-    RNKeychainManager: createKeychainModule(PLATFORM, phone),
-    TrackPlayer: { ...player.module, setBrowseChildren: player.afterSetUp(auto.setBrowseChildren) },
-    ...(PLATFORM === 'ios' && { RNCarPlay: carPlay.module })
-  }
-  for (const [name, module] of Object.entries(modules)) NativeModules[name] = { ...EMITTER, ...module }
-
-  const constants = NativeModules.PlatformConstants.getConstants()
-  NativeModules.PlatformConstants.getConstants = () => ({ ...constants, Version: phone.apiLevel, osVersion: '18.0' })
-  Image.resolveAssetSource = ({ testUri }) => ({ uri: testUri })
-
-  const { car } = PLATFORM === 'ios' ? carPlay : auto
-  return { emit, car, lockScreen: player.controls, speaker: audio.speaker, signInPage: browser.page }
-}
-
-/** The things that happen to a phone. */
-const createEvents = ({ lockScreen, speaker }) => ({
-  beginCall () {
-    if (PLATFORM === 'ios') speaker.interrupt()
-    lockScreen.beginCall()
-  },
-  endCall () {
-    speaker.endInterruption()
-    lockScreen.endCall()
-  },
-  pullHeadphones () {
-    if (PLATFORM === 'android') return lockScreen.pauseFromOutside()
-    speaker.emit('routeChange', { reason: 'OldDeviceUnavailable' })
-    speaker.interrupt()
-  }
 })
 
 /**
@@ -148,7 +93,6 @@ export async function launch (backend, phone, { byCar = false, link = null } = {
 
   return {
     ...hardware,
-    ...createEvents(hardware),
     native,
     device: require('@core/device/index.native').device,
     get screen () { return testing.screen },
