@@ -2,22 +2,22 @@ import { useSelector } from 'react-redux'
 import { Text } from '@components/text'
 import { selectPlayback } from '@core/playback'
 import { selectSong } from '@core/projects'
-import { toSongMs } from '@rules/song-time'
+import { stampSongMs, toSongMs } from '@rules/song-time'
 import { describeEdit } from '@rules/words'
 
-function selectWarning (state, thread) {
-  const heardId = selectPlayback(state).versionId
-  if (heardId === thread.versionId) return null
+function selectWarning (state) {
+  const { songId, versionId, pinned } = selectPlayback(state)
+  const song = selectSong(state, songId)
+  if (!song || !pinned || pinned.versionId === versionId) return null
 
-  const edited = selectSong(state, thread.songId)?.versions
-    .filter(version => describeEdit(version) && thread.songMs >= toSongMs(version, version.editFromMs))
-  const [heard, own] = [heardId, thread.versionId].map(versionId => edited?.find(({ id }) => id === versionId))
+  const edited = song.versions.filter(version => describeEdit(version) && stampSongMs(song, pinned) >= toSongMs(version, version.editFromMs))
+  const [heard, own] = [versionId, pinned.versionId].map(wanted => edited.find(({ id }) => id === wanted))
   if (heard) return describeEdit(heard)
   return own ? `${describeEdit(own)} in ${own.label}` : null
 }
 
-/** Past an edit in the comment's version or in the one heard, the two play different music. */
-export function EditWarning ({ thread }) {
-  const warning = useSelector(state => selectWarning(state, thread))
+/** If the pinned moment is past an edit in its own version or in the one heard, the two play different music there. */
+export function EditWarning () {
+  const warning = useSelector(selectWarning)
   return warning && <Text variant='caption' tone='changes'>{warning}</Text>
 }

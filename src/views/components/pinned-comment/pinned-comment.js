@@ -47,7 +47,7 @@ export function PinnedComment ({ thread, previous, next }) {
       <TextLimit scale={textScale.bar}>
         <View aria-live='polite' style={styles.words}>
           <CommentText comment={thread} />
-          <EditWarning thread={thread} />
+          <EditWarning />
           {newestReply && (
             <View testID='pinned-newest-reply' style={styles.newestReply}>
               <Text variant='tag' numberOfLines={1}>{newestReply.authorName}</Text>

@@ -93,7 +93,7 @@ test.each([
   ['chorus', 'c', undefined]
 ])('with C edited, the %s note heard in %s warns: %s', (commentKey, versionId, warning) => {
   const versions = [makeVersion('A'), makeVersion('B'), makeVersion('C', { editFromMs: 68_000 })]
-  showPlayer({ versions, threads, playback: { versionId, pinned: { commentKey } } })
+  showPlayer({ versions, threads, playback: { versionId, pinned: { commentKey, ...threads.find(({ key }) => key === commentKey) } } })
 
   expect(within(screen.getByTestId('pinned-comment')).queryByText(/Different edit/)?.props.children).toBe(warning)
 })
