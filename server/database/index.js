@@ -53,6 +53,8 @@ export function openData ({ dataDir, inMemory = false }) {
 
 export function closeData (data) {
   data.db.$client.close()
+  // SQLite has removed its log, whose room may have come from the reserve.
+  if (existsSync(path.join(data.dataDir, DATABASE_FILE))) fillReserve(data)
 }
 
 /**
