@@ -3,7 +3,7 @@ import { AudioError } from '../audio/audio-error.js'
 import { FRAME_BYTES } from '../audio/decode.js'
 import { collectOutputs, FIRST_OUTPUT } from '../audio/ffmpeg.js'
 import { FORMATS } from './formats.js'
-import { planRun } from './run-graph.js'
+import { planBatch } from './batch-graph.js'
 
 // Files can only be cut between blocks, so this divides a segment. FLAC's streamable subset allows 4608 at most.
 const BLOCK_FRAMES = 4000
@@ -54,10 +54,10 @@ export async function cutSegments ({ original, version, layout, first, count, ..
   const { segmentFrames, marginFrames } = layout
   const from = first * segmentFrames - marginFrames
   const to = Math.min((first + count) * segmentFrames, version.frames) + marginFrames
-  const { args, input, graph, frames } = await planRun(original, version, { from, to })
+  const { args, input, graph, frames } = await planBatch(original, version, { from, to })
   const encoding = (marginFrames > 0 ? encodeEach : encodeOnce)(layout, count)
 
-  const wholeGraph = `${graph},${RETIME},asplit[tally][run];[run]atrim=end_sample=${to - from},${encoding.graph}`
+  const wholeGraph = `${graph},${RETIME},asplit[tally][batch];[batch]atrim=end_sample=${to - from},${encoding.graph}`
   const filters = ['-filter_complex_threads', '1', '-filter_complex', wholeGraph]
   // One pipe is spare: FLAC ends with an empty packet, which after a whole segment begins another.
   const [tally, ...outputs] = await collectOutputs([...args, ...filters, ...TALLY, ...encoding.outputs], { ...options, input, count: count + 2 })

@@ -5,7 +5,7 @@ import { probe } from '../audio/probe.js'
 import { windows } from '../audio/windows.js'
 
 const LOSSLESS = /^(pcm_.+|flac|alac)$/
-// Runs overlap, and neighbours are not always asked for in order.
+// Batches overlap, and neighbours are not always asked for in order.
 const HELD_SECONDS = 24
 const IDLE_MS = 5000
 

@@ -26,7 +26,7 @@ const mirror = frames => [
  * @returns {Promise<{ args: string[], input?: Buffer[], graph: string, frames: number }>} The graph ends in a chain that may
  *   be added to. It gives `frames` frames unless the original has been cut short, which takes the whole mirror to tell.
  */
-export async function planRun (original, version, { from, to }) {
+export async function planBatch (original, version, { from, to }) {
   const { sampleRate } = original
   const start = Math.floor((from - REACH_FRAMES) / PLAYBACK_RATE)
   const end = Math.ceil((to + REACH_FRAMES) / PLAYBACK_RATE)

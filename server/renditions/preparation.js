@@ -10,18 +10,18 @@ import { openOriginal } from './original.js'
 import { recordSegments } from './queries.js'
 import { findMissing, writeSegments } from './segment-files.js'
 
-/** Segments in a run. Starting ffmpeg costs as much as encoding two, and the longest run sets the memory that is needed. */
-const RUN_LENGTHS = { [URGENCY.waiting]: 1, [URGENCY.playing]: 2, [URGENCY.switching]: 2, [URGENCY.prefetch]: 4, [UNAWAITED]: 10 }
+/** Segments in a batch. Starting ffmpeg costs as much as encoding two, and the longest batch sets the memory that is needed. */
+const BATCH_LENGTHS = { [URGENCY.waiting]: 1, [URGENCY.playing]: 2, [URGENCY.switching]: 2, [URGENCY.prefetch]: 4, [UNAWAITED]: 10 }
 
 /**
- * Makes the segments that a rendition lacks, in runs: those that are asked for in their asker's turn, and the rest,
+ * Makes the segments that a rendition lacks, in batches: those that are asked for in their asker's turn, and the rest,
  * from where the listener is, in the `requester`'s. It ends when none is lacking, at the first failure, or on `stop`.
  * `isCurrent` says whether the listener is still on this song.
  */
-export function createJob (data, { rendition, version }, { requester, isCurrent }) {
+export function createPreparation (data, { rendition, version }, { requester, isCurrent }) {
   const total = countSegments(version, rendition)
   const missing = findMissing(data, { rendition, version })
-  const runs = new Set()
+  const batches = new Set()
   const oneAtATime = pLimit(1)
   const ending = new AbortController()
   const { signal } = ending
@@ -34,8 +34,8 @@ export function createJob (data, { rendition, version }, { requester, isCurrent 
     ending.abort()
   }
 
-  const runsWith = index => [...runs].filter(({ first, count }) => index >= first && index < first + count)
-  const isUnclaimed = index => missing.has(index) && runsWith(index).length === 0
+  const batchesWith = index => [...batches].filter(({ first, count }) => index >= first && index < first + count)
+  const isUnclaimed = index => missing.has(index) && batchesWith(index).length === 0
 
   async function keep (segments) {
     if (signal.aborted) return
@@ -46,23 +46,23 @@ export function createJob (data, { rendition, version }, { requester, isCurrent 
     if (missing.size === 0) end()
   }
 
-  async function cut (run, urgency) {
+  async function cut (batch, urgency) {
     original = await (opening ??= openOriginal(originalPath(data, version), signal))
-    const encoded = await cutSegments({ ...run, original, version, layout: rendition, signal, isPressing: urgency < URGENCY.prefetch })
-    await oneAtATime(keep, encoded.map((audio, offset) => ({ index: run.first + offset, audio })))
+    const encoded = await cutSegments({ ...batch, original, version, layout: rendition, signal, isPressing: urgency <= URGENCY.playing })
+    await oneAtATime(keep, encoded.map((audio, offset) => ({ index: batch.first + offset, audio })))
   }
 
-  function startRun (first, urgency) {
+  function startBatch (first, urgency) {
     let count = 1
-    while (count < RUN_LENGTHS[urgency] && isUnclaimed(first + count)) count += 1
-    const run = { first, count, urgency, done: cut({ first, count }, urgency).catch(end).finally(() => runs.delete(run)) }
-    runs.add(run)
-    return run.done
+    while (count < BATCH_LENGTHS[urgency] && isUnclaimed(first + count)) count += 1
+    const batch = { first, count, urgency, done: cut({ first, count }, urgency).catch(end).finally(() => batches.delete(batch)) }
+    batches.add(batch)
+    return batch.done
   }
 
-  /** A run that is worth waiting for. Making a segment again is quicker than a long run is, if it can be reached quickly. */
-  function runToAwait (index, urgency) {
-    return runsWith(index).find(run => run.urgency < UNAWAITED || urgency === URGENCY.prefetch || original?.canSeek === false)
+  /** A batch that is worth waiting for. Making a segment again is quicker than a long batch is, if it can be reached quickly. */
+  function batchToAwait (index, urgency) {
+    return batchesWith(index).find(batch => batch.urgency < UNAWAITED || urgency === URGENCY.prefetch || original?.canSeek === false)
   }
 
   function nextUnclaimed () {
@@ -74,7 +74,7 @@ export function createJob (data, { rendition, version }, { requester, isCurrent 
   async function workOnRest () {
     const claim = { requester, signal, order: rendition.id, get urgency () { return isCurrent() ? UNAWAITED : UNAWAITED + 1 } }
     while (nextUnclaimed() !== undefined) {
-      await inTurn(claim, () => nextUnclaimed() !== undefined && startRun(nextUnclaimed(), UNAWAITED))
+      await inTurn(claim, () => nextUnclaimed() !== undefined && startBatch(nextUnclaimed(), UNAWAITED))
     }
   }
 
@@ -84,10 +84,10 @@ export function createJob (data, { rendition, version }, { requester, isCurrent 
 
     /** Resolves to whether the segment has been made. `isWanted` is asked when its turn comes. */
     async make (index, { requester, urgency, isWanted = () => true }) {
-      const needsRun = () => missing.has(index) && !runToAwait(index, urgency) && isWanted()
+      const needsBatch = () => missing.has(index) && !batchToAwait(index, urgency) && isWanted()
       if (urgency < URGENCY.prefetch) place = index
-      if (needsRun()) await inTurn({ requester, urgency, signal }, () => needsRun() && startRun(index, urgency)).catch(end)
-      if (missing.has(index)) await runToAwait(index, urgency)?.done
+      if (needsBatch()) await inTurn({ requester, urgency, signal }, () => needsBatch() && startBatch(index, urgency)).catch(end)
+      if (missing.has(index)) await batchToAwait(index, urgency)?.done
       return !missing.has(index)
     },
 
