@@ -1,4 +1,4 @@
-import { CHANNELS, PLAYBACK_RATE } from '../../rules/media.js'
+import { PLAYBACK_RATE } from '../../rules/media.js'
 import { AudioError } from '../audio/audio-error.js'
 import { FRAME_BYTES } from '../audio/decode.js'
 import { collectOutputs, FIRST_OUTPUT } from '../audio/ffmpeg.js'
@@ -11,8 +11,8 @@ const BLOCK_FRAMES = 4000
 const RETIME = `asettb=1/${PLAYBACK_RATE},asetpts=N`
 const NO_TAGS = ['-map_metadata', '-1', '-map_chapters', '-1']
 const FLAC_PIECES = ['-frame_size', `${BLOCK_FRAMES}`, '-segment_format_options', 'metadata_header_padding=0']
-// A byte for each sample, which tells whether the original held them all.
-const TALLY = ['-map', '[tally]', '-f', 'u8', `pipe:${FIRST_OUTPUT}`]
+// It comes only if the original held all the frames before it.
+const LAST_FRAME = ['-map', '[last]', '-f', 'f32le', `pipe:${FIRST_OUTPUT}`]
 const FIRST_SEGMENT = FIRST_OUTPUT + 1
 
 /** Segments that overlap each need an encoder of their own. */
@@ -57,12 +57,12 @@ export async function cutSegments ({ original, version, layout, first, count, ..
   const { args, input, graph, frames } = await planBatch(original, version, { from, to })
   const encoding = (marginFrames > 0 ? encodeEach : encodeOnce)(layout, count)
 
-  const wholeGraph = `${graph},${RETIME},asplit[tally][batch];[batch]atrim=end_sample=${to - from},${encoding.graph}`
+  const wholeGraph = `${graph},${RETIME},asplit[all][batch];[all]atrim=start_sample=${frames - 1}[last];[batch]atrim=end_sample=${to - from},${encoding.graph}`
   const filters = ['-filter_complex_threads', '1', '-filter_complex', wholeGraph]
   // One pipe is spare: FLAC ends with an empty packet, which after a whole segment begins another.
-  const [tally, ...outputs] = await collectOutputs([...args, ...filters, ...TALLY, ...encoding.outputs], { ...options, input, count: count + 2 })
+  const [lastFrame, ...outputs] = await collectOutputs([...args, ...filters, ...LAST_FRAME, ...encoding.outputs], { ...options, input, count: count + 2 })
   const segments = outputs.slice(0, count)
-  if (tally.length !== frames * CHANNELS) throw new AudioError('is shorter than when it was imported')
+  if (lastFrame.length === 0) throw new AudioError('is shorter than when it was imported')
 
   if (layout.extension === 'wav') segments.forEach((wav, offset) => stateWavSizes(wav, Math.min(segmentFrames, to - from - offset * segmentFrames)))
   return segments
