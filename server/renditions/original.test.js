@@ -3,6 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { buffer } from 'node:stream/consumers'
 import { test } from 'node:test'
+import { execa } from 'execa'
 import { makeFolder, writeAudio } from '../../test/support/audio-files.js'
 import { largestDifference, LSB, RATE } from '../../test/support/recording-samples.js'
 import { splitChannels } from '../../test/support/renditions.js'
@@ -67,6 +68,12 @@ test('so do those of a WAV whose header misstates its byte rate', async t => {
   const wav = await readFile(file)
   wav.writeUInt32LE(176_400, 28)
   await writeFile(file, wav)
+  await assertSameAsStraight(t, file)
+})
+
+test('so do those of a big-endian WAV', async t => {
+  const file = path.join(folder, 'big-endian.wav')
+  await execa('sndfile-convert', ['-endian=big', '-pcm24', await writeAudio(path.join(folder, 'little-endian.wav'), { channels: NOISE, seconds: 4.7 }), file])
   await assertSameAsStraight(t, file)
 })
 
