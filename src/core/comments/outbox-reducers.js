@@ -60,7 +60,7 @@ export const outboxReducers = {
   discarded (state, { payload: { key } }) {
     const entry = queuedText(state, key)
     if (!entry) return
-    const { id, kind, projectId, songId, clientId, earlierBody, hasLeft } = entry
+    const { id, kind, projectId, songId, clientId, hasLeft, earlierBody = state.songs[songId]?.byKey[key]?.body } = entry
     dequeue(state, id)
     if (hasLeft) enqueue(state, { kind: 'withdrawal', projectId, songId, key, clientId, undoes: kind, earlierBody })
     if (kind === 'edit') return

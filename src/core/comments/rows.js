@@ -68,7 +68,7 @@ function withReaction (reactions, { emoji, on }, userId) {
   return on ? [...others, { userId, emoji }] : others
 }
 
-const withdrawn = ({ undoes, earlierBody }, row) => undoes === 'post' ? { deleted: true, body: '' } : { body: earlierBody ?? row.body }
+const withdrawn = ({ undoes, earlierBody }) => undoes === 'post' ? { deleted: true, body: '' } : { body: earlierBody }
 
 /** A song's rows by key, without the fields that depend on their threads. */
 export function rowsOf ({ byKey, outbox, lastSeenAt, user }) {
@@ -77,7 +77,7 @@ export function rowsOf ({ byKey, outbox, lastSeenAt, user }) {
     const row = rows.get(entry.key)
     if (entry.kind === 'post' && !row) rows.set(entry.key, queuedRow(entry, user))
     if (entry.kind === 'edit' && row) Object.assign(row, deliveryOf(entry), { body: entry.body })
-    if (entry.kind === 'withdrawal' && row?.deleted === false) Object.assign(row, withdrawn(entry, row))
+    if (entry.kind === 'withdrawal' && row?.deleted === false) Object.assign(row, withdrawn(entry))
     if (entry.kind === 'reaction' && row) row.reactions = withReaction(row.reactions, entry, user.id)
   }
   return rows
