@@ -1,23 +1,24 @@
 import { selectUser } from '@core/account'
-import { commentsActions, selectDraft, selectHasList, selectRows, selectUnsentCount } from '@core/comments'
+import { commentsActions, selectDraft, selectHasList, selectRows, selectUnsentCount, stampOf, textOf } from '@core/comments'
 import { lists, listsActions, selectList } from '@core/lists'
 import { selectProject, selectProjects } from '@core/projects'
 import { selectDefaultProfile, selectNotificationsOn } from '@core/settings'
 import { selectTransitionSettings } from '@core/transitions'
 
-import cache from '../fixtures/phone-cache-0.1.0.json'
 import { startApp, until } from '../support/app'
 import { openSheet } from '../support/app-comments'
 import { createTestPhone } from '../support/test-device'
 
-// The fixture is what release 0.1.0 left on a phone. Never remake it: a later format adds a fixture of its own.
+// Each fixture is what that release left on a phone. Never remake one: a later format adds a fixture of its own.
+const RELEASES = ['0.1.0', '0.1.1', '0.2.0']
 
-let backend, app, project
+let backend, cache, app, project
 
 beforeAll(async () => { backend = await global.startBackend() })
 afterAll(() => backend.stop())
 
-beforeEach(async () => {
+async function startFrom (release) {
+  cache = require(`../fixtures/phone-cache-${release}.json`)
   const phone = await createTestPhone(backend.url)
   phone.stored = new Map(Object.entries(cache.entries))
   phone.signIn = { userId: cache.userId, refreshToken: 'not known to this backend' }
@@ -27,9 +28,21 @@ beforeEach(async () => {
   const listed = await app.until(state => selectProjects(state)[0])
   await app.openProject(listed)
   project = app.select(selectProject, listed.id)
-})
+}
 
-test('the account, settings, songs and links open with no network', async () => {
+/** Gives the app a network on which only `answered` routes are, and resolves with the body of its first request to `route`. */
+async function firstSentTo (route, answered) {
+  const user = app.select(selectUser)
+  app.network.intercept('/auth/refresh', () => Response.json({ accessToken: 'access', refreshToken: 'refresh', user }))
+  app.network.intercept(answered, () => new Response(null, { status: 204 }))
+  app.network.intercept(/./, () => new Promise(() => {}))
+  app.network.setServerUp(false)
+  app.network.setConnected(true)
+  return (await until(() => app.network.requests.find(request => route.test(request.route)))).body
+}
+
+test.each(RELEASES)('from %s, the account, settings, songs and links open with no network', async release => {
+  await startFrom(release)
   app.dispatch(listsActions.refresh({ list: lists.links(project.id) }))
 
   expect(app.select(selectUser)).toMatchObject({ email: 'engineer@example.com', displayName: 'Engineer' })
@@ -40,11 +53,12 @@ test('the account, settings, songs and links open with no network', async () => 
   expect(await app.until(selectList, lists.links(project.id))).toMatchObject([{ label: 'For the label', canComment: true }])
 })
 
-test('saved comments, queued comments and a draft open with their stamps', async () => {
+test.each(RELEASES)('from %s, saved comments, queued comments and a draft open with their stamps', async release => {
+  await startFrom(release)
   const [first, second] = project.songs
   await openSheet(app, first)
   await app.until(selectHasList, first.id)
-  expect(app.select(selectUnsentCount)).toBe(2)
+  expect(app.select(selectUnsentCount, first.id)).toBe(2)
   expect(app.select(selectRows, first.id, 'all')).toMatchObject([
     { body: 'Kick is a touch boomy.', versionLabel: 'A', timestampMs: 45_000, id: null },
     { body: 'Only in the first verse.', id: null },
@@ -56,15 +70,24 @@ test('saved comments, queued comments and a draft open with their stamps', async
   expect(app.select(selectDraft, second.id)).toMatchObject({ body: 'Wider chorus 🎧', stamp: { versionLabel: 'B', timestampMs: 12_500 } })
 })
 
-test('a queued comment goes out under the id that it was stored with', async () => {
-  const user = app.select(selectUser)
-  app.network.intercept('/auth/refresh', () => Response.json({ accessToken: 'access', refreshToken: 'refresh', user }))
-  app.network.intercept(/./, () => new Promise(() => {}))
-  app.network.setServerUp(false)
-  app.network.setConnected(true)
+test.each(RELEASES)('from %s, a queued comment goes out under the id that it was stored with', async release => {
+  await startFrom(release)
+  const body = await firstSentTo(/^POST \/comments$/, /withdraw|^PATCH|^PUT/)
 
-  const { body } = await until(() => app.network.requests.find(({ route }) => route === 'POST /comments'))
   const [song] = project.songs
   expect(body).toMatchObject({ songId: song.id, versionId: song.versions[0].id, timestampMs: 45_000, body: 'Kick is a touch boomy.' })
   expect(JSON.stringify(cache)).toContain(body.clientId)
+})
+
+test.each([['0.1.1', 1], ['0.2.0', 101]])('from %s, a half-typed reply and a queued edit open as what they were', async (release, commentCount) => {
+  await startFrom(release)
+  const [first, second] = project.songs
+  await openSheet(app, first)
+  const draft = app.select(selectDraft, first.id)
+  expect([textOf(draft), stampOf(draft).timestampMs, draft.replyTo.authorName, draft.body]).toEqual(['Here too', 136_000, 'Artist', ''])
+
+  await openSheet(app, second)
+  await app.until(selectHasList, second.id)
+  expect(app.select(selectRows, second.id, 'all')).toHaveLength(commentCount)
+  expect(await firstSentTo(/^PATCH/, /withdraw|^PUT/)).toEqual({ body: 'The vocal is fine after all.', clientId: expect.any(String) })
 })
