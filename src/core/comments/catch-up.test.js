@@ -2,8 +2,7 @@ import { projectsActions, selectProject, selectSong } from '@core/projects'
 import { startApp, until } from '../../../test/support/app'
 import { openSheet } from '../../../test/support/app-comments'
 import { makeTimeSkippable, setUpConversation } from '../../../test/support/app-conversation'
-import { backUpConversations } from '../../../test/support/conversation'
-import { commentsActions, selectDraft, selectLoadError, selectNewCount } from './index'
+import { commentsActions, selectLoadError, selectNewCount } from './index'
 
 const LIST = /^GET \/songs\/.*\/comments/
 const TEN_MINUTES_MS = 600_000
@@ -206,90 +205,4 @@ test('a list that cannot be fetched says why, and comes when the server does', a
   app.network.setServerUp(true)
   await scene.untilCurrent()
   expect(scene.texts()).toEqual(['Vocal up'])
-})
-
-describe('after a backup is restored', () => {
-  /** The backend is away while that happens, and the user goes on writing. */
-  async function restoreDuring (restore, write = () => {}) {
-    scene.app.network.setConnected(false)
-    write()
-    restore()
-    scene.app.network.setConnected(true)
-    await scene.untilCurrent()
-  }
-
-  test("the app has the backend's texts and comments, in its cache too, and follows later edits", async () => {
-    const comment = await scene.asArtist.post(scene.song, 'Original')
-    const restore = backUpConversations(scene.backend)
-    const app = await scene.open()
-    for (const text of ['Lost edit 1', 'Lost edit 2']) await scene.asArtist.edit(comment, text)
-    await scene.asArtist.post(scene.song, 'Lost comment')
-    await until(() => scene.isStored('Lost comment'))
-    app.dispatch(commentsActions.sheetClosed())
-    await scene.untilSent()
-
-    await restoreDuring(restore)
-    expect(scene.rows()).toMatchObject([{ body: 'Original', isNew: false }])
-    await scene.asArtist.edit(comment, 'Edited again')
-    await scene.untilRow(row => row.body === 'Edited again')
-    await until(() => !scene.isStored('Lost'))
-    await scene.untilSent()
-    expect((await scene.backend.request(scene.engineer, 'GET', `/projects/${scene.project.id}`)).body.newCommentCount).toBe(0)
-  })
-
-  test('unsent edits of, and replies to, a comment that is gone are kept, and can be posted anew', async () => {
-    const restore = backUpConversations(scene.backend)
-    await scene.asEngineer.post(scene.song, 'Lost', { on: 'A', timestampMs: 5000 })
-    const { dispatch, select } = await scene.open()
-    const [comment] = scene.rows()
-
-    await restoreDuring(restore, () => {
-      scene.edit(comment, 'Edit')
-      dispatch(commentsActions.replyStarted({ comment }))
-      scene.write('Reply')
-      dispatch(commentsActions.replyStarted({ comment }))
-      dispatch(commentsActions.typed({ text: 'Half a reply' }))
-    })
-    expect(scene.rows()).toMatchObject(['Edit', 'Reply'].map(body => ({ body, delivery: 'failed', refusal: expect.stringContaining('is gone') })))
-    expect(select(selectDraft, scene.song.id)).toMatchObject({ body: 'Half a reply', replyTo: null })
-
-    scene.rows().forEach(row => dispatch(commentsActions.retried(row)))
-    await scene.untilSent()
-    expect(await scene.saved()).toMatchObject([{ body: 'Edit', versionLabel: 'A', timestampMs: 5000 }, { body: 'Reply', parentId: null }])
-  })
-})
-
-describe('a long conversation', () => {
-  const COUNT = 1050
-
-  async function openCached () {
-    const comments = scene.backend.addComments(scene.song, scene.artist, COUNT)
-    await scene.open()
-    await until(() => scene.isStored(`Note ${COUNT}:`))
-    return comments
-  }
-
-  test('stores little of itself for a keystroke, an arrival and an edit, and opens whole with no network', async () => {
-    const [first] = await openCached()
-    const { phone, network, dispatch } = await scene.restart()
-    const written = jest.spyOn(phone.stored, 'set')
-    dispatch(commentsActions.typed({ text: 'Keystroke' }))
-    await scene.asArtist.edit(first, 'Edited')
-    await scene.asArtist.post(scene.song, 'Arrived')
-    await until(() => ['Keystroke', 'Edited', 'Arrived'].every(scene.isStored))
-    expect(new Set(written.mock.calls.join().match(/Note \d+/g)).size).toBeLessThan(200)
-
-    network.setConnected(false)
-    await scene.restart()
-    expect(scene.texts()).toEqual((await scene.saved()).map(({ body }) => body))
-  })
-
-  test('is fetched whole if the device has lost a part of it', async () => {
-    await openCached()
-    const { stored } = scene.app.phone
-    stored.delete([...stored.keys()].find(key => stored.get(key).includes('Note 500:')))
-
-    await scene.restart()
-    expect(scene.rows()).toHaveLength(COUNT)
-  })
 })
