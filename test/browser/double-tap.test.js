@@ -91,9 +91,11 @@ test('a double tap on Comments, or on Save in an edit, does not post the waiting
   await control('close-comments').tap()
 })
 
-test('a double tap on the "+" of Links makes no link', async () => {
+test('a double tap on the "+" of Links makes no link of a waiting form', async () => {
   await page.setViewportSize({ width: 390, height: 844 })
-  for (const testID of ['back', 'tab-links']) await control(testID).tap()
+  for (const testID of ['back', 'tab-links', 'new-link']) await control(testID).tap()
+  await control('link-label').fill('For the label')
+  await control('back').tap()
 
   await doubleTapOnto(await sharedPlace('new-link', 'create-link', 'back'), 'create-link')
 
