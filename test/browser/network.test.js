@@ -44,10 +44,12 @@ test('on a network too slow for High, Standard stays selected while it is heard,
 
   await tap('profile-high')
 
-  await shows('player-status', /Loading High…|Network too slow for High/)
+  await shows('player-problem', 'The network is too slow for High.')
   assert.ok(await control('profile-standard').isChecked())
 
   await limitTo(-1)
+  await tap('play-pause', 'profile-high')
+  await control('player-problem').waitFor({ state: 'hidden' })
   await page.getByRole('radio', { name: 'High', checked: true }).waitFor()
   await control('duration').waitFor()
 })

@@ -49,6 +49,19 @@ onBothEngines('a network too slow for every version', engine => {
     assertHeard(await rig.finish(), 'A')
   })
 
+  it('soon finds a profile too large, though the network slowed only as it was asked for', async () => {
+    const rig = await openRig(engine, { seconds: 10, stepBlocks: 16 })
+    rig.network.bytesPerSecond = 10 * VERSION_BYTES_PER_SECOND
+    await rig.play([rulers('AB', { profile: 'standard' })], moment(0, 'A'))
+    await rig.wait(2)
+    rig.network.bytesPerSecond = 0.7 * VERSION_BYTES_PER_SECOND
+    rig.clock.update(rig.serve([rulers('AB')]))
+    await rig.wait(7)
+
+    assert.deepEqual([rig.status.profile, rig.status.isTooSlow], ['standard', true])
+    assertHeard(await rig.finish(), 'A')
+  })
+
   it('starts after a scrub only with enough to last until the next segment comes', async () => {
     const rig = await playOver(engine, { carries: 1.5 })
     for (const seconds of [101.4, 201, 250.6]) {

@@ -1,12 +1,13 @@
-import { call, put, race, select, take, takeEvery } from 'redux-saga/effects'
+import { call, fork, put, race, select, take, takeEvery } from 'redux-saga/effects'
 
-import { followRenditions, lacksRoom, renditionsActions, requestRenditions } from '@core/renditions'
+import { followRenditions, lacksRoom, renditionsActions, requestRenditions, TOO_SLOW } from '@core/renditions'
 import { settingsActions } from '@core/settings'
 import { toFrames } from '@core/shared-clock'
-import { followState } from '@core/watch-state'
+import { followState, waitUntil } from '@core/watch-state'
 import { toOwnMs } from '@rules/song-time'
 
 import { selectPlayedRenditions, selectPlayer, selectSpans } from './selectors'
+import { selectIsPreparing } from './shown'
 import { playbackActions } from './slice'
 
 /** While playing, at least this much of what follows the current span is prepared. */
@@ -56,6 +57,19 @@ function * prepareComing () {
   }
 }
 
+/** High is waiting to take over from Standard, and would only stall if it did. */
+function selectIsHighTooSlow (state) {
+  const { isPlaying, isTooSlow, heardProfile, profile } = selectPlayer(state)
+  return isPlaying && isTooSlow && heardProfile === 'standard' && profile === 'high' && !selectIsPreparing(state)
+}
+
+function * giveUpSlowHigh () {
+  while (true) {
+    yield call(waitUntil, selectIsHighTooSlow)
+    yield put(playbackActions.profileTaken({ profile: 'standard', refusal: { profile: 'high', state: TOO_SLOW } }))
+  }
+}
+
 function * pickDefault ({ payload }) {
   if (payload?.defaultProfile) yield put(playbackActions.chooseProfile({ profile: payload.defaultProfile }))
 }
@@ -63,6 +77,7 @@ function * pickDefault ({ payload }) {
 /** Has the backend prepare what is being heard and what follows it. Retry starts the asking over. */
 export function * keepPrepared (clock) {
   yield takeEvery([settingsActions.change.type, settingsActions.restored.type], pickDefault)
+  yield fork(giveUpSlowHigh)
   while (true) {
     yield race([
       take(renditionsActions.retried.type),

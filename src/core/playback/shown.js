@@ -97,7 +97,7 @@ export const selectPlayback = createSelector(
       isOffline,
       isRationed,
       isBuffering: player.isBuffering && !loadError,
-      isTooSlow: player.isTooSlow && (player.isBuffering || Boolean(pendingProfile)),
+      isTooSlow: player.isTooSlow && player.isBuffering,
       pendingStamp: jump && !loadError ? { label: findVersion(song, jump.versionId)?.label, timestampMs: jump.ms } : null,
       error: outputFailure === null ? loadError : `The audio output failed (${outputFailure}). Tap play to try again.`
     }

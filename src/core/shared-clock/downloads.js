@@ -25,14 +25,19 @@ export function createDownloads ({ fetchSegment, meter, readTimeMs, onAudio, onR
   /** The most wanted of the missing segments, and since when it has been that. */
   let first = null
 
-  function stop (matches) {
+  /** `bytesOf` is how much of a stopped download counts towards the speed. */
+  function stop (matches, bytesOf = () => 0) {
     const stopped = underWay.filter(matches)
     underWay = underWay.filter(download => !stopped.includes(download))
-    for (const { controller, stopMeter } of stopped) {
-      controller.abort()
-      stopMeter()
+    for (const download of stopped) {
+      download.controller.abort()
+      download.stopMeter(bytesOf(download))
     }
   }
+
+  /** On a network too slow for a profile, the playhead passes each segment before it has come. Half of it is a fair guess. */
+  const guessBytes = ({ segment, urgency, sinceMs }) =>
+    urgency === URGENCY.waiting && readTimeMs() - sinceMs >= PATIENCE_MS ? segment.expectedBytes / 2 : 0
 
   function restAfter (error, segment) {
     if (readTimeMs() < rest.untilMs) return
@@ -47,7 +52,7 @@ export function createDownloads ({ fetchSegment, meter, readTimeMs, onAudio, onR
 
   /** When this one arrives first, those that it races are taken for dead. */
   async function download ({ segment, urgency }, raced = []) {
-    const own = { key: segment.key, controller: new AbortController(), stopMeter: meter.begin() }
+    const own = { key: segment.key, segment, urgency, sinceMs: readTimeMs(), controller: new AbortController(), stopMeter: meter.begin() }
     const { signal } = own.controller
     underWay.push(own)
     const { encoded, waitedMs, error } = await fetchSegment(segment, { signal, urgency }).catch(error => ({ error }))
@@ -87,7 +92,7 @@ export function createDownloads ({ fetchSegment, meter, readTimeMs, onAudio, onR
     const pressing = missing.filter(({ urgency }) => urgency <= URGENCY.playing)
     const allowed = pressing.length ? pressing : missing
     const keys = new Set(allowed.map(({ segment }) => segment.key))
-    stop(({ key }) => !keys.has(key))
+    stop(({ key }) => !keys.has(key), guessBytes)
     if (allowed.length) raceIfLate(allowed[0])
     else first = null
     if (readTimeMs() < rest.untilMs) return

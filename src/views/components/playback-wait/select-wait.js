@@ -8,7 +8,7 @@ export function selectHindrance (state) {
   if (isOffline) return 'Offline'
   if (pendingStamp) return ['Loading', pendingStamp.label, `at ${formatPosition(pendingStamp.timestampMs)}…`].filter(Boolean).join(' ')
   if (selectIsPreparing(state)) return 'Preparing…'
-  if (isTooSlow) return `Network too slow for ${PROFILE_NAMES[pendingProfile ?? profile]}`
+  if (isTooSlow) return `Network too slow for ${PROFILE_NAMES[profile]}`
   if (isBuffering) return 'Buffering…'
   if (pendingProfile) return `Loading ${PROFILE_NAMES[pendingProfile]}…`
   return isRationed ? 'Slow network. Pause to load all.' : null

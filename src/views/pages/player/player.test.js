@@ -41,7 +41,7 @@ test.each([
   ['Offline', { playback: { isOffline: true } }],
   ['Offline', { isPreparing: true, playback: { isOffline: true, isBuffering: true } }],
   ['Loading High…', { playback: { pendingProfile: 'high' } }],
-  ['Network too slow for High', { playback: { pendingProfile: 'high', isTooSlow: true } }],
+  ['Network too slow for High', { playback: { profile: 'high', isBuffering: true, isTooSlow: true } }],
   ['Buffering…', { playback: { isBuffering: true } }],
   ['Preparing…', { isPreparing: true }],
   ['Slow network. Pause to load all.', { playback: { isRationed: true } }],
