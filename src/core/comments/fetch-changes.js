@@ -1,5 +1,5 @@
 import { all, call, put, select } from 'redux-saga/effects'
-import { endpoints, request } from '@core/backend'
+import { attempt, endpoints, request } from '@core/backend'
 import { commentChecksum } from '@rules/comment'
 import { commentKey } from './comment-key'
 import { selectHeldSong } from './selectors'
@@ -17,16 +17,16 @@ function * fetchList (fields, held) {
   }
 }
 
-/** What has changed since the cursor, or the whole list if the rest is not as the backend has it. */
+/** What has changed since the cursor, or the whole list unless the backend confirms the rest. */
 function * fetchComments ({ projectId, songId }) {
   const { cursor, byKey } = yield select(selectHeldSong, songId)
   const held = Object.values(byKey)
   if (cursor) {
-    const [changes, { checksum }] = yield all([
+    const [changes, { answer }] = yield all([
       call(fetchList, { projectId, songId, since: cursor }, held),
-      call(request, endpoints.getCommentChecksum({ projectId, songId, before: cursor }))
+      attempt(request, endpoints.getCommentChecksum({ projectId, songId, before: cursor }))
     ])
-    if (commentChecksum(changes.unlisted) === checksum) return changes
+    if (commentChecksum(changes.unlisted) === answer?.checksum) return changes
   }
   return yield call(fetchList, { projectId, songId }, held)
 }

@@ -55,3 +55,15 @@ describe('after a backup is restored', () => {
     expect(await scene.saved()).toMatchObject([{ body: 'Edit', versionLabel: 'A', timestampMs: 5000 }, { body: 'Reply', parentId: null }])
   })
 })
+
+test('a backend that has no checksums is caught up with by its whole list', async () => {
+  await scene.asArtist.post(scene.song, 'Before')
+  const { network } = await scene.open()
+  network.intercept(/comment-checksum/, () => Response.json({ message: 'There is no such route.' }, { status: 404 }))
+  network.setConnected(false)
+  await scene.asArtist.post(scene.song, 'During')
+  network.setConnected(true)
+
+  await scene.untilRow(row => row.body === 'During')
+  expect(network.count(/comment-checksum/)).toBeGreaterThan(0)
+})
