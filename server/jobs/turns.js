@@ -25,11 +25,15 @@ export function createTurns (slots) {
   const waiting = new Map()
   const running = new Set()
 
-  /** One who has no slot gets a spare one, so that another's long or stuck work is not waited for. */
+  /**
+   * One who has no slot gets a spare one, so that another's long or stuck work is not waited for.
+   * One who is waiting for some work starts no other that would slow it down.
+   */
   function hasRoom (turn) {
     const rivals = isAwaited(turn) ? [...running].filter(isAwaited) : [...running]
-    const hasSlot = rivals.some(rival => rival.claim.requester === turn.claim.requester)
-    return rivals.length < (hasSlot ? slots : 2 * slots)
+    const own = rivals.filter(rival => rival.claim.requester === turn.claim.requester)
+    if (!isAwaited(turn) && own.some(isAwaited)) return false
+    return rivals.length < (own.length > 0 ? slots : 2 * slots)
   }
 
   function nextTurn () {

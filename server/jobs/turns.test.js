@@ -52,6 +52,16 @@ test('awaited work waits neither for unawaited work nor for another requester wh
   assert.deepEqual(begun, ['a1', 'a2', 'a4', 'a5', 'b1', 'c1'])
 })
 
+test("a requester's unawaited work keeps off the free slots until its awaited work is done", async () => {
+  const { claim, begun, settle, finishAll } = setUp(4)
+  claim('a1', 2)
+  for (const name of ['a2', 'b1']) claim(name, UNAWAITED)
+  await settle()
+  assert.deepEqual(begun, ['a1', 'b1'])
+  await finishAll()
+  assert.deepEqual(begun, ['a1', 'b1', 'a2'])
+})
+
 test('a claim that is withdrawn never runs, and a task that throws gives its slot back', async () => {
   const inTurn = createTurns(1)
   const claim = { requester: 'a', urgency: 0 }
