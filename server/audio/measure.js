@@ -60,7 +60,7 @@ class Envelope {
   }
 }
 
-function peakOf (samples, from, to) {
+export function peakOf (samples, from, to) {
   let peak = 0
   for (let index = from; index < to; index++) peak = Math.max(peak, Math.abs(samples[index]))
   return peak

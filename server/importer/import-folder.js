@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { requireUserByEmail } from '../accounts/index.js'
 import { checkFfmpeg } from '../audio/ffmpeg.js'
-import { areMostlyOneSong, lineUpSong, withMatcher } from '../line-up/index.js'
+import { areMostlyOneSong, hasOriginal, lineUpSong, withMatcher } from '../line-up/index.js'
 import { discardUnlessKept, sweepAbandoned } from '../storage/loose-folders.js'
 import { versionFolder } from '../storage/paths.js'
 import { commitImport } from './commit.js'
@@ -31,12 +31,15 @@ export async function importFolder (data, { folder, ownerEmail, as, onProgress =
   const stored = readStored(data, ownerId, listing.title)
   for (const group of listing.groups) group.files = await pairSides(group.files, stored.hashes)
   const type = chooseType(listing, stored, as)
-  const { newFiles } = planImport(data, ownerId, shapeAs(type ?? 'album', listing))
+  const plan = planImport(data, ownerId, shapeAs(type ?? 'album', listing))
   const lost = findLost(data, stored.songs, filesIn(listing))
+  const versionIds = new Map([...plan.newFiles, ...lost].map(file => [file, randomUUID()]))
 
-  return withStaged(data, [...newFiles, ...lost], onProgress, async staged => {
+  return withMatcher(data, async matcher => {
+    const compared = plan.songs.filter(song => song.newFiles.length > 0 && (!type || song.firstOrdinal + song.newFiles.length > 1))
+    const staged = await stageAll(data, matcher, { versionIds, compared, onProgress })
     for (const file of lost) restoreOriginal(data, file.restores, staged.get(file))
-    const { delivery, places } = await compareMusic(data, { ownerId, listing, type, staged })
+    const { delivery, places } = await compareMusic(data, matcher, { ownerId, listing, type, staged })
     const { projectId, added } = commitImport(data, { ownerId, delivery, staged, places })
     return {
       projectId,
@@ -48,34 +51,34 @@ export async function importFolder (data, { folder, ownerEmail, as, onProgress =
       unchangedCount: filesIn(listing).length - added.length,
       passedOver: listing.passedOver
     }
+  }).finally(async () => {
+    for (const id of versionIds.values()) await discardUnlessKept(data, versionFolder(id))
   })
 }
 
-/** Calls `work` with a map from each file to its version, and then removes the copies that it did not keep. */
-async function withStaged (data, files, onProgress, work) {
-  const versionIds = new Map(files.map(file => [file, randomUUID()]))
+/** Maps each file to its version. Meanwhile the matcher gets a start on the songs that will be `compared`. */
+async function stageAll (data, matcher, { versionIds, compared, onProgress }) {
+  matcher.openAhead(compared.flatMap(song => song.stored?.versions.find(version => hasOriginal(data, version)) ?? []))
+  const comparedFiles = new Set(compared.flatMap(song => song.newFiles))
   const staged = new Map()
-  try {
-    await forEachFile(files, async file => {
-      const report = progress => onProgress({ file: file.shownAs, progress, fileCount: files.length })
-      staged.set(file, await stageFile(data, file, versionIds.get(file), report))
-      report(1)
-    })
-    return await work(staged)
-  } finally {
-    for (const id of versionIds.values()) await discardUnlessKept(data, versionFolder(id))
-  }
+  await forEachFile([...versionIds.keys()], async file => {
+    const report = progress => onProgress({ file: file.shownAs, progress, fileCount: versionIds.size })
+    staged.set(file, await stageFile(data, file, versionIds.get(file), (progress, version) => {
+      if (comparedFiles.delete(file)) matcher.openAhead([version])
+      report(progress)
+    }))
+    report(1)
+  })
+  return staged
 }
 
 /** Settles what only the music can tell: an open type, and each version's place in its song. */
-function compareMusic (data, { ownerId, listing, type, staged }) {
+async function compareMusic (data, matcher, { ownerId, listing, type, staged }) {
   const versionsOf = files => files.flatMap(file => staged.get(file) ?? [])
-  return withMatcher(data, async matcher => {
-    const delivery = shapeAs(type ?? (await areMostlyOneSong(matcher, versionsOf(filesIn(listing))) ? 'single' : 'album'), listing)
-    const places = []
-    for (const { stored, newFiles } of planImport(data, ownerId, delivery).songs) {
-      places.push(...await lineUpSong(data, matcher, stored?.versions ?? [], versionsOf(newFiles)))
-    }
-    return { delivery, places: new Map(places) }
-  })
+  const delivery = shapeAs(type ?? (await areMostlyOneSong(matcher, versionsOf(filesIn(listing))) ? 'single' : 'album'), listing)
+  const places = []
+  for (const { stored, newFiles } of planImport(data, ownerId, delivery).songs) {
+    places.push(...await lineUpSong(data, matcher, stored?.versions ?? [], versionsOf(newFiles)))
+  }
+  return { delivery, places: new Map(places) }
 }

@@ -1,14 +1,14 @@
-import { mkdirSync, renameSync, statSync } from 'node:fs'
+import { mkdirSync, renameSync } from 'node:fs'
 import { getVersion, refuseIfDeleted } from '../catalog/access.js'
 import { transact } from '../database/index.js'
+import { hasOriginal } from '../line-up/index.js'
 import { originalPath, versionDir } from '../storage/paths.js'
 
 /** The delivered files of stored versions whose originals are missing or not whole. Each names the version that it `restores`. */
 export function findLost (data, storedSongs, files) {
-  const isWhole = version => statSync(originalPath(data, version), { throwIfNoEntry: false })?.size === version.bytes
   return storedSongs.flatMap(song => song.versions).flatMap(version => {
     const file = files.find(({ hash }) => hash === version.sourceHash)
-    return file && !version.deletedAt && !isWhole(version) ? { ...file, restores: version } : []
+    return file && !version.deletedAt && !hasOriginal(data, version) ? { ...file, restores: version } : []
   })
 }
 

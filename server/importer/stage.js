@@ -33,15 +33,15 @@ export async function hashFile (file) {
 
 /**
  * Copies a file into a loose version folder, and inspects the copy, since that is what will be played.
- * Returns the version's own fields, with its `notices` and its probed `source`.
+ * Returns the version's own fields, with its `notices` and its probed `source`. `onProgress` also gets the version so far.
  */
 export async function stageFile (data, file, id, onProgress) {
   await createLoose(data, versionFolder(id))
   const version = { id, sourceName: file.name, sourceHash: file.hash, offsetFrames: null }
   const copy = originalPath(data, version)
   await (file.sides ? joinSides(file.sides, copy) : copyWhole(file, copy))
-  const source = await probe(copy)
-  return { ...version, bytes: (await stat(copy)).size, source, ...await inspectAudio(source, onProgress) }
+  version.source = await probe(copy)
+  return { ...version, bytes: (await stat(copy)).size, ...await inspectAudio(version.source, progress => onProgress(progress, version)) }
 }
 
 async function copyWhole (file, copy) {

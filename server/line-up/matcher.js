@@ -1,4 +1,3 @@
-import { PLAYBACK_RATE } from '../../rules/media.js'
 import { AudioError } from '../audio/audio-error.js'
 import { inJobSlot } from '../audio/ffmpeg.js'
 import { probe } from '../audio/probe.js'
@@ -15,9 +14,9 @@ export async function withMatcher (data, work) {
   const opened = new Map()
 
   async function open (version) {
-    if (version.frames < LEAST_SECONDS * PLAYBACK_RATE) return null
     try {
       const source = version.source ?? await probe(originalPath(data, version))
+      if (source.statedFrames && source.statedFrames < LEAST_SECONDS * source.sampleRate) return null
       return { source, sketch: await Sketch.make(source, data.dataDir), matches: new Map() }
     } catch (error) {
       if (error instanceof AudioError) return null
@@ -25,9 +24,18 @@ export async function withMatcher (data, work) {
     }
   }
 
+  async function close (ids) {
+    const results = await Promise.allSettled(ids.map(id => opened.get(id)))
+    for (const id of ids) opened.delete(id)
+    await Promise.all(results.map(({ value }) => value?.sketch.close()))
+  }
+
   const matcher = {
     /** Decodes versions side by side. */
     open: versions => Promise.all(versions.map(version => remember(opened, version.id, () => inJobSlot(open, version)))),
+
+    /** The same, unawaited. A failure is met by whoever then needs that version. */
+    openAhead: versions => { matcher.open(versions).catch(() => {}) },
 
     /** @returns {Promise<import('./comparison.js').Match | null>} */
     async match (reference, version) {
@@ -41,13 +49,9 @@ export async function withMatcher (data, work) {
       return refine(earlier.source, later.source, match)
     },
 
-    async closeAll () {
-      const results = await Promise.allSettled(opened.values())
-      opened.clear()
-      await Promise.all(results.map(({ value }) => value?.sketch.close()))
-    }
+    close: versions => close(versions.map(version => version.id))
   }
-  return work(matcher).finally(matcher.closeAll)
+  return work(matcher).finally(() => close([...opened.keys()]))
 }
 
 function remember (map, key, make) {

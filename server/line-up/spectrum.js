@@ -13,7 +13,7 @@ export class Analyser {
   constructor (size) {
     this.size = size
     this.#fft = new FFT(size)
-    this.#input = new Float32Array(2 * size)
+    this.#input = new Float32Array(size)
     this.#output = new Float32Array(2 * size)
   }
 
@@ -40,14 +40,18 @@ export class Analyser {
    * Both ends of the band count less, which keeps each peak narrow and discounts the bass, which filters delay most.
    */
   correlate (cross) {
-    for (let index = 0; index < this.size; index += 2) {
-      const weight = 4 * index * (this.size - index) / this.size ** 2
-      this.#input[index] = weight * cross[index]
-      this.#input[index + 1] = weight * cross[index + 1]
+    // As a Hartley transform, which is its own inverse, and takes a real FFT in place of a complex one.
+    const { size } = this
+    for (let bin = 1; bin < size / 2; bin++) {
+      const weight = bin * (size / 2 - bin) / size ** 2
+      this.#input[bin] = weight * (cross[2 * bin] + cross[2 * bin + 1])
+      this.#input[size - bin] = weight * (cross[2 * bin] - cross[2 * bin + 1])
     }
-    this.#fft.completeSpectrum(this.#input)
-    this.#fft.inverseTransform(this.#output, this.#input)
-    for (let lag = 0; lag < this.size; lag++) cross[lag] = this.#output[2 * lag] * this.size
+    this.#fft.realTransform(this.#output, this.#input)
+    for (let lag = 0; lag <= size / 2; lag++) {
+      cross[lag] = this.#output[2 * lag] + this.#output[2 * lag + 1]
+      cross[(size - lag) % size] = this.#output[2 * lag] - this.#output[2 * lag + 1]
+    }
     return cross
   }
 }

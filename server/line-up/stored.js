@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs'
+import { statSync } from 'node:fs'
 import { and, eq, isNull } from 'drizzle-orm'
 import { versions } from '../catalog/tables.js'
 import { originalPath } from '../storage/paths.js'
@@ -6,10 +6,13 @@ import { lineUp } from './song.js'
 
 export const isUnplaced = and(isNull(versions.offsetFrames), isNull(versions.deletedAt))
 
+export const hasOriginal = (data, version) =>
+  !version.deletedAt && statSync(originalPath(data, version), { throwIfNoEntry: false })?.size === version.bytes
+
 /** Lines up a song's new versions, and any stored ones that have no offset yet. One that lacks its original is left for later. */
 export function lineUpSong (data, matcher, stored, added = []) {
-  const readable = stored.filter(version => !version.deletedAt && existsSync(originalPath(data, version)))
-  return lineUp(matcher, [...readable, ...added]).finally(matcher.closeAll)
+  const all = [...stored.filter(version => hasOriginal(data, version)), ...added]
+  return lineUp(matcher, all).finally(() => matcher.close(all))
 }
 
 /** An offset is written once, whichever process finds it first. Returns how many were written. */

@@ -52,7 +52,7 @@ export const REVISIONS = {
 /** Where each file lies in a song that has them as its versions. */
 export async function placeFiles (files) {
   const sources = await Promise.all(files.map(probe))
-  const versions = sources.map(source => ({ id: randomUUID(), source, frames: source.statedFrames * RATE / source.sampleRate, offsetFrames: null }))
+  const versions = sources.map(source => ({ id: randomUUID(), source, offsetFrames: null }))
   const places = await withMatcher({ dataDir: path.dirname(files[0]) }, matcher => lineUp(matcher, versions))
   return versions.map(({ id }) => places.get(id))
 }
