@@ -2,7 +2,7 @@ import { AudioError } from '../audio/audio-error.js'
 import { inJobSlot } from '../audio/ffmpeg.js'
 import { probe } from '../audio/probe.js'
 import { originalPath } from '../storage/paths.js'
-import { compare, LEAST_SECONDS } from './comparison.js'
+import { findMatch, LEAST_SECONDS } from './match.js'
 import { refine } from './refine.js'
 import { Sketch } from './sketch.js'
 
@@ -37,10 +37,10 @@ export async function withMatcher (data, work) {
     /** The same, unawaited. A failure is met by whoever then needs that version. */
     openAhead: versions => { matcher.open(versions).catch(() => {}) },
 
-    /** @returns {Promise<import('./comparison.js').Match | null>} */
+    /** @returns {Promise<import('./match.js').Match | null>} */
     async match (reference, version) {
       const [earlier, later] = await matcher.open([reference, version])
-      return earlier && later && remember(later.matches, reference.id, () => compare(earlier.sketch, later.sketch))
+      return earlier && later && remember(later.matches, reference.id, () => findMatch(earlier.sketch, later.sketch))
     },
 
     /** A match's lag, to the frame. */

@@ -2,13 +2,15 @@ import { buffer } from 'node:stream/consumers'
 import { PLAYBACK_RATE } from '../../rules/media.js'
 import { inJobSlot } from '../audio/ffmpeg.js'
 import { decodeMono } from './mono.js'
+import { SKETCH_RATE } from './sketch.js'
 import { addTo, Analyser, cross, energyOf, scale, whiten } from './spectrum.js'
 import { indexOfLargest } from './statistics.js'
 
 const WINDOW = 4096
 const STRETCH = 64 * WINDOW
 const REACH = 0.005 * PLAYBACK_RATE
-const TOGETHER = 0.0006 * PLAYBACK_RATE
+// One sample of a sketch, which is too little to count as an offset.
+const TOGETHER = PLAYBACK_RATE / SKETCH_RATE
 const WHITENING = { floor: 1e-9 }
 
 const analyser = new Analyser(WINDOW)

@@ -2,6 +2,7 @@ import { distinct, findPeaks, isNear, PEAK_RADIUS, strongestFirst } from './peak
 import { BLOCK, SKETCH_RATE, WHITENING } from './sketch.js'
 import { addTo, Analyser, cross, energyOf, whiten } from './spectrum.js'
 
+// A section with the reach on both sides fills an FFT of 128 seconds.
 const REACH = 34 * SKETCH_RATE
 const SECTION = 60 * SKETCH_RATE
 // Short ones find the lag at the start, however early an edit comes.
@@ -56,7 +57,7 @@ function * sectionsOf (sketch) {
   }
 }
 
-// The largest takes 12 MB and as long to set up as to use.
+// Kept between searches, since it takes as long to set up as to use.
 let workspace
 
 /** Makes `correlate(section, centreLag)`, for the lags within reach of the centre. Each result replaces the last. */

@@ -17,6 +17,8 @@ const SILENT = { absolute: 1e-10, relative: 3e-5 }
 // How much a block's spectrum differs from the one before: 0 for a steady tone, 0.2 for noise.
 const LEAST_CHANGE = 0.001
 
+export const blocksIn = seconds => seconds * BLOCKS_PER_SECOND
+
 export const blockAnalyser = new Analyser(BLOCK)
 
 /**

@@ -30,6 +30,12 @@ describe('nothing is guessed', SIDE_BY_SIDE, () => {
     assert.deepEqual(await place(mix, bounce(other, { leadInSeconds: 1 })), LEFT_ALONE)
   })
 
+  test('for another tune on the same beat', async () => {
+    const [one, other] = ['3-35--3. 2--.2-5- 6--53-1-', '8--78-6- 9--87-4- 8-7-5-34'].map(tune => loopSong([9], [tune]))
+    const [, { matchesNone }] = await placeFiles(await Promise.all([bounce(one), bounce({ ...other, tonicHertz: 233 })]))
+    assert.ok(matchesNone)
+  })
+
   const sounds = { 'a steady tone': tone(5), 'a ramp': ruler('A', 5), 'a click': { channels: ['eq(n,96000)'], seconds: 5 } }
   for (const [what, sound] of Object.entries(sounds)) {
     test(`for ${what}`, async () => {
