@@ -19,8 +19,10 @@ export async function measure (source, onFrames) {
   const peaks = envelope.peaks(WAVEFORM_PEAKS)
   const peak = Math.max(...peaks)
   if (!Number.isFinite(peak)) throw new AudioError('holds samples that are not numbers')
+  const frames = envelope.sampleCount / CHANNELS
   return {
-    frames: envelope.sampleCount / CHANNELS,
+    frames,
+    durationMs: Math.round(frames * 1000 / PLAYBACK_RATE),
     peak,
     waveformPeaks: peaks.map(value => Math.round(Math.min(value, 1) * PEAK_STEPS) / PEAK_STEPS)
   }

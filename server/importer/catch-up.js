@@ -22,7 +22,7 @@ export async function catchUp (app) {
   app.addHook('onListen', async () => {
     if (listProjectsBehind(app.data).length === 0) return
     program = execaNode(PROGRAM, [app.data.dataDir], { nodeOptions: [], reject: false })
-    program.then(({ exitCode, stderr }) => exitCode && app.log.error(`Some stored versions are not lined up yet. ${stderr}`))
+    program.then(({ exitCode, stderr }) => exitCode && app.log.error(`Not every stored version could be brought up to date. ${stderr}`))
   })
 
   app.addHook('onClose', async () => {

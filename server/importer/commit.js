@@ -1,4 +1,4 @@
-import { PLAYBACK_RATE, VERSION_LABELS } from '../../rules/media.js'
+import { VERSION_LABELS } from '../../rules/media.js'
 import { touchProject } from '../catalog/changes.js'
 import { memberships, projects, songs, versions } from '../catalog/tables.js'
 import { transact } from '../database/index.js'
@@ -45,8 +45,7 @@ function saveSong (data, projectId, { name, stored }) {
 
 function addVersion (data, { songId, ordinal }, { notices, source, ...version }) {
   const label = VERSION_LABELS[ordinal]
-  const durationMs = Math.round(version.frames * 1000 / PLAYBACK_RATE)
-  data.db.insert(versions).values({ ...version, songId, ordinal, label, durationMs }).run()
+  data.db.insert(versions).values({ ...version, songId, ordinal, label }).run()
   keep(data, versionFolder(version.id))
-  return { versionId: version.id, songId, label, durationMs, notices }
+  return { versionId: version.id, songId, label, durationMs: version.durationMs, notices }
 }

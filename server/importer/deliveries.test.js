@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict'
-import { rename, rm, writeFile } from 'node:fs/promises'
+import { readdir, rename, rm, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { buffer } from 'node:stream/consumers'
 import { after, test } from 'node:test'
+import { eq } from 'drizzle-orm'
+import { execa } from 'execa'
 import { makeFolder, tone, writeAudio } from '../../test/support/audio-files.js'
 import { makeTempFolder, removeFolder, startBackend } from '../../test/support/backend.js'
 import { copyInto, deliverTo } from '../../test/support/deliveries.js'
@@ -13,6 +15,7 @@ import { probe } from '../audio/probe.js'
 import { songs, versions } from '../catalog/tables.js'
 import { SONGS } from '../demo/songs.js'
 import { followEvents } from '../realtime/events.js'
+import { versionDir } from '../storage/paths.js'
 import { deleteVersion, importFolder } from './index.js'
 
 const backend = await startBackend()
@@ -72,12 +75,17 @@ test('a version is lined up though the first is other music, or has been deleted
   assert.deepEqual([offsetFrames, editFromMs], [24_000, 8000])
 })
 
-test('versions stored without offsets gain them once the backend listens, and apps hear of it', async t => {
+test('what 0.1 stored gains its offsets, titles and true waveforms once the backend listens, and apps hear of it', async t => {
   const dataDir = await makeTempFolder()
   const before = await startBackend({ dataDir })
-  const { owner, folder, run } = await deliverTo(before, { '1 Slow Wake/a.wav': slowWake, '1 Slow Wake/b.wav': later })
+  const bigEndian = path.join(await makeFolder(), 'b.wav')
+  await execa('sndfile-convert', ['-endian=big', later, bigEndian])
+  const { owner, folder, run } = await deliverTo(before, { '1 Slow Wake/a.wav': slowWake, '1 Slow Wake/b.wav': bigEndian })
   const { project } = await run()
   before.data.db.update(versions).set({ offsetFrames: null }).run()
+  const misread = project.songs[0].versions[1]
+  before.data.db.update(versions).set({ waveformPeaks: [1] }).where(eq(versions.id, misread.id)).run()
+  await writeFile(path.join(versionDir(before.data, misread.id), 'guest.mp3'), 'noise')
   before.data.db.update(songs).set({ title: songs.sourceName }).run()
   await before.stop()
 
@@ -91,6 +99,7 @@ test('versions stored without offsets gain them once the backend listens, and ap
   })
   stopFollowing()
   assert.deepEqual(read(), project)
+  assert.deepEqual(await readdir(versionDir(data, misread.id)), ['original.wav'])
   assert.deepEqual((await importFolder(data, { folder, ownerEmail: owner.email })).added, [])
 })
 
