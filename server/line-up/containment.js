@@ -1,36 +1,36 @@
 import { BLOCK, blockAnalyser, WHITENING } from './sketch.js'
-import { cross, energyOf } from './spectrum.js'
+import { cross, energyOf, levelsOf } from './spectrum.js'
 import { mean } from './statistics.js'
 
+// Moves each block by another amount, or at 120 beats a minute all would miss the attacks.
+const STAGGER = 197
+
 /**
- * How far one of two sketches is a part of the other along these blocks: about 1 if all its sound is in the other,
- * and about 0 if each has sound of its own, as two songs on one beat do.
- * It is their likeness at the frequencies where the part is loudest against the whole.
+ * How far one of two sketches is a part of the other along these blocks: near 1 if all its sound is in the other,
+ * and near 0 if each has sound of its own, as two songs on one beat do.
  */
 export function measureContainment ({ reference, sketch, path }, blocks) {
   const [own, other] = [blockAnalyser.makeBuffer(), blockAnalyser.makeBuffer()]
   const ways = blocks.map(block => {
     const { lag, phases } = path[block]
-    const ownLevels = levelsOf(sketch.readSpectrum(own, block * BLOCK))
-    const otherLevels = levelsOf(reference.readSpectrum(other, block * BLOCK - lag))
+    const position = (block - 0.5) * BLOCK + block * STAGGER % BLOCK
+    const ownLevels = levelsOf(sketch.readSpectrum(own, position))
+    const otherLevels = levelsOf(reference.readSpectrum(other, position - lag))
     const both = cross(own, other)
-    const agreement = ownLevels.map((level, bin) =>
-      (both[2 * bin] * phases[2 * bin] + both[2 * bin + 1] * phases[2 * bin + 1]) / level / otherLevels[bin])
-    return [weighted(agreement, ownLevels, otherLevels), weighted(agreement, otherLevels, ownLevels)]
+    const shared = ownLevels.map((_, bin) => both[2 * bin] * phases[2 * bin] + both[2 * bin + 1] * phases[2 * bin + 1])
+    return [agreement(shared, ownLevels, otherLevels), agreement(shared, otherLevels, ownLevels)]
   })
   return Math.max(mean(ways.map(way => way[0])), mean(ways.map(way => way[1])))
 }
 
-function levelsOf (spectrum) {
-  const floor = WHITENING.floor * energyOf(spectrum)
-  return new Float32Array(BLOCK / 2).map((_, bin) => Math.sqrt(energyOf(spectrum, 2 * bin, 2 * bin + 2) + floor))
-}
-
-function weighted (agreement, part, whole) {
+/** How well the phases agree, weighted to the frequencies at which the part is loudest against the whole. */
+function agreement (shared, part, whole) {
+  const floor = WHITENING.floor * energyOf(whole)
   let [total, weights] = [0, 0]
-  for (let bin = 0; bin < agreement.length; bin++) {
-    total += agreement[bin] * part[bin] / whole[bin]
-    weights += part[bin] / whole[bin]
+  for (let bin = 0; bin < shared.length; bin++) {
+    const energy = whole[bin] ** 2 + floor
+    total += shared[bin] / energy
+    weights += part[bin] / Math.sqrt(energy)
   }
-  return total / weights
+  return total / weights || 0
 }

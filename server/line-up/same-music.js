@@ -8,10 +8,10 @@ import { mean, sum } from './statistics.js'
 
 // A match is this long, or else this part of the shorter version.
 const COVERAGE = { blocks: blocksIn(15), part: 0.6 }
-// Versions reach 0.7 of their likeness or more, and two songs on one beat 0.55 or less.
-const CONTAINMENT = { ofLikeness: 0.63, enough: 0.42, unlessAsAlikeAs: 0.8 }
+// Two songs on the same samples, in one key and tempo, stay under all three.
+const CONTAINMENT = { ofLikeness: 0.88, enough: 0.52, unlessAsAlikeAs: 0.7 }
 // How much of the best lag's likeness makes another its rival.
-const RIVAL = { ifAnotherLeads: 0.6, otherwise: 0.75 }
+const RIVAL = { slightest: 0.25, ifAnotherLeads: 0.6, otherwise: 0.75 }
 
 /** @param {import('./comparison.js').Comparison} comparison */
 export function isSameMusic (comparison) {
@@ -26,10 +26,12 @@ export function isSameMusic (comparison) {
   return isAlike && sharesMoreThanBacking(comparison, matched)
 }
 
+/** A backing repeats, so only a match that has others beside it needs the test. */
 function sharesMoreThanBacking (comparison, blocks) {
+  const [best, next = 0] = comparison.candidates.map(candidate => sum(candidate.likeness))
   const likeness = mean(likenessOf(comparison.leader, blocks))
-  return likeness >= CONTAINMENT.unlessAsAlikeAs ||
-    measureContainment(comparison, blocks) >= Math.min(CONTAINMENT.enough, CONTAINMENT.ofLikeness * likeness)
+  if (next < RIVAL.slightest * best || likeness >= CONTAINMENT.unlessAsAlikeAs) return true
+  return measureContainment(comparison, blocks) >= Math.min(CONTAINMENT.enough, CONTAINMENT.ofLikeness * likeness)
 }
 
 /** Other songs made of the same samples can be as alike as a part is, but at many lags. At another tempo the lag creeps. */

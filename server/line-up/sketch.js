@@ -3,7 +3,7 @@ import { readSync } from 'node:fs'
 import { open, unlink } from 'node:fs/promises'
 import path from 'node:path'
 import { decodeMono } from './mono.js'
-import { Analyser, energyOf } from './spectrum.js'
+import { Analyser, energyOf, levelsOf } from './spectrum.js'
 
 export const SKETCH_RATE = 2048
 export const BLOCKS_PER_SECOND = 4
@@ -76,15 +76,12 @@ export class Sketch {
 
   #survey () {
     const spectrum = blockAnalyser.makeBuffer()
-    const levels = new Float32Array(BLOCK / 2)
+    let before = levelsOf(spectrum)
     return Array.from({ length: Math.floor(this.length / BLOCK) }, (_, block) => {
       const energy = energyOf(this.readSpectrum(spectrum, block * BLOCK))
-      let change = 0
-      for (let bin = 0; bin < levels.length; bin++) {
-        const level = Math.sqrt(energyOf(spectrum, 2 * bin, 2 * bin + 2))
-        change += (level - levels[bin]) ** 2
-        levels[bin] = level
-      }
+      const levels = levelsOf(spectrum)
+      const change = levels.reduce((sum, level, bin) => sum + (level - before[bin]) ** 2, 0)
+      before = levels
       return { power: energy / (BLOCK / 2) ** 2, change: change / energy }
     })
   }

@@ -62,6 +62,12 @@ export function energyOf (values, from = 0, to = values.length) {
   return energy
 }
 
+export function levelsOf (spectrum) {
+  const levels = new Float32Array(spectrum.length / 2)
+  for (let bin = 0; bin < levels.length; bin++) levels[bin] = Math.sqrt(energyOf(spectrum, 2 * bin, 2 * bin + 2))
+  return levels
+}
+
 const energies = []
 
 /**
