@@ -2,12 +2,14 @@ import prettyBytes from 'pretty-bytes'
 import { VERSION_LABELS } from '../../rules/media.js'
 import { freeBytes } from '../storage/usage.js'
 import { readStored } from './stored-project.js'
-import { nameOneSong } from './track-names.js'
+import { haveOneTitle, nameOneSong } from './track-names.js'
 
 /** What makes a delivered song a stored one, the surest first. */
 const CLAIMS = [
   (song, stored) => song.name === stored.sourceName,
   (song, stored) => stored.versions.some(version => song.files.some(file => file.hash === version.sourceHash)),
+  (song, stored) => haveOneTitle(song.name, stored.sourceName) && nameOneSong(song.name, stored.sourceName),
+  (song, stored) => haveOneTitle(song.name, stored.sourceName),
   (song, stored) => nameOneSong(song.name, stored.sourceName)
 ]
 

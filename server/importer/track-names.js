@@ -1,7 +1,22 @@
 // What the names of an album's files and folders say: "2 Slow Wake", "02. Slow Wake v2", "1-02 Slow Wake", "B1 Slow Wake".
 
-const NUMBERED = /^(?:track[ _]?|[#([])?(?<side>\d[-.](?=\d\d)|[a-f](?=\d\W+\p{L}))?(?<digits>\d{1,2}|0\d\d)(?:[\s._)\]:–—-]+|(?<=0\d)(?=\p{L})|$)(?<title>.*)$/iu
-const BEFORE_NUMBER = /^\D.*?(?: [-–—] |_)(?=\d\d[\s._–—-]+\p{L})/u
+const pattern = (...parts) => new RegExp(parts.map(part => part.source).join(''), 'iu')
+
+const NUMBERED = pattern(
+  /^(?:track[ _]?|[#([])?/u,
+  // A disc, or a record's side.
+  /(?<side>0?\d[-.](?=\d\d?(?![\d.-]*\d))|[a-f](?=0?\d[\W_]+[\p{L}\d]))?/u,
+  /(?<digits>\d{1,2}|0\d\d)/u,
+  /(?:[\s._)\]:–—-]+|(?<=0\d)(?=\p{L})|$)/u,
+  /(?<title>.*)$/u
+)
+const BEFORE_NUMBER = pattern(
+  /^(?!\d+[\s._–—-]).*?/u,
+  // Neither a date nor a count of revisions.
+  /(?<!\d|(?:^|[\s_-])(?:mix|take|version|rev))/u,
+  /(?:(?: [-–—] |_)(?=\d)|[ -](?=\d\d))/u,
+  /(?=\d\d?(?:[\s._–—-]+\p{L}|[\s_]+\d))/u
+)
 const REVISION = /[\s._(-]+(?:v|ver|version|rev|mix|master)[ ._]?\d+(?![\p{L}\d]).*$/iu
 const MOST_TRACKS = 30
 const WIDEST_GAP = 2
@@ -17,20 +32,22 @@ const isMost = (list, isIt) => 2 * list.filter(isIt).length > list.length
 /** Files' names, without extensions, as their songs' names: "Artist - 02 Slow Wake v2" is "02 Slow Wake". */
 export function toSongNames (stems) {
   const prefixOf = stem => stem.match(BEFORE_NUMBER)?.[0] ?? ''
-  return stems.map(stem => {
-    const isShared = isMost(stems, other => prefixOf(other) === prefixOf(stem))
-    return stem.slice(isShared ? prefixOf(stem).length : 0).replace(REVISION, '') || stem
-  })
+  const arePrefixed = stems.map(prefixOf).some(prefix => prefix && isMost(stems, stem => prefixOf(stem) === prefix))
+  return stems.map(stem => stem.slice(arePrefixed ? prefixOf(stem).length : 0).replace(REVISION, '') || stem)
 }
 
 export const areNumbered = names => isMost(names, name => read(name).digits)
 
 export const countNumbers = names => new Set(names.map(read).filter(({ digits }) => digits).map(({ side, number }) => side + number)).size
 
+const titleLetters = name => read(name).title.toLowerCase().replace(/[\s\p{P}]/gu, '')
+
+export const haveOneTitle = (oneName, otherName) => titleLetters(oneName) !== '' && titleLetters(oneName) === titleLetters(otherName)
+
 /** They have one number and titles that begin alike, or else one title. */
 export function nameOneSong (oneName, otherName) {
   const [one, other] = [read(oneName), read(otherName)]
-  const [oneText, otherText] = [one, other].map(({ title }) => title.toLowerCase().replace(/[\s\p{P}]/gu, ''))
+  const [oneText, otherText] = [oneName, otherName].map(titleLetters)
   if (!one.digits || !other.digits) return oneText === otherText
   const length = Math.min(LETTERS_IN_COMMON, oneText.length, otherText.length)
   return one.side === other.side && one.number === other.number && oneText.slice(0, length) === otherText.slice(0, length)
