@@ -14,7 +14,7 @@ export async function importMixes (data, folder, { owner, as }) {
     await importFolder(data, { folder, ownerEmail: owner, as, onProgress: showProgress() }).finally(clearProgress)
 
   for (const name of passedOver) say(`Passed over "${name}".`)
-  for (const name of restored) say(`Restored "${name}", which the data folder had lost.`)
+  for (const name of restored) say(`Restored "${name}", whose copy was missing or damaged.`)
   for (const { label, durationMs, file, notices, ...place } of added) {
     say(`${label}  ${formatPosition(durationMs)}  ${file}`)
     for (const notice of [...notices, ...describePlace(place)]) say(`   Note: ${notice}`)

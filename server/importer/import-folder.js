@@ -32,11 +32,13 @@ export async function importFolder (data, { folder, ownerEmail, as, onProgress =
   for (const group of listing.groups) group.files = await pairSides(group.files, stored.hashes)
   const type = chooseType(listing, stored, as)
   const plan = planImport(data, ownerId, shapeAs(type ?? 'album', listing))
-  const lost = findLost(data, stored.songs, filesIn(listing))
+  const lost = await findLost(data, stored.songs, filesIn(listing))
   const versionIds = new Map([...plan.newFiles, ...lost].map(file => [file, randomUUID()]))
 
   return withMatcher(data, async matcher => {
-    const compared = plan.songs.filter(song => song.newFiles.length > 0 && (!type || song.firstOrdinal + song.newFiles.length > 1))
+    const isCompared = song => song.newFiles.length > 0 && (!type || song.firstOrdinal + song.newFiles.length > 1)
+    // A damaged original must not be read before it is restored.
+    const compared = lost.length > 0 ? [] : plan.songs.filter(isCompared)
     const staged = await stageAll(data, matcher, { versionIds, compared, onProgress })
     for (const file of lost) restoreOriginal(data, file.restores, staged.get(file))
     const { delivery, places } = await compareMusic(data, matcher, { ownerId, listing, type, staged })

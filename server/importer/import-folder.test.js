@@ -101,17 +101,18 @@ test('a deleted version frees its space, does not come back, and its label is no
   assert.equal(takesOf((await run()).project.songs[0]), 'A1 C3')
 })
 
-test('importing again restores an original that is missing or cut short, but not a deleted one', async () => {
+test('importing again restores an original that is missing, cut short or damaged, but not a deleted one', async () => {
   const { owner, folder, run } = await deliver({ 'v1.wav': 1, 'v2.wav': 2, 'v3.wav': 3, 'v4.wav': 4 })
-  const [gone, short, deleted] = (await run()).added.map(({ versionId }) => versionId)
+  const [gone, short, deleted, damaged] = (await run()).added.map(({ versionId }) => versionId)
   await deleteVersion(data, deleted)
   const foldersBefore = await storedFolders()
   await rm(versionDir(data, gone), { recursive: true })
   await truncate(path.join(versionDir(data, short), 'original.wav'), 100)
+  await writeFile(path.join(versionDir(data, damaged), 'original.wav'), Buffer.alloc(200), { flag: 'r+' })
 
   const { added, restored } = await run()
-  assert.deepEqual([added, restored], [[], ['v1.wav', 'v2.wav']])
-  for (const [id, name] of [[gone, 'v1.wav'], [short, 'v2.wav']]) {
+  assert.deepEqual([added, restored], [[], ['v1.wav', 'v2.wav', 'v4.wav']])
+  for (const [id, name] of [[gone, 'v1.wav'], [short, 'v2.wav'], [damaged, 'v4.wav']]) {
     assert.deepEqual((await backend.request(owner, 'GET', `/versions/${id}/audio`)).body, await readFile(path.join(folder, name)))
   }
   assert.deepEqual(await storedFolders(), foldersBefore)
@@ -127,6 +128,15 @@ test('a new song takes its natural place, and a renumbered one moves with its ve
   const { songs } = (await run()).project
   assert.deepEqual(songs.map(song => [song.position, song.title]), [[1, 'Open'], [2, 'Middle'], [3, 'Close']])
   assert.deepEqual([songs[2].id, songs[2].versions], [before[1].id, before[1].versions])
+})
+
+test('new masters in another running order join their own songs', async () => {
+  const { folder, run } = await deliver({ '01 Night Ferry.wav': 1, '02 Night Swim.wav': 2 })
+  await run()
+  await rm(folder, { recursive: true })
+  await put(folder, { '01 Night Swim.wav': 3, '02 Night Ferry.wav': 4, '03 Undertow.wav': 5 })
+  const { songs } = (await run()).project
+  assert.deepEqual(songs.map(song => [song.title, takesOf(song)]), [['Night Swim', 'A2 B3'], ['Night Ferry', 'A1 B4'], ['Undertow', 'A5']])
 })
 
 test('two imports of one folder at once add each file once', async () => {

@@ -19,7 +19,7 @@ export async function withMatcher (data, work) {
       if (source.statedFrames && source.statedFrames < LEAST_SECONDS * source.sampleRate) return null
       return { source, sketch: await Sketch.make(source, data.dataDir), matches: new Map() }
     } catch (error) {
-      if (error instanceof AudioError) return null
+      if (error instanceof AudioError || error.exitCode === 1) return null
       throw error
     }
   }
