@@ -1,16 +1,16 @@
-import { existsSync } from 'node:fs'
 import { ExecaError } from 'execa'
 import { AudioError } from '../audio/audio-error.js'
 import { checkFfmpeg } from '../audio/ffmpeg.js'
 import { Refusal } from '../http/refusal.js'
 import { DISK_FULL, isDiskFull } from '../storage/full-disk.js'
-import { originalPath } from '../storage/paths.js'
+import { hasOriginal } from '../storage/paths.js'
+
+export const explainLoss = ({ label }) => `The file of version ${label} is missing or damaged on the server. Importing it again restores it.`
 
 /** Why a version's audio could not be made, in words for a listener. */
 export function explainFailure (data, version, error) {
   if (isDiskFull(error)) return DISK_FULL
-  if (!existsSync(originalPath(data, version))) return `The file of version ${version.label} is missing from the server. Importing it again restores it.`
-  if (error instanceof AudioError) return `The file of version ${version.label} is damaged on the server.`
+  if (!hasOriginal(data, version) || error instanceof AudioError) return explainLoss(version)
   return `Version ${version.label} could not be prepared. The server's log gives the cause.`
 }
 

@@ -3,10 +3,13 @@ import { notFound, Refusal } from '../http/refusal.js'
 import { removeFolder, sweepAbandoned } from '../storage/loose-folders.js'
 import { explainFailure, logFailure, preparingFailed } from './failures.js'
 import { createPreparation } from './preparation.js'
-import { findRendition, listQueue, recordFailure } from './queries.js'
+import { dropUnreportedFailures, findRendition, listQueue, recordFailure } from './queries.js'
 import { findMissing, isIntact, renditionFolder } from './segment-files.js'
 
 const MOST_ATTEMPTS = 3
+
+/** A failure that no poll has come for by then is not reported, since its cause may have passed. */
+export const FAILURE_KEPT_MS = 15_000
 
 /**
  * Keeps a preparation for each rendition that lacks segments. The queue is in the database and outlives a restart.
@@ -41,6 +44,7 @@ export function createPreparer (data, log) {
       if (current.state === 'preparing') {
         await removeFolder(data, renditionFolder(rendition))
         recordFailure(data, rendition, message)
+        setTimeout(() => forgetFailures(rendition), FAILURE_KEPT_MS).unref()
       }
     } catch (fault) {
       log.error(fault, 'Could not record a failed rendition')
@@ -48,11 +52,20 @@ export function createPreparer (data, log) {
     return preparingFailed(message)
   }
 
+  function forgetFailures (rendition) {
+    try {
+      if (!isStopping) dropUnreportedFailures(data, rendition)
+    } catch (error) {
+      log.error(error, 'Could not forget a failed rendition')
+    }
+  }
+
   const takeOnQueue = requester => listQueue(data).filter(work => !underWay.has(work.rendition.id)).map(work => preparationFor(work, requester))
 
   return {
     /** Clears up after a backend that was killed, and goes on with its queue. */
     resume () {
+      forgetFailures()
       resuming = sweepAbandoned(data)
         .then(() => isStopping || takeOnQueue(null).forEach(preparation => preparation.makeRest()))
         .catch(error => log.error(error, 'Could not work through the rendition queue'))

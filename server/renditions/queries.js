@@ -24,7 +24,7 @@ export function requestRendition (data, version, profile, { wholeSong = false } 
   if (isReadyOrQueued(known)) return known
   // Apps poll with the same request that retries, so one that retried at once would never show a failure.
   if (known?.hasUnreportedFailure) {
-    updateRendition(data, known.id, { hasUnreportedFailure: false })
+    dropUnreportedFailures(data, known)
     return known
   }
 
@@ -83,8 +83,14 @@ export function recordFailure (data, rendition, failureMessage) {
   })
 }
 
+/** Has the next request for a failed rendition try again. Without a `rendition`, that goes for all of them. */
+export function dropUnreportedFailures (data, rendition) {
+  const which = and(eq(renditions.hasUnreportedFailure, true), rendition && eq(renditions.id, rendition.id))
+  transact(data, () => data.db.update(renditions).set({ hasUnreportedFailure: false }).where(which).run())
+}
+
 function updateRendition (data, id, fields) {
-  transact(data, () => data.db.update(renditions).set(fields).where(eq(renditions.id, id)).run())
+  data.db.update(renditions).set(fields).where(eq(renditions.id, id)).run()
 }
 
 function ownerOf (data, version) {

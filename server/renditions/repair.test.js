@@ -13,9 +13,12 @@ import { getVersion } from '../catalog/index.js'
 import { originalPath } from '../storage/paths.js'
 import { readStorage, setStorageLimit } from '../storage/usage.js'
 import { layoutFor } from './formats.js'
+import { FAILURE_KEPT_MS } from './preparer.js'
 import { findRendition } from './queries.js'
 import { segmentPath } from './segment-files.js'
 import { renditions } from './tables.js'
+
+const LOST = 'The file of version A is missing or damaged on the server. Importing it again restores it.'
 
 const logged = []
 const backend = await startBackend({ logStream: { write: line => logged.push(line) } })
@@ -61,20 +64,35 @@ test('a segment that cannot be made again is refused with the cause, and the oth
 
   const { status, body } = await get(1)
   assert.deepEqual([status, body.code], [500, 'preparing_failed'])
-  assert.match(body.message, /missing from the server/)
+  assert.equal(body.message, LOST)
   assert.equal((await get(0)).status, 200)
 
   await rename(`${original}.away`, original)
   assert.equal((await get(1)).status, 200)
 })
 
-test('an original that has lost its end gives no rendition', async () => {
+test('an original that has lost its end gives no rendition, and is not served as if whole', async () => {
   const { owner, version, chargedBytes } = await setUp()
   await truncate(originalPath(data, version), version.bytes - 6000)
   for (const profile of ['standard', 'high']) {
     const { state, message } = await prepared(backend, owner, version, profile)
-    assert.deepEqual([state, message, chargedBytes()], ['failed', 'The file of version A is damaged on the server.', 0])
+    assert.deepEqual([state, message, chargedBytes()], ['failed', LOST, 0])
   }
+  const { status, body } = await backend.request(owner, 'GET', `/versions/${version.id}/audio`)
+  assert.deepEqual([status, body.message], [404, LOST])
+})
+
+test('a failure that nobody polled for is not reported once it is old', async t => {
+  const { owner, version } = await setUp()
+  const original = originalPath(data, version)
+  const { mock } = t.mock.method(globalThis, 'setTimeout')
+  await rename(original, `${original}.away`)
+  await askFor(backend, owner, version, 'high')
+  const { arguments: [expire] } = await until(() => mock.calls.find(({ arguments: [, ms] }) => ms === FAILURE_KEPT_MS))
+
+  await rename(`${original}.away`, original)
+  expire()
+  assert.equal((await prepared(backend, owner, version, 'high')).state, 'ready')
 })
 
 test('a rendition that release 0.1.1 stored is made again in place when asked for, also in a full account, and is charged once', async () => {

@@ -4,7 +4,8 @@ import { PLAYBACK_RATE, profileName, RENDITION_STATES, URGENCY } from '../../rul
 import { requireVersion } from '../catalog/access.js'
 import { notFound, Refusal } from '../http/refusal.js'
 import { idParams } from '../http/schemas.js'
-import { originalPath } from '../storage/paths.js'
+import { hasOriginal, originalPath } from '../storage/paths.js'
+import { explainLoss } from './failures.js'
 import { countSegments, usualBytes } from './formats.js'
 import { createPreparer } from './preparer.js'
 import { findRendition, isReadyOrQueued, requestRendition } from './queries.js'
@@ -95,7 +96,10 @@ export async function renditionRoutes (app) {
   }, async (request, reply) => {
     const version = requireVersion(data, request.userId, request.params.id)
     const { profile, segment, urgency = URGENCY.waiting } = request.query
-    if (!segment) return sendAudio(reply, originalPath(data, version))
+    if (!segment) {
+      if (!hasOriginal(data, version)) throw notFound(explainLoss(version))
+      return sendAudio(reply, originalPath(data, version))
+    }
 
     const rendition = findRendition(data, version.id, profile)
     if (rendition?.failureMessage) throw new Refusal(409, rendition.failureMessage, { code: 'preparing_failed' })

@@ -108,7 +108,7 @@ test('a failure is reported to a poll and releases its space, and the next reque
   const original = originalPath(data, getVersion(data, a.id))
   await rename(original, `${original}.away`)
   const { state, message } = await prepared(backend, owner, a, 'high')
-  assert.deepEqual([state, message], ['failed', 'The file of version A is missing from the server. Importing it again restores it.'])
+  assert.deepEqual([state, message], ['failed', 'The file of version A is missing or damaged on the server. Importing it again restores it.'])
   const { status, body } = await getSegment(backend, owner, a, 'high', 0)
   assert.deepEqual([status, body.code, body.message], [409, 'preparing_failed', message])
   assert.equal(await usedBytes(), originalBytes)

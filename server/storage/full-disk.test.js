@@ -10,6 +10,7 @@ import { addLink, visit } from '../../test/support/links.js'
 import { getSegment, hear, prepared } from '../../test/support/renditions.js'
 import { DISK_FULL, RESERVE_BYTES } from './full-disk.js'
 import { versionDir } from './paths.js'
+import { setStorageLimit } from './usage.js'
 
 // This file runs itself again in namespaces of its own, where any user may mount a small disk.
 const { SMALL_DISK } = process.env
@@ -58,6 +59,8 @@ async function useFullDisk () {
       fill()
       assert.ok((await send()).status < 300, what)
     }
+    fill()
+    setStorageLimit(backend.data, owner.id, DISK_BYTES)
 
     const before = await usedBytes()
     for (const bytesLeft of [0, 2 ** 16]) {

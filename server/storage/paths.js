@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs'
 import path from 'node:path'
 
 /** Everything made from a version lives in this folder, relative to the data folder. */
@@ -12,3 +13,7 @@ export function originalPath (data, version) {
   const extension = path.extname(version.sourceName).toLowerCase()
   return path.join(versionDir(data, version.id), `original${extension}`)
 }
+
+/** Whether that file is there, and of its full size. */
+export const hasOriginal = (data, version) =>
+  !version.deletedAt && statSync(originalPath(data, version), { throwIfNoEntry: false })?.size === version.bytes

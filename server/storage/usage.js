@@ -1,6 +1,7 @@
 import { and, eq, isNull, sql } from 'drizzle-orm'
 import { users } from '../accounts/tables.js'
 import { projects, songs, versions } from '../catalog/tables.js'
+import { transact } from '../database/index.js'
 import { renditions } from '../renditions/tables.js'
 
 /** What the user's own projects hold: originals, renditions, and the space reserved for those being prepared. */
@@ -26,5 +27,5 @@ export function freeBytes (data, userId) {
 }
 
 export function setStorageLimit (data, userId, limitBytes) {
-  data.db.update(users).set({ limitBytes }).where(eq(users.id, userId)).run()
+  transact(data, () => data.db.update(users).set({ limitBytes }).where(eq(users.id, userId)).run())
 }
