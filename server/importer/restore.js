@@ -2,8 +2,7 @@ import { mkdirSync, renameSync } from 'node:fs'
 import { inJobSlot } from '../audio/ffmpeg.js'
 import { getVersion, refuseIfDeleted } from '../catalog/access.js'
 import { transact } from '../database/index.js'
-import { hasOriginal } from '../line-up/index.js'
-import { originalPath, versionDir } from '../storage/paths.js'
+import { hasOriginal, originalPath, versionDir } from '../storage/paths.js'
 import { hashFile } from './stage.js'
 
 /** The delivered files of stored versions whose originals are missing or damaged. Each names the version that it `restores`. */

@@ -1,3 +1,3 @@
 export { withMatcher } from './matcher.js'
 export { areMostlyOneSong } from './song.js'
-export { hasOriginal, lineUpSong, savePlaces } from './stored.js'
+export { lineUpSong, savePlaces } from './stored.js'

@@ -1,13 +1,9 @@
-import { statSync } from 'node:fs'
 import { and, eq, isNull } from 'drizzle-orm'
 import { versions } from '../catalog/tables.js'
-import { originalPath } from '../storage/paths.js'
+import { hasOriginal } from '../storage/paths.js'
 import { lineUp } from './song.js'
 
 export const isUnplaced = and(isNull(versions.offsetFrames), isNull(versions.deletedAt))
-
-export const hasOriginal = (data, version) =>
-  !version.deletedAt && statSync(originalPath(data, version), { throwIfNoEntry: false })?.size === version.bytes
 
 /** Lines up a song's new versions, and any stored ones that have no offset yet. One that lacks its original is left for later. */
 export function lineUpSong (data, matcher, stored, added = []) {
