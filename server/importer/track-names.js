@@ -18,7 +18,8 @@ const BEFORE_NUMBER = pattern(
   /(?=\d\d?(?:[\s._–—-]+\p{L}|[\s_]+\d))/u
 )
 const REVISION = /[\s._(-]+(?:v|ver|version|rev|mix|master)[ ._]?\d+(?![\p{L}\d]).*$/iu
-const MOST_TRACKS = 30
+// An album with songs still to come may skip numbers, but starts low and stays low.
+const UNFINISHED = { firstBy: 3, lastBy: 15 }
 const WIDEST_GAP = 2
 const LETTERS_IN_COMMON = 4
 
@@ -56,7 +57,7 @@ export function nameOneSong (oneName, otherName) {
 /** The titles of an album's songs, from their names in running order. A number goes only if it counts the tracks. */
 export function toTitles (names) {
   const tracks = names.map(read)
-  const areAllCounted = tracks.length > 1 && tracks.every(({ number }) => number <= MOST_TRACKS)
+  const areAllCounted = tracks.length > 1 && tracks[0].number <= UNFINISHED.firstBy && tracks.every(({ number }) => number <= UNFINISHED.lastBy)
   return tracks.map(({ side, digits, number, title }, index) => {
     const isInSequence = [tracks[index - 1], tracks[index + 1]].some(next => next?.title && Math.abs(next.number - number) <= WIDEST_GAP)
     const isTrackNumber = areAllCounted || /^0\d$/.test(digits) || (!side && number === index + 1) || (isInSequence && areNumbered(names))

@@ -18,6 +18,8 @@ test('a title keeps a number of its own', () => {
     [['07 Slow Wake'], ['Slow Wake']],
     [['2 Become 1', '21 Guns', '22', '99 Problems', 'Slow Wake']],
     [['7 Rings', '99 Problems']],
+    [['7 Rings', '22 Acacia']],
+    [['2 Become 1', '21 Guns']],
     [['1', '2', 'Track 03']],
     [['3am', '007 Theme', 'B52', 'Undertow']]
   ]
