@@ -13,6 +13,8 @@ export const UNAWAITED = URGENCY.prefetch + 1
 
 const isAwaited = ({ claim }) => claim.urgency < UNAWAITED
 
+const isWaitedForInSilence = ({ claim }) => claim.urgency === URGENCY.waiting
+
 const comesBefore = ({ claim: one }, { claim: other }) => (one.urgency - other.urgency || (one.order ?? 0) - (other.order ?? 0)) < 0
 
 /**
@@ -27,12 +29,13 @@ export function createTurns (slots) {
 
   /**
    * One who has no slot gets a spare one, so that another's long or stuck work is not waited for.
-   * One who is waiting for some work starts no other that would slow it down.
+   * One who awaits some work starts none that is unawaited, and one who waits in silence leaves half the slots idle.
    */
   function hasRoom (turn) {
     const rivals = isAwaited(turn) ? [...running].filter(isAwaited) : [...running]
     const own = rivals.filter(rival => rival.claim.requester === turn.claim.requester)
     if (!isAwaited(turn) && own.some(isAwaited)) return false
+    if (!isWaitedForInSilence(turn) && own.some(isWaitedForInSilence) && own.length >= slots / 2) return false
     return rivals.length < (own.length > 0 ? slots : 2 * slots)
   }
 

@@ -62,6 +62,13 @@ test("a requester's unawaited work keeps off the free slots until its awaited wo
   assert.deepEqual(begun, ['a1', 'b1', 'a2'])
 })
 
+test('while a listener waits in silence, their less urgent work leaves half the slots idle', async () => {
+  const { claim, begun, settle } = setUp(4)
+  for (const [name, urgency] of [['a1', 0], ['a2', 2], ['a3', 2], ['a4', 0]]) claim(name, urgency)
+  await settle()
+  assert.deepEqual(begun, ['a1', 'a2', 'a4'])
+})
+
 test('a claim that is withdrawn never runs, and a task that throws gives its slot back', async () => {
   const inTurn = createTurns(1)
   const claim = { requester: 'a', urgency: 0 }

@@ -11,7 +11,7 @@ import { recordSegments } from './queries.js'
 import { findMissing, writeSegments } from './segment-files.js'
 
 /** Segments in a batch. Starting ffmpeg costs as much as encoding two, and the longest batch sets the memory that is needed. */
-const BATCH_LENGTHS = { [URGENCY.waiting]: 2, [URGENCY.playing]: 2, [URGENCY.switching]: 2, [URGENCY.prefetch]: 4, [UNAWAITED]: 10 }
+const BATCH_LENGTHS = { [URGENCY.waiting]: 1, [URGENCY.playing]: 2, [URGENCY.switching]: 2, [URGENCY.prefetch]: 4, [UNAWAITED]: 10 }
 
 /**
  * Makes the segments that a rendition lacks, in batches: those that are asked for in their asker's turn, and the rest,

@@ -75,7 +75,7 @@ export function createPreparer (data, log) {
     begin (work, { requester, index }) {
       const { rendition, version } = work
       // Apps ask for the audible version first.
-      const urgency = currentSongs.get(requester) === version.songId ? URGENCY.switching : URGENCY.playing
+      const urgency = currentSongs.get(requester) === version.songId ? URGENCY.switching : URGENCY.waiting
       currentSongs.set(requester, version.songId)
       const isNew = !underWay.has(rendition.id)
       if (isNew && rendition.state === 'ready' && findMissing(data, work).size === 0) return
