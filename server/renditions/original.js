@@ -1,8 +1,8 @@
 import pLimit from 'p-limit'
 import { damageChecks, decode, rawFormat, stereoFilters } from '../audio/decode.js'
 import { inputArguments } from '../audio/ffmpeg.js'
-import { probe } from '../audio/probe.js'
 import { windows } from '../audio/windows.js'
+import { takeSource } from './probe-ahead.js'
 
 const LOSSLESS = /^(pcm_.+|flac|alac)$/
 // Batches overlap, and neighbours are not always asked for in order.
@@ -26,7 +26,7 @@ const IDLE_MS = 5000
  * @returns {Promise<Original>}
  */
 export async function openOriginal (file, signal) {
-  const source = await probe(file)
+  const source = await takeSource(file)
   const canSeek = seeksExactly(source)
   return { sampleRate: source.sampleRate, canSeek, excerpt: canSeek ? bySeeking(source) : byCounting(source, signal) }
 }
