@@ -23,7 +23,7 @@ export function requireUserByEmail (data, email) {
 export async function addUser (data, fields) {
   const { email, displayName, password } = parseOrRefuse(newAccount, fields)
   const passwordHash = await hashPassword(password)
-  const user = data.db.insert(users).values({ email, displayName, passwordHash }).onConflictDoNothing().returning().get()
+  const user = transact(data, () => data.db.insert(users).values({ email, displayName, passwordHash }).onConflictDoNothing().returning().get())
   if (!user) throw new Refusal(409, `A user with the email ${email} already exists.`)
   return user
 }
