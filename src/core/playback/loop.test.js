@@ -1,7 +1,7 @@
 import { pick, stamp, startPlayer, startSilentPlayer, versionOf, withDelivery } from '../../../test/support/app-playback'
 import { playbackActions, selectPositionMs } from '.'
 
-const { flip, nextSong, play, replayStamp, seek, toggleLoop } = playbackActions
+const { flip, nextSong, play, replayStamp, seek, toggleLineUp, toggleLoop } = playbackActions
 
 const studio = withDelivery({ '1/a.wav': 4, '2/a.wav': 3 })
 
@@ -33,6 +33,12 @@ test('a switch, Replay or a scrub inside the loop keeps it; a scrub outside, ano
 
   expect([pick(song, 'B'), flip(), replayStamp(), seek({ songMs: 14_000 })].map(isLoopingAfter)).toEqual([true, true, true, true])
   expect([seek({ songMs: 16_000 }), nextSong(), toggleLoop()].map(isLoopingAfter)).toEqual([false, false, false])
+})
+
+test('the loop stays on its note when the song is heard as delivered on one version and lined up on another', async () => {
+  const [app, song] = await start()
+  for (const action of [stamp(song, 'A', 10_000), pick(song, 'C'), toggleLoop(), toggleLineUp(), flip(), toggleLineUp()]) app.dispatch(action)
+  expect(app.playback().loop).toEqual(passage(7000, 15_000))
 })
 
 test('next note moves the loop, stays on the version picked by hand, and Flip goes to the note\'s own', async () => {

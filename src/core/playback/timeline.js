@@ -4,8 +4,9 @@ import { toastsActions } from '@core/toasts'
 import { waitForChange } from '@core/watch-state'
 import { isPlayable, versionOrLatest } from '@rules/songs'
 
+import { stampPassage } from './destinations'
 import { startOf } from './opening'
-import { findVersion, selectCurrentSong, selectPlayer, selectSpans } from './selectors'
+import { findVersion, selectCurrentSong, selectListening, selectPlayer, selectSpans } from './selectors'
 
 const say = text => put(toastsActions.show({ text }))
 
@@ -21,6 +22,14 @@ function * leaveSpan (clock, older, spans) {
   if (song && !isPlayable(song)) yield say(`The last version of “${song.title}” was deleted.${next ? ' This is the next song.' : ''}`)
 }
 
+const offsetsOf = span => span?.lanes.map(lane => lane.offsetFrames).join()
+
+/** The clock keeps a loop in the audible version's own time, which other offsets can take away from the pinned note. */
+function * keepLoopOnNote (clock) {
+  const { song, pinned, isLooping } = yield select(selectListening)
+  if (pinned && isLooping) clock.loop(stampPassage(song, pinned))
+}
+
 function * update (clock, older, spans) {
   const { spanId, versionId, chosenLabel } = yield select(selectPlayer)
   const [before, after] = [older, spans].map(each => each.find(({ id }) => id === spanId))
@@ -29,6 +38,7 @@ function * update (clock, older, spans) {
   const playsVersion = span => span?.lanes.some(({ id }) => id === versionId)
   const isDeleted = playsVersion(before) && !playsVersion(after) && !findVersion(yield select(selectCurrentSong), versionId)
   clock.update(spans)
+  if (offsetsOf(before) !== offsetsOf(after)) yield call(keepLoopOnNote, clock)
   if (!isDeleted) return
 
   const [deleted, heard] = [before, after].map(({ lanes }) => versionOrLatest(lanes, { versionId, label: chosenLabel }).label)
