@@ -104,6 +104,12 @@ describe('the line by the version buttons', () => {
     expect(screen.getByTestId('audible-version')).toHaveTextContent(text)
   })
 
+  test('claims no lining up when the versions that are left start together', () => {
+    showPlayer({ versions: [versions[1], makeVersion('E', { offsetFrames: 72_000 })], playback: { versionId: 'b' } })
+
+    expect(screen.getByTestId('audible-version')).toHaveTextContent('Master.wav · 9 Mar 2026')
+  })
+
   test('leads to the song as delivered, and back from any version', async () => {
     const { sent, changePlayback } = showPlayer({ versions, playback: { versionId: 'b' } })
 

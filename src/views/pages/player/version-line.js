@@ -4,18 +4,19 @@ import { Text } from '@components/text'
 import { Touchable } from '@components/touchable'
 import { playbackActions, selectPlayback } from '@core/playback'
 import { selectSong } from '@core/projects'
-import { toOwnMs } from '@rules/song-time'
+import { toOwnMs, toSongMs } from '@rules/song-time'
 import { versionOrLatest } from '@rules/songs'
 import { formatDate } from '@rules/time'
 import { describeEdit, formatLength } from '@rules/words'
 import { sizes, space } from '@styles'
 
-const shiftMsOf = version => Math.abs(toOwnMs(version, 0))
+/** Against the oldest version that is left, since the one that song time counts from may have been deleted. */
+const shiftMsOf = (version, [oldest]) => Math.abs(toOwnMs(version, toSongMs(oldest, 0)))
 
-function LineUpToggle ({ version }) {
+function LineUpToggle ({ shiftMs }) {
   const dispatch = useDispatch()
   const isLinedUp = useSelector(state => selectPlayback(state).isLinedUp)
-  if (isLinedUp && shiftMsOf(version) === 0) return null
+  if (isLinedUp && shiftMs === 0) return null
 
   return (
     <Touchable
@@ -26,7 +27,7 @@ function LineUpToggle ({ version }) {
       style={styles.toggle}
     >
       <Text variant={isLinedUp ? 'caption' : 'tag'} tone='accent' style={styles.toggleWords}>
-        {isLinedUp ? `Lined up by ${formatLength(shiftMsOf(version))}` : 'As delivered'}
+        {isLinedUp ? `Lined up by ${formatLength(shiftMs)}` : 'As delivered'}
       </Text>
     </Touchable>
   )
@@ -38,7 +39,7 @@ export function VersionLine ({ songId }) {
   const versionId = useSelector(state => selectPlayback(state).versionId)
   const version = versionOrLatest(versions, { versionId })
   const edit = describeEdit(version)
-  const isTall = versions.some(each => shiftMsOf(each) > 0 || describeEdit(each))
+  const isTall = versions.some(each => shiftMsOf(each, versions) > 0 || describeEdit(each))
 
   return (
     <View testID='audible-version' style={[styles.line, isTall ? styles.tall : styles.low]}>
@@ -48,7 +49,7 @@ export function VersionLine ({ songId }) {
         </Text>
         {edit && <Text variant='caption' tone='changes' numberOfLines={1}>{edit}</Text>}
       </View>
-      {isTall && <LineUpToggle version={version} />}
+      {isTall && <LineUpToggle shiftMs={shiftMsOf(version, versions)} />}
     </View>
   )
 }
