@@ -27,10 +27,10 @@ export function arrangeStrip ({ count, width }) {
   return { overflows, buttonWidth: Math.max(width / inSight, sizes.touch) }
 }
 
-/** Where such a line scrolls to show a button. It stays put if the button can be seen, so none moves under a finger. */
-export function offsetToReveal ({ index, buttonWidth, width, offset }) {
+/** Where such a line scrolls to show a button. Once open, it stays put if the button can be seen, so none moves under a finger. */
+export function offsetToReveal ({ index, buttonWidth, width, offset, isOpening }) {
   const left = index * buttonWidth - offset
   const seen = Math.min(left + buttonWidth, width - left)
-  if (seen > buttonWidth / 4) return offset
+  if (seen > (isOpening ? buttonWidth - sizes.line : buttonWidth / 4)) return offset
   return Math.max(0, index - Math.floor(width / buttonWidth / 2)) * buttonWidth
 }

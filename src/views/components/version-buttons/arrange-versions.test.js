@@ -22,15 +22,15 @@ test('no button is smaller than a thumb, however many there are', () => {
   }
 })
 
-test('a single line shows its selected button, and cuts none to a sliver', () => {
+test('a single line opens with its selected button whole, and cuts none to a sliver', () => {
   for (const count of [3, 6, 26]) {
     for (let width = 150; width <= 300; width++) {
       const { buttonWidth } = arrangeStrip({ count, width })
       for (const index of [0, count >> 1, count - 1]) {
-        const offset = Math.min(offsetToReveal({ index, buttonWidth, width, offset: 0 }), count * buttonWidth - width)
+        const offset = Math.min(offsetToReveal({ index, buttonWidth, width, offset: 0, isOpening: true }), count * buttonWidth - width)
         const seen = Array.from({ length: count }, (_, at) => Math.min((at + 1) * buttonWidth - offset, offset + width - at * buttonWidth))
 
-        expect(seen[index]).toBeGreaterThan(20)
+        expect(seen[index]).toBeGreaterThan(buttonWidth - 1)
         expect(seen.filter(points => points > 1e-6 && points < 20)).toEqual([])
       }
     }

@@ -12,6 +12,7 @@ const SCROLL_REPORT_MS = 100
 export function VersionStrip ({ versions, testIDPrefix }) {
   const scroller = useRef(null)
   const offset = useRef(0)
+  const isOpening = useRef(true)
   const [width, setWidth] = useState(0)
   const [contentWidth, setContentWidth] = useState(0)
   const index = useSelector(state => versions.findIndex(({ id }) => id === selectPlayback(state).versionId))
@@ -19,8 +20,10 @@ export function VersionStrip ({ versions, testIDPrefix }) {
   const isLaidOut = width > 0 && Math.abs(contentWidth - versions.length * buttonWidth) <= sizes.line
 
   useEffect(() => {
-    const x = offsetToReveal({ index, buttonWidth, width, offset: offset.current })
-    if (isLaidOut && x !== offset.current) scroller.current.scrollTo({ x, animated: false })
+    if (!isLaidOut) return
+    const x = offsetToReveal({ index, buttonWidth, width, offset: offset.current, isOpening: isOpening.current })
+    if (x !== offset.current) scroller.current.scrollTo({ x, animated: false })
+    isOpening.current = false
   }, [index, buttonWidth, width, isLaidOut])
 
   return (
