@@ -88,6 +88,12 @@ test('a double tap on Comments, or on Save in an edit, does not post the waiting
   await control(`comment-${mine.id}`).getByText('· edited').waitFor()
   assert.equal(await control('comment-input').inputValue(), 'Half a thought')
   assert.deepEqual((await asOwner.list(song)).map(({ body }) => body), ['Mine, edited'])
+})
+
+test('a double tap on Send does not complain of the box that it has emptied', async () => {
+  await doubleTap(page, await middleOf('comment-send'), () => page.getByText('2 threads').waitFor())
+
+  assert.equal(await page.getByText('Write a comment first.').count(), 0)
   await control('close-comments').tap()
 })
 

@@ -52,6 +52,7 @@ export function Composer ({ songId }) {
   const length = commentLength(text)
   const problem = commentBody.safeParse(text).error?.issues[0].message
   const noun = replyTo && !editing ? 'reply' : 'comment'
+  const verb = editing ? 'Save' : 'Send'
   const touch = () => dispatch(commentsActions.boxTouched())
 
   function change (text) {
@@ -94,7 +95,14 @@ export function Composer ({ songId }) {
           style={styles.grow}
           inputStyle={styles.input}
         />
-        <IconButton icon={editing ? mdiCheck : mdiSend} tone='accent' label={editing ? 'Save' : 'Send'} testID='comment-send' onPress={send} />
+        <IconButton
+          icon={editing ? mdiCheck : mdiSend}
+          tone='accent'
+          label={verb}
+          meaning={`${verb} ${text}`}
+          testID='comment-send'
+          onPress={send}
+        />
       </View>
     </View>
   )
