@@ -35,6 +35,19 @@ test('a version whose audio is refused fails alone, and Retry loads it', async (
   await app.untilLoaded()
 })
 
+test('High that keeps failing is given up with its cause, and Standard plays on', async () => {
+  const [app] = await openFirstSong(network => network.intercept(/audio\?profile=high/, failWith500))
+  app.dispatch(playbackActions.play())
+  await app.until(selectPositionMs)
+  app.dispatch(playbackActions.toggleLoop())
+
+  app.dispatch(playbackActions.chooseProfile({ profile: 'high' }))
+
+  await app.untilPlayback(({ profileNotice }) => profileNotice?.startsWith('The High profile could not be prepared.'))
+  await app.untilPlayback(({ error }) => !error)
+  expect(app.playback()).toMatchObject({ profile: 'standard', pendingProfile: null, isPlaying: true })
+})
+
 describe.each(['audio', 'renditions'])('a 500 for the next song\'s %s', route => {
   const pattern = () => `${studio.project.songs[1].versions[0].id}/${route}`
   const untilNextSong = app => app.untilPlayback(({ songId }) => songId === studio.project.songs[1].id)

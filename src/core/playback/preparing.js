@@ -51,22 +51,28 @@ function * prepareCurrent (clock) {
 
 function * prepareComing () {
   const { projectId, profile } = yield select(selectPlayer)
-  for (const { lanes } of yield select(selectComingSpans)) {
-    const ask = profile => call(requestRenditions, lanes.map(({ id }) => ({ projectId, versionId: id, profile })))
-    if (lacksRoom(yield ask(profile)) && profile !== 'standard') yield ask('standard')
+  const coming = yield select(selectComingSpans)
+  const wantedFor = ({ lanes }, profile) => lanes.map(({ id }) => ({ projectId, versionId: id, profile }))
+  for (const span of coming) {
+    const refusal = yield call(requestRenditions, wantedFor(span, profile))
+    if (lacksRoom(refusal) && profile !== 'standard') yield call(requestRenditions, wantedFor(span, 'standard'))
   }
+  yield call(followRenditions, coming.flatMap(span => wantedFor(span, profile)))
 }
 
-/** High is waiting to take over from Standard, and would only stall if it did. */
-function selectIsHighTooSlow (state) {
-  const { isPlaying, isTooSlow, heardProfile, profile } = selectPlayer(state)
-  return isPlaying && isTooSlow && heardProfile === 'standard' && profile === 'high' && !selectIsPreparing(state)
+/** Why the profile that waits to take over from the one being heard should not: it fails to load, or would only stall. */
+function selectTakeOverRefusal (state) {
+  const { isPlaying, isTooSlow, failure, heardProfile, profile, versionId } = selectPlayer(state)
+  const isWaiting = isPlaying && heardProfile && heardProfile !== profile && selectPlayedRenditions(state)[versionId]?.profile === profile
+  if (!isWaiting) return null
+  if (failure) return { profile, state: 'failed', message: failure.message }
+  return isTooSlow && profile === 'high' && !selectIsPreparing(state) ? { profile, state: TOO_SLOW } : null
 }
 
-function * giveUpSlowHigh () {
+function * keepHeardProfile () {
   while (true) {
-    yield call(waitUntil, selectIsHighTooSlow)
-    yield put(playbackActions.profileTaken({ profile: 'standard', refusal: { profile: 'high', state: TOO_SLOW } }))
+    const refusal = yield call(waitUntil, selectTakeOverRefusal)
+    yield put(playbackActions.profileTaken({ profile: (yield select(selectPlayer)).heardProfile, refusal }))
   }
 }
 
@@ -77,7 +83,7 @@ function * pickDefault ({ payload }) {
 /** Has the backend prepare what is being heard and what follows it. Retry starts the asking over. */
 export function * keepPrepared (clock) {
   yield takeEvery([settingsActions.change.type, settingsActions.restored.type], pickDefault)
-  yield fork(giveUpSlowHigh)
+  yield fork(keepHeardProfile)
   while (true) {
     yield race([
       take(renditionsActions.retried.type),

@@ -29,7 +29,7 @@ export function selectIsPreparing (state) {
   const isChangingProfile = pickedProfile !== heardProfileOf(player)
   const awaitedIds = [
     ...Object.keys(versionStates).filter(id => isChangingProfile || selectVersionStates(state)[id] === 'preparing'),
-    ...(player.isBuffering || player.jump ? player.neededVersionIds : [])
+    ...((player.isBuffering || player.jump) && !player.failure ? player.neededVersionIds : [])
   ]
   return awaitedIds.some(id => isPreparing(selectRenditions(state, pickedProfile)[id]))
 }
