@@ -43,13 +43,16 @@ test('two guests on one network and browser model are two views and two download
 test('a download counts only once its last byte has been sent', async () => {
   const link = await makeLink()
   const guest = visit(link)
-  await rm(fileOf(missing))
-  assert.match((await guest.get(routeOf(missing))).text, /The file of version B is missing on the server\./)
+  for (const spoil of [file => truncate(file, 1000), rm]) {
+    await spoil(fileOf(missing))
+    assert.match((await guest.get(routeOf(missing))).text, /The file of version B is missing or damaged on the server\./)
+  }
   assert.equal((await guest.get(routeOf(whole), { range: 'bytes=99999999-' })).status, 416)
   assert.equal((await guest.get(routeOf(whole), { range: 'bytes=0-99' })).status, 206)
 
   // Far more than the network's buffers hold.
   await truncate(fileOf(long), 2 ** 28)
+  backend.data.db.$client.prepare('update versions set bytes = ? where id = ?').run(2 ** 28, long.id)
   const broken = once(backend.app.server, 'request').then(([, response]) => once(response, 'close'))
   await (await fetch(link.url + routeOf(long))).body.cancel()
   await broken

@@ -1,7 +1,6 @@
-import { existsSync } from 'node:fs'
 import path from 'node:path'
 import { notFound } from '../http/refusal.js'
-import { originalPath } from '../storage/paths.js'
+import { hasOriginal, originalPath } from '../storage/paths.js'
 import { guestRoute } from './access.js'
 import { record } from './activity.js'
 import { createListeningCopies } from './listening-copies.js'
@@ -23,11 +22,18 @@ export async function fileRoutes (app) {
   const listeningCopies = createListeningCopies(data)
   app.addHook('preClose', listeningCopies.stop)
 
+  function requireOriginal (version) {
+    if (!hasOriginal(data, version)) throw notFound(`The file of version ${version.label} is missing or damaged on the server. Tell whoever sent you the link.`)
+  }
+
   app.get('/l/:token/versions/:versionId/audio', guestRoute({}, {
     summary: 'A version as MP3, for a guest to play',
     params: versionParams
   }), async (request, reply) => {
-    const file = await listeningCopies.fileFor(request.version, request.link.id)
+    const file = await listeningCopies.fileFor(request.version, request.link.id).catch(error => {
+      requireOriginal(request.version)
+      throw error
+    })
     // The page asks for the first byte alone to learn why a player failed.
     if (!reply.raw.destroyed && request.headers.range !== 'bytes=0-0') record(request, 'played')
     return reply.sendFile(path.basename(file), fileOptions(file))
@@ -42,8 +48,8 @@ export async function fileRoutes (app) {
       if (hasSentLastByte(reply)) record(request, 'downloaded')
     }
   }, async ({ version }, reply) => {
+    requireOriginal(version)
     const file = originalPath(data, version)
-    if (!existsSync(file)) throw notFound(`The file of version ${version.label} is missing on the server. Tell whoever sent you the link.`)
     return reply.download(path.basename(file), version.sourceName, fileOptions(file))
   })
 }

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
-import { listComments } from '../../server/comments/index.js'
+import { createComment, listComments } from '../../server/comments/index.js'
 import { COMMENTS_PER_PAGE } from '../../server/guest/conversation.js'
-import { makeDelivery, tone } from '../support/audio-files.js'
+import { makeDelivery, tone, writeFiles } from '../support/audio-files.js'
 import { startBackend } from '../support/backend.js'
 import { openPreview } from '../support/browser.js'
 import { playAsGuest } from '../support/link-screens.js'
@@ -64,6 +64,19 @@ test('a name is typed once, a comment goes to the version last played, and its s
   await form.getByRole('link', { name: 'A · 0:05' }).click()
   await page.waitForFunction(audio => audio.readyState >= audio.HAVE_FUTURE_DATA, await player.elementHandle())
   assert.deepEqual(await player.evaluate(audio => [audio.currentTime, audio.paused, audio.checkVisibility()]), [5, false, true])
+})
+
+test('a stamp in a version imported since the page opened says to reload it', async () => {
+  const folder = await makeDelivery('Wake', { 'v1.wav': tone(1) })
+  await open({}, await backend.importFolder(folder, owner))
+  const { songs: [{ id: songId, versions }] } = await backend.importFolder(await writeFiles(folder, { 'v2.wav': tone(2) }), owner)
+  createComment(backend.data, { clientId: 'fixed', songId, authorId: owner.id, versionId: versions[1].id, timestampMs: 1000, body: 'Fixed here' })
+  await form.getByLabel('Your name').fill('Label')
+  await send('Any news?')
+
+  await form.getByRole('link', { name: 'B · 0:01' }).click()
+
+  await page.getByText('That version is newer than this page.').waitFor()
 })
 
 test('a first play says that it waits, and one that fails says why and can be tried again', async () => {

@@ -28,8 +28,9 @@ function startAgain (player) {
 }
 
 /** A stamp's address names its version and moment. Going to the player by its fragment lets Back return to the comment. */
-export function playStamp ({ hash, search }) {
+export function playStamp ({ hash, search, parentElement }) {
   const player = document.querySelector(`${hash} audio`)
+  if (!player) return showProblem(parentElement, 'That version is newer than this page. Reload the page to hear it.')
   player.closest('details')?.setAttribute('open', '')
   location.assign(hash)
   if (player.error) player.load()
