@@ -21,7 +21,10 @@ ${table(['Status', '`code`', 'Meaning'], [
   ['403', '`owner_only`, `not_the_author`', 'The caller is a member, but may not do this'],
   ['404', '`not_found`', 'There is no such song, version, comment or link'],
   ['409', '`comment_removed`, `client_id_taken`', "The comment was deleted, or the `clientId` is someone else's"],
-  ['429', '`rate_limited`', '`Retry-After` gives the seconds to wait']
+  ['409', '`withdrawn`', 'The text with this `clientId` has been withdrawn'],
+  ['409, 500, 507', '`preparing_failed`', 'The audio could not be made, and the message says why'],
+  ['429', '`rate_limited`', '`Retry-After` gives the seconds to wait'],
+  ['507', '`disk_full`', "The server's disk is full"]
 ])}`
 
 export const SOCKET = `## Socket
