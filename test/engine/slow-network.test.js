@@ -50,16 +50,32 @@ onBothEngines('a network too slow for every version', engine => {
   })
 
   it('soon finds a profile too large, though the network slowed only as it was asked for', async () => {
-    const rig = await openRig(engine, { seconds: 10, stepBlocks: 16 })
-    rig.network.bytesPerSecond = 10 * VERSION_BYTES_PER_SECOND
-    await rig.play([rulers('AB', { profile: 'standard' })], moment(0, 'A'))
-    await rig.wait(2)
-    rig.network.bytesPerSecond = 0.7 * VERSION_BYTES_PER_SECOND
-    rig.clock.update(rig.serve([rulers('AB')]))
-    await rig.wait(7)
+    for (const carries of [0.3, 0.7, 0.95]) {
+      const rig = await openRig(engine, { seconds: 13, stepBlocks: 16 })
+      rig.network.bytesPerSecond = 10 * VERSION_BYTES_PER_SECOND
+      await rig.play([rulers('AB', { profile: 'standard' })], moment(0, 'A'))
+      await rig.wait(2)
+      rig.network.bytesPerSecond = carries * VERSION_BYTES_PER_SECOND
+      rig.clock.update(rig.serve([rulers('AB')]))
+      await rig.wait(9)
 
-    assert.deepEqual([rig.status.profile, rig.status.isTooSlow], ['standard', true])
-    assertHeard(await rig.finish(), 'A')
+      assertHeard(await rig.finish(), 'A')
+      assert.deepEqual([rig.status.profile, rig.status.isTooSlow], ['standard', true], `at ${carries} times its rate`)
+    }
+  })
+
+  it('changes to a larger profile without a break on a network that only just carries it', async () => {
+    for (const [carries, seconds] of [[1.2, 4], [1.3, 4.7], [1.6, 5.4]]) {
+      const rig = await openRig(engine, { seconds: 16, stepBlocks: 16 })
+      Object.assign(rig.network, { bytesPerSecond: carries * VERSION_BYTES_PER_SECOND, delay: () => 0.04 })
+      await rig.play([rulers('AB', { profile: 'standard' })], moment(0, 'A'))
+      await rig.wait(seconds)
+      rig.clock.update(rig.serve([rulers('AB')]))
+      await rig.wait(9)
+
+      assert.equal(rig.status.profile, 'high', `at ${carries} times its rate`)
+      assertHeard(await rig.finish(), 'A')
+    }
   })
 
   it('starts after a scrub only with enough to last until the next segment comes', async () => {

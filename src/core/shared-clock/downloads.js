@@ -9,6 +9,10 @@ const FIRST_REST_MS = 500
 const LONGEST_REST_MS = 2000
 /** A connection that has lost its traffic gives no sign, so a download this late is raced by a second one. */
 const PATIENCE_MS = 2000
+/** A little less than a segment lasts. */
+const OUTRUN_MS = 1800
+
+const isSameRendition = (a, b) => a.versionId === b.versionId && a.profile === b.profile
 
 /**
  * Decides which of the missing segments have the network, and downloads them.
@@ -37,7 +41,7 @@ export function createDownloads ({ fetchSegment, meter, readTimeMs, onAudio, onR
 
   /** On a network too slow for a profile, the playhead passes each segment before it has come. Half of it is a fair guess. */
   const guessBytes = ({ segment, urgency, sinceMs }) =>
-    urgency === URGENCY.waiting && readTimeMs() - sinceMs >= PATIENCE_MS ? segment.expectedBytes / 2 : 0
+    urgency <= URGENCY.playing && readTimeMs() - sinceMs >= OUTRUN_MS ? segment.expectedBytes / 2 : 0
 
   function restAfter (error, segment) {
     if (readTimeMs() < rest.untilMs) return
@@ -99,7 +103,7 @@ export function createDownloads ({ fetchSegment, meter, readTimeMs, onAudio, onR
 
     function hasTurn (load) {
       if (load.urgency === URGENCY.waiting) return true
-      if (load.urgency === URGENCY.playing) return load === pressing.find(({ segment }) => segment.versionId === load.segment.versionId)
+      if (load.urgency === URGENCY.playing) return load === pressing.find(({ segment }) => isSameRendition(segment, load.segment))
       return underWay.length < AT_ONCE[load.urgency] && underWay.length * load.segment.expectedBytes < meter.bytesPerSecond() * BUSY_SECONDS
     }
     for (const load of allowed) if (hasTurn(load) && !underWay.some(({ key }) => key === load.segment.key)) download(load)

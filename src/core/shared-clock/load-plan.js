@@ -25,6 +25,7 @@ const inTurns = lists => lists.flatMap(list => list.map((item, turn) => ({ item,
  *
  * @param {import('./timeline.js').Cue} options.playhead
  * @param {import('./timeline.js').Cue[]} options.awaited Moves and switches that wait for their audio.
+ * @param {import('./segments.js').Segment[]} options.incoming What a new profile needs to take over.
  * @param {import('./segments.js').Segment[]} options.shown Moments one tap away.
  * @param {import('./segments.js').Segment[]} options.listed All other commented moments.
  * @param {function} options.ration Splits a span's lanes as `rationLanes` does.
@@ -32,7 +33,7 @@ const inTurns = lists => lists.flatMap(list => list.map((item, turn) => ({ item,
  * @param {number} options.sourceBytes What the sources hold.
  * @returns {Map<string, Load>}
  */
-export function planLoads ({ playhead, awaited, shown, listed, ration, isScheduled, sourceBytes }) {
+export function planLoads ({ playhead, awaited, incoming, shown, listed, ration, isScheduled, sourceBytes }) {
   const { timeline: { loop }, choice } = playhead
   const plan = new Map()
   let decodedRoom = DECODED_BUDGET_BYTES - sourceBytes
@@ -68,7 +69,7 @@ export function planLoads ({ playhead, awaited, shown, listed, ration, isSchedul
   for (const segment of othersNear.values()) decodedRoom -= sizeDecoded(segment)
 
   for (const segment of [...awaited.flatMap(cue => audibleSegments(cue, START)), ...due(audible, START)]) add(segment, URGENCY.waiting, 'decode')
-  for (const segment of due(audible, RESERVE)) add(segment, URGENCY.playing, 'decode')
+  for (const segment of [...due(audible, RESERVE), ...incoming]) add(segment, URGENCY.playing, 'decode')
   for (const segment of [...due(audible, SCHEDULE_AUDIBLE), ...due(carried, SCHEDULE_MUTED)]) add(segment, URGENCY.switching, 'decode')
   for (const segment of shown) addIfRoom(segment, 'decode')
   for (const segment of [...coming(audible, SCHEDULE_AUDIBLE), ...coming(carried, SCHEDULE_MUTED)]) addIfRoom(segment, 'keep')

@@ -1,4 +1,5 @@
-import { JUST_HEARD, START } from './horizons.js'
+import { toFrames } from './frames.js'
+import { JUST_HEARD, RESERVE, START } from './horizons.js'
 import { FETCHED_BUDGET_BYTES, planLoads } from './load-plan.js'
 import { cueAt } from './moments.js'
 import { rationLanes } from './rationing.js'
@@ -45,6 +46,15 @@ export function createLoader ({ transport, deck, cache, meter }) {
     return isComparing ? { carried, others } : { carried: carried.filter(lane => lane === audibleLane(span, wanted.choice)), others: [] }
   }
 
+  /** A new profile is loaded from where the playhead will be when it has come. Chasing the playhead would never catch up. */
+  function incomingSegments (cue) {
+    const bytes = audibleSegments(cue, START)[0]?.expectedBytes ?? 0
+    const downloadMs = 1000 * bytes / meter.bytesPerSecond()
+    const lead = Math.min(toFrames(2 * downloadMs), RESERVE)
+    const passed = audibleSegments(cue, lead).length - 1
+    return audibleSegments(cue, lead + RESERVE).filter((segment, index) => index >= passed || cache.isFetched(segment))
+  }
+
   function load () {
     const playhead = transport.playhead()
     if (!playhead) return cache.want(new Map())
@@ -53,9 +63,11 @@ export function createLoader ({ transport, deck, cache, meter }) {
     heard.delete(choice.versionId)
     heard.add(choice.versionId)
     cache.touch(segmentsBetween(audibleLane(span, choice), frame - JUST_HEARD, frame))
+    const awaited = transport.awaited()
     cache.want(planLoads({
       playhead,
-      awaited: transport.awaited(),
+      awaited: awaited.filter(cue => !cue.isNewProfile),
+      incoming: awaited.filter(cue => cue.isNewProfile).flatMap(incomingSegments),
       shown: isComparing ? segmentsAt(expected.shown, wanted) : [],
       listed: isComparing ? listedSegments() : [],
       ration,

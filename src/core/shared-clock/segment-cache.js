@@ -104,6 +104,7 @@ export function createSegmentCache ({ output, fetchSegment, meter, readTimeMs, o
     },
     /** Makes segments the last to be forgotten, if they are held. */
     touch: segments => segments.forEach(touch),
+    isFetched: segment => fetched.has(segment.key),
     bufferOf: segment => decoded.get(segment.key),
     failureOf: failures.lastingError,
     /** Whether anything may have to be tried again as time passes. */

@@ -12,6 +12,8 @@ import { audibleLane, carryPlace, startOf } from './timeline.js'
  * @property {?import('./timeline.js').Choice} nextChoice A version to switch to once it has joined the run.
  */
 
+const profileAt = ({ place, choice }) => audibleLane(place.span, choice)?.rendition?.profile
+
 /** Brings the deck to what is wanted, as far as the loaded audio allows. */
 export function createTransport ({ context, deck }) {
   /** @type {Wanted} */
@@ -42,6 +44,13 @@ export function createTransport ({ context, deck }) {
   const cueOf = ({ place, choice }) => ({ timeline: wanted.timeline, place, choice })
   /** For a run that takes over at a context frame, without a jump. */
   const takeOverAt = frame => cueOf({ place: carried(deck.run.placeAt(frame)), choice: wanted.nextChoice ?? wanted.choice })
+
+  /** The cue of a run that waits to replace a stale one. */
+  function takeOver () {
+    if (!deck.run || !isStale || wanted.move) return null
+    const cue = takeOverAt(currentFrame(context))
+    return { ...cue, isNewProfile: profileAt(cue) !== profileAt(playhead()) }
+  }
 
   function halt () {
     wanted.place = carried(deck.run ? deck.stop() : wanted.place)
@@ -80,7 +89,9 @@ export function createTransport ({ context, deck }) {
 
   /** Starts a run from silence, or in place of a stale one, and says whether it did. */
   function startIfDue () {
-    if (deck.run) return isStale && !wanted.move && startAt(takeOverAt(currentFrame(context)), takeOverAt)
+    const cue = takeOver()
+    if (cue && (!cue.isNewProfile || deck.wouldLast(cue))) return startAt(cue, takeOverAt)
+    if (deck.run) return false
 
     takeNextChoice()
     if (wanted.move) arrive(wanted.move)
@@ -105,7 +116,7 @@ export function createTransport ({ context, deck }) {
   function awaited () {
     const { move, nextChoice } = wanted
     if (move) return [cueOf(move)]
-    return [nextChoice && { ...playhead(), choice: nextChoice }, deck.run && isStale && takeOverAt(currentFrame(context))].filter(Boolean)
+    return [nextChoice && { ...playhead(), choice: nextChoice }, takeOver()].filter(Boolean)
   }
 
   return { wanted, playhead, halt, arrive, advance, awaited }
