@@ -25,7 +25,6 @@ function PlaySeams ({ projectId }) {
     <Button
       icon={playback?.isPlaying ? mdiPause : mdiPlay}
       label={playback?.isPlaying ? 'Pause' : 'Play transitions'}
-      meaning='play or pause'
       testID='play-transitions'
       onPress={() => dispatch(playback ? playbackActions.togglePlay() : transitionsActions.play({ projectId }))}
       style={styles.play}
