@@ -7,9 +7,10 @@ import { filesIn } from './setup/stamp.js'
 const node = (...args) => [process.execPath, ...args]
 
 // Node's default concurrency leaves a core idle, which is half of a small machine.
+// A test that fails can leave an audio context or a server open, which would keep its process alive.
 function nodeTests (folders, { ending = '.test.js', concurrency = os.availableParallelism() } = {}) {
   const files = folders.flatMap(filesIn).filter(name => name.endsWith(ending))
-  return node('--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, ...files)
+  return node('--test', '--test-force-exit', '--test-reporter=spec', `--test-concurrency=${concurrency}`, ...files)
 }
 
 const STAGES = {
