@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { idParams } from '../http/schemas.js'
+import { probeAhead } from '../renditions/probe-ahead.js'
 import { requireProject } from './access.js'
 import { describeProject, listProjects } from './queries.js'
 import { projectSchema, projectSummarySchema } from './schemas.js'
@@ -13,5 +14,9 @@ export async function catalogRoutes (app) {
 
   app.get('/projects/:id', {
     schema: { summary: 'A project with its songs and their versions', params: idParams, response: { 200: projectSchema } }
-  }, async ({ userId, params }) => describeProject(data, userId, requireProject(data, userId, params.id)))
+  }, async ({ userId, params }) => {
+    const project = requireProject(data, userId, params.id)
+    probeAhead(data, project.id)
+    return describeProject(data, userId, project)
+  })
 }
