@@ -1,5 +1,5 @@
 import path from 'node:path'
-import { notFound } from '../http/refusal.js'
+import { Refusal } from '../http/refusal.js'
 import { hasOriginal, originalPath } from '../storage/paths.js'
 import { guestRoute } from './access.js'
 import { record } from './activity.js'
@@ -22,8 +22,11 @@ export async function fileRoutes (app) {
   const listeningCopies = createListeningCopies(data)
   app.addHook('preClose', listeningCopies.stop)
 
-  function requireOriginal (version) {
-    if (!hasOriginal(data, version)) throw notFound(`The file of version ${version.label} is missing or damaged on the server. Tell whoever sent you the link.`)
+  function requireOriginal (request) {
+    const { version } = request
+    if (hasOriginal(data, version)) return
+    request.log.error({ req: request }, `the original of version ${version.id} is missing or damaged`)
+    throw new Refusal(500, `The file of version ${version.label} is missing or damaged on the server. Tell whoever sent you the link.`)
   }
 
   app.get('/l/:token/versions/:versionId/audio', guestRoute({}, {
@@ -31,7 +34,7 @@ export async function fileRoutes (app) {
     params: versionParams
   }), async (request, reply) => {
     const file = await listeningCopies.fileFor(request.version, request.link.id).catch(error => {
-      requireOriginal(request.version)
+      requireOriginal(request)
       throw error
     })
     // The page asks for the first byte alone to learn why a player failed.
@@ -47,8 +50,9 @@ export async function fileRoutes (app) {
     async onResponse (request, reply) {
       if (hasSentLastByte(reply)) record(request, 'downloaded')
     }
-  }, async ({ version }, reply) => {
-    requireOriginal(version)
+  }, async (request, reply) => {
+    const { version } = request
+    requireOriginal(request)
     const file = originalPath(data, version)
     return reply.download(path.basename(file), version.sourceName, fileOptions(file))
   })
