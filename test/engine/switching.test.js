@@ -144,7 +144,7 @@ onBothEngines('switching versions', engine => {
     // The High renditions carry the marks of C and D.
     const high = song({ A: { right: () => 3 / 32 }, B: { right: () => 4 / 32 } })
     const rig = await openRig(engine, { seconds: 4, stepBlocks: 2 })
-    await rig.play([standard], moment(7, 'A'))
+    await rig.play([standard], moment(6.8, 'A'))
     rig.network.delay = ({ profile, versionId }) => profile === 'high' ? { songA: 0.3, songB: 1 }[versionId] : 0
     rig.clock.update(rig.serve([high]))
     await rig.wait(0.7)
