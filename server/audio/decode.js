@@ -43,3 +43,10 @@ export async function * decode (source, { signal, atOwnRate = false } = {}) {
     throw cause.exitCode === undefined ? cause : new AudioError('is damaged or cut off', { cause })
   }
 }
+
+const LOSSLESS = /^(pcm_.+|flac|alac)$/
+
+/** A lossy decoder gives other samples after a seek, and in some containers lands on another frame. */
+export const seeksExactly = source => LOSSLESS.test(source.codec) && source.container !== 'ogg' && !source.misstatesByteRate && !source.exactFrames
+
+export const seekArguments = seconds => seconds > 0 ? ['-ss', `${seconds}`] : []

@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers'
 import { PLAYBACK_RATE } from '../../rules/media.js'
+import { seeksExactly } from '../audio/decode.js'
 import { inJobSlot } from '../audio/ffmpeg.js'
 import { decodeMono } from './mono.js'
 import { SKETCH_RATE } from './sketch.js'
@@ -36,8 +37,12 @@ export async function refine (reference, source, { lagSeconds, clearSeconds }) {
   return lag + indexOfLargest(heights) - REACH
 }
 
+/** A resampler that starts on a whole second is in step with one that ran from the beginning. It gets a second to settle. */
 async function readStretch (source, from) {
-  const bytes = await inJobSlot(() => buffer(decodeMono(source, PLAYBACK_RATE, `atrim=start_sample=${from}:end_sample=${from + STRETCH}`)))
+  const fromSeconds = seeksExactly(source) ? Math.max(0, Math.floor(from / PLAYBACK_RATE) - 1) : 0
+  const start = from - toFrames(fromSeconds)
+  const trim = `atrim=start_sample=${start}:end_sample=${start + STRETCH}`
+  const bytes = await inJobSlot(() => buffer(decodeMono(source, PLAYBACK_RATE, trim, fromSeconds)))
   const samples = new Float32Array(STRETCH)
   bytes.copy(Buffer.from(samples.buffer))
   return samples

@@ -1,10 +1,9 @@
 import pLimit from 'p-limit'
-import { damageChecks, decode, rawFormat, stereoFilters } from '../audio/decode.js'
+import { damageChecks, decode, rawFormat, seekArguments, seeksExactly, stereoFilters } from '../audio/decode.js'
 import { inputArguments } from '../audio/ffmpeg.js'
 import { windows } from '../audio/windows.js'
 import { takeSource } from './probe-ahead.js'
 
-const LOSSLESS = /^(pcm_.+|flac|alac)$/
 // Batches overlap, and neighbours are not always asked for in order.
 const HELD_SECONDS = 24
 const IDLE_MS = 5000
@@ -31,11 +30,8 @@ export async function openOriginal (file, signal) {
   return { sampleRate: source.sampleRate, canSeek, excerpt: canSeek ? bySeeking(source) : byCounting(source, signal) }
 }
 
-/** A lossy decoder gives other samples after a seek, and in some containers lands on another frame. */
-const seeksExactly = source => LOSSLESS.test(source.codec) && source.container !== 'ogg' && !source.misstatesByteRate && !source.exactFrames
-
 const bySeeking = source => async (start, end) => ({
-  args: [...damageChecks(source), '-threads', '1', ...(start > 0 ? ['-ss', `${start}`] : []), ...inputArguments(source)],
+  args: [...damageChecks(source), '-threads', '1', ...seekArguments(start), ...inputArguments(source)],
   filters: stereoFilters(source, (end - start) * source.sampleRate)
 })
 
