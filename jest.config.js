@@ -38,6 +38,7 @@ export default {
   testTimeout: 180_000,
   // The default leaves a core idle, which is half of a small machine.
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/configs/jest-sequencer.cjs',
   projects: [
     {
       ...shared,
