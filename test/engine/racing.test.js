@@ -5,8 +5,8 @@ import assert from 'node:assert/strict'
 import { describe, it } from 'node:test'
 import fc from 'fast-check'
 
-import { largestStep, peak } from '../support/recording-samples.js'
-import { ROUNDING, assertAtMost, assertHeard, assertSmooth, shiftOf } from './support/assertions.js'
+import { largestStep, peak, toFrames } from '../support/recording-samples.js'
+import { ROUNDING, assertAtMost, assertHeard, assertSmooth, assertStartsAt, shiftOf } from './support/assertions.js'
 import { PHONE } from './support/engines.js'
 import { openRig } from './support/rig.js'
 import { RAMP, moment, rulers, song, steady } from './support/songs.js'
@@ -74,6 +74,19 @@ describe("with the phone's audio thread overtaking JavaScript", () => {
 
     const sound = await rig.finish()
     for (const range of switches) assert.equal(new Set(assertHeard(sound.between(...range), 'AB').map(shiftOf)).size, 1)
+  })
+
+  it('a run starts 40 ms ahead after a slow build, on an output that can put changes off', async () => {
+    const rig = await openRig(PHONE, { seconds: 2, copyBlocks: 1 })
+    rig.output.canPutOffChanges = true
+    await rig.play([rulers('A')])
+    const tap = rig.frame()
+    rig.clock.jump(moment(1))
+    await rig.wait(0.3)
+
+    const [, run] = assertHeard(await rig.finish(), 'AA')
+    assertStartsAt(run, 1)
+    assert.ok(run.at - RAMP - tap >= toFrames(0.04))
   })
 
   for (const copyBlocks of [1, 2]) {

@@ -33,6 +33,8 @@ export function openAudioOutput () {
   return {
     context,
     leadFrames: Math.max(LEAST_LEAD_FRAMES, Math.round(context.baseLatency * PLAYBACK_RATE)),
+    // Chromium renders without the newest connections for as long as the page holds the graph's lock.
+    canPutOffChanges: true,
     frameBias: 0,
     createGain: options => new GainNode(context, options),
     // Browsers take away the buffer that they decode.

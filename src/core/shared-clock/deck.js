@@ -1,6 +1,6 @@
 import { createCrossfader } from './crossfader.js'
 import { BLOCK_FRAMES, toFrames } from './frames.js'
-import { RESERVE, START } from './horizons.js'
+import { JOIN, RESERVE, START } from './horizons.js'
 import { createRun } from './run.js'
 import { segmentsBetween, soundsBetween } from './segments.js'
 import { framesAhead } from './stretches.js'
@@ -11,6 +11,8 @@ const START_TRIES = 5
 
 /** A run is allowed several times what recent ones took to build, within these limits, and double that at each new try. */
 const SETUP = { times: 6, leastFrames: BLOCK_FRAMES, mostFrames: 4 * BLOCK_FRAMES }
+/** A build that takes longer than this shows a busy processor. */
+const BUSY_MS = 2
 /** How much a slow build still counts at the next one. */
 const MEMORY = 0.7
 
@@ -21,7 +23,7 @@ export function createDeck ({ output, cache, meter, readTimeMs, onPulse, onStop,
   let fading = []
   /** @type {'off'|'starting'|'on'} */
   let power = 'off'
-  let buildMs = 2
+  let buildMs = BUSY_MS
 
   const isRunning = () => output.context.state === 'running'
 
@@ -84,7 +86,8 @@ export function createDeck ({ output, cache, meter, readTimeMs, onPulse, onStop,
   function start (cueAt) {
     if (power !== 'on') return false
 
-    const setupFrames = Math.min(Math.max(toFrames(SETUP.times * buildMs), SETUP.leastFrames), SETUP.mostFrames)
+    const usualFrames = Math.min(Math.max(toFrames(SETUP.times * buildMs), SETUP.leastFrames), SETUP.mostFrames)
+    const setupFrames = output.canPutOffChanges && buildMs > BUSY_MS ? JOIN : usualFrames
     const startMs = readTimeMs()
     for (let tries = 0; tries < START_TRIES; tries++) {
       const next = createRun({ output, cache, crossfader, cueAt, setupFrames: setupFrames * 2 ** tries })

@@ -15,6 +15,7 @@ const PAUSED_PULSE_MS = 250
  * @typedef {object} Output The audio device.
  * @property {BaseAudioContext} context Running at 48 kHz.
  * @property {number} leadFrames How far ahead of the clock a source's start must be planned to reach the audio thread in time.
+ * @property {boolean} [canPutOffChanges] Its audio thread may take up a new source late, with no sign of it.
  * @property {number} frameBias Added to a source's start frame and offset: 0.5 where the engine truncates them.
  * @property {function(GainOptions): GainNode} createGain The engine's own GainNode constructor, on this context.
  * @property {function({byteLength: number}): Promise<AudioBuffer>} decode Decodes what `fetchSegment` gave, and leaves it whole.
